@@ -1,0 +1,15 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: { name: 'unit', include: ['{core,backend,mobile}/src/**/*.spec.ts'] },
+      },
+      { extends: true, test: { name: 'api', include: ['backend/test/**/*.spec.ts'] } },
+    ],
+  },
+});
