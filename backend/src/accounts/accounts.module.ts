@@ -1,0 +1,16 @@
+import { Module } from '@nestjs/common';
+import { APP_GUARD } from '@nestjs/core';
+
+import { PacksModule } from '../packs/packs.module';
+import { AccountsController } from './accounts.controller';
+import { AccountsRepository } from './accounts.repository';
+import { AccountsService } from './accounts.service';
+import { AuthGuard } from './auth.guard';
+
+@Module({
+  imports: [PacksModule],
+  controllers: [AccountsController],
+  providers: [AccountsRepository, AccountsService, { provide: APP_GUARD, useClass: AuthGuard }],
+  exports: [AccountsService],
+})
+export class AccountsModule {}

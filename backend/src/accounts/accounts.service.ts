@@ -1,0 +1,47 @@
+import type { Account } from '@duru/core/api/accounts';
+import { createId } from '@duru/core/ids';
+import { Injectable } from '@nestjs/common';
+
+import { Clock } from '../clock';
+import { ApiError } from '../http/api-error';
+import { AccountsRepository } from './accounts.repository';
+import type { Caller } from './caller';
+import { createToken, hashToken } from './tokens';
+
+@Injectable()
+export class AccountsService {
+  constructor(
+    private readonly repository: AccountsRepository,
+    private readonly clock: Clock,
+  ) {}
+
+  async createAccount(): Promise<{ token: string; account: Account }> {
+    const token = createToken();
+    const account = {
+      id: createId(),
+      createdAt: this.clock.getNow().toISOString(),
+      freeAiUsed: false,
+      freeEstimateUsed: false,
+    };
+    await this.repository.insertAccount(account, hashToken(token));
+    return { token, account };
+  }
+
+  async getAccount(accountId: string): Promise<Account> {
+    const account = await this.repository.findAccount(accountId);
+    if (!account) {
+      throw new ApiError('unauthorized', 'The account no longer exists');
+    }
+    return account;
+  }
+
+  async authenticate(authorizationHeader: string | undefined): Promise<Caller> {
+    const token = authorizationHeader?.match(/^Bearer +(\S+)$/i)?.[1];
+    const caller =
+      token && (await this.repository.findCaller(hashToken(token), this.clock.getNow()));
+    if (!caller) {
+      throw new ApiError('unauthorized', 'The Authorization header has no valid bearer token');
+    }
+    return caller;
+  }
+}

@@ -1,0 +1,10 @@
+import { hash, randomBytes } from 'node:crypto';
+
+export function createToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+/** A token has 256 random bits, so a fast unsalted hash is enough. */
+export function hashToken(token: string): Buffer {
+  return hash('sha256', token, 'buffer');
+}

@@ -1,0 +1,24 @@
+import { Module } from '@nestjs/common';
+
+import { AccountsModule } from './accounts/accounts.module';
+import { CatalogueModule } from './catalogue/catalogue.module';
+import { HealthModule } from './health/health.module';
+import { LegsModule } from './legs/legs.module';
+import { PacksModule } from './packs/packs.module';
+import { RatesModule } from './rates/rates.module';
+import { TripsModule } from './trips/trips.module';
+import { EntitlementsModule } from './entitlements/entitlements.module';
+
+@Module({
+  imports: [
+    AccountsModule,
+    CatalogueModule,
+    EntitlementsModule,
+    HealthModule,
+    LegsModule,
+    PacksModule,
+    RatesModule,
+    TripsModule,
+  ],
+})
+export class AppModule {}

@@ -1,0 +1,86 @@
+import { OPENING_HOURS_PATTERN } from '@duru/core/catalogue/opening-hours';
+import {
+  getPlaceCategory,
+  placeIdSchema,
+  placeKindSchema,
+  type Place,
+} from '@duru/core/catalogue/place';
+import { z } from 'zod';
+
+import {
+  createOptionalCell,
+  integerCell,
+  koreanCell,
+  latitudeCell,
+  longitudeCell,
+  monthRangeCell,
+  numberCell,
+  textCell,
+  yearCell,
+} from './cells';
+
+export function createPlaceRow(cityIdCell: z.ZodString, localCurrency: string): z.ZodType<Place> {
+  // Turkish sights set their prices for foreign visitors in euros.
+  const currency = localCurrency === 'TRY' ? 'EUR' : localCurrency;
+  return z
+    .object({
+      id: placeIdSchema,
+      cityId: cityIdCell,
+      kind: placeKindSchema,
+      name: textCell,
+      nameKo: koreanCell,
+      lat: latitudeCell,
+      lon: longitudeCell,
+      importance: integerCell.min(1).max(5),
+      minutes: integerCell.min(5).max(720),
+      hours: createOptionalCell(
+        textCell.regex(OPENING_HOURS_PATTERN, 'must look like "Tu-Su 09:00-18:00"'),
+      ),
+      openMonths: createOptionalCell(monthRangeCell),
+      admission: createOptionalCell(numberCell.transform(amount => ({ amount, currency }))),
+      priceYear: createOptionalCell(yearCell),
+      bookAhead: createOptionalCell(z.enum(['recommended', 'required'])),
+      note: createOptionalCell(textCell),
+      noteKo: createOptionalCell(koreanCell),
+      source: textCell,
+    })
+    .transform(({ minutes, ...place }) => ({
+      ...place,
+      category: getPlaceCategory(place.kind),
+      durationMin: minutes,
+    }));
+}
+
+export function createLodgingRow(cityIdCell: z.ZodString) {
+  return z.object({
+    cityId: cityIdCell,
+    name: textCell,
+    kind: z.enum(['hostel', 'hotel', 'apartment']),
+    stars: createOptionalCell(integerCell.min(1).max(5)),
+    priceLevel: z.enum(['budget', 'midrange', 'upscale', 'luxury']),
+    lat: latitudeCell,
+    lon: longitudeCell,
+    source: textCell,
+  });
+}
+export type Lodging = z.infer<ReturnType<typeof createLodgingRow>>;
+
+export function createTicketRow(cityIdCell: z.ZodString, currency: string) {
+  return z
+    .object({
+      cityId: cityIdCell,
+      kind: z.enum(['single', 'bundle', 'pass', 'cap', 'city_card', 'guest_card', 'airport']),
+      name: textCell,
+      nameKo: textCell,
+      price: numberCell,
+      validity: createOptionalCell(textCell.regex(/^(\d+(min|h|d)|week)$/)),
+      rides: createOptionalCell(integerCell.min(1)),
+      validation: createOptionalCell(z.enum(['stamp', 'tap', 'none'])),
+      note: createOptionalCell(textCell),
+      noteKo: createOptionalCell(koreanCell),
+      priceYear: yearCell,
+      source: textCell,
+    })
+    .transform(ticket => ({ ...ticket, currency }));
+}
+export type Ticket = z.infer<ReturnType<typeof createTicketRow>>;

@@ -1,0 +1,71 @@
+import { travelModeSchema } from '@duru/core/api/legs';
+import { LIMITS } from '@duru/core/limits';
+import { currencySchema, httpsUrlSchema, slugSchema } from '@duru/core/schemas';
+import { seasonSchema } from '@duru/core/time/dates';
+import { nightsSchema } from '@duru/core/trip/stop';
+import { tripTypeSchema } from '@duru/core/trip/trip';
+import { z } from 'zod';
+
+import {
+  createListCell,
+  createOptionalCell,
+  flagCell,
+  integerCell,
+  koreanCell,
+  monthRangeCell,
+  numberCell,
+  textCell,
+  yearCell,
+} from './cells';
+
+export const operatorRow = z.object({
+  id: slugSchema,
+  name: textCell,
+  url: createOptionalCell(httpsUrlSchema),
+  /** Zero when tickets are bought on the day. */
+  bookingWindowDays: integerCell,
+});
+export type Operator = z.infer<typeof operatorRow>;
+
+export function createConnectionRow(cityIdCell: z.ZodString, operatorIdCell: z.ZodString) {
+  return z.object({
+    from: cityIdCell,
+    to: cityIdCell,
+    mode: travelModeSchema,
+    operator: operatorIdCell,
+    minutes: integerCell.positive(),
+    advanceFare: numberCell,
+    walkUpFare: numberCell,
+    currency: currencySchema,
+    passes: createListCell(z.enum(['eurail', 'swiss', 'swiss_half'])),
+    passReservationEur: numberCell.default(0),
+    overnight: flagCell,
+    months: createOptionalCell(monthRangeCell),
+    priceYear: yearCell,
+    source: textCell,
+  });
+}
+/** A direct service. It runs in both directions. */
+export type Connection = z.infer<ReturnType<typeof createConnectionRow>>;
+
+function parseStops(text: string) {
+  return text.split('>').map(stop => {
+    const [cityId = '', nights] = stop.split(':');
+    return { cityId, nights: Number(nights) };
+  });
+}
+
+export function createCuratedRouteRow(cityIdCell: z.ZodString) {
+  return z.object({
+    title: textCell,
+    titleKo: koreanCell,
+    season: seasonSchema,
+    tripType: tripTypeSchema,
+    stops: textCell
+      .transform(parseStops)
+      .pipe(
+        z.array(z.object({ cityId: cityIdCell, nights: nightsSchema })).max(LIMITS.stopsPerTrip),
+      ),
+  });
+}
+export type CuratedRoute = z.infer<ReturnType<typeof createCuratedRouteRow>>;

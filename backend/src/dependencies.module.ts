@@ -1,0 +1,32 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+
+import { Catalogue } from './catalogue/catalogue';
+import { Clock } from './clock';
+import { Database } from './database/database';
+import { RECEIPT_VERIFIERS, type ReceiptVerifiers } from './packs/receipt-verifier';
+import { SETTINGS, type Settings } from './settings/settings';
+import { WorkerPool } from './workers/worker-pool';
+
+/** What an entry point hands to the server. */
+export interface ServerDependencies {
+  settings: Settings;
+  catalogue: Catalogue;
+  clock: Clock;
+  receiptVerifiers: ReceiptVerifiers;
+}
+
+/** Makes the handed-in dependencies, the database and the worker pool injectable everywhere. */
+@Module({})
+export class DependenciesModule {
+  static register(dependencies: ServerDependencies): DynamicModule {
+    const providers = [
+      { provide: SETTINGS, useValue: dependencies.settings },
+      { provide: Catalogue, useValue: dependencies.catalogue },
+      { provide: Clock, useValue: dependencies.clock },
+      { provide: RECEIPT_VERIFIERS, useValue: dependencies.receiptVerifiers },
+      { provide: Database, useFactory: () => new Database(dependencies.settings.DATABASE_URL) },
+      WorkerPool,
+    ];
+    return { module: DependenciesModule, global: true, providers, exports: providers };
+  }
+}

@@ -1,0 +1,107 @@
+import { groupBy } from '@duru/core/collections';
+import { isMonthInRange } from '@duru/core/time/month-range';
+import FlatQueue from 'flatqueue';
+import { LRUCache } from 'lru-cache';
+
+import type { Connection } from '../catalogue/travel-rows';
+import { createJourney, type Journey } from './journey';
+import { ROUTING_PROFILES, type RoutingProfile } from './routing-profiles';
+
+export interface RoutingOptions {
+  profile?: RoutingProfile;
+  /** Without a month, only connections that run all year are used. */
+  month?: number | null;
+}
+
+interface Edge {
+  index: number;
+  fromIndex: number;
+  toIndex: number;
+  connection: Connection;
+}
+
+const NO_EDGE = -1;
+const MAX_CACHED_TREES = 3000;
+
+/** Shortest paths over the network of direct connections. */
+export class IntercityRouter {
+  private readonly cityIndexes = new Map<string, number>();
+  private readonly edges: Edge[];
+  private readonly edgesByOrigin: Map<number, Edge[]>;
+  /** For each search, the index of the edge that reaches each city. */
+  private readonly trees = new LRUCache<string, Int32Array>({ max: MAX_CACHED_TREES });
+
+  constructor(connections: readonly Connection[]) {
+    this.edges = connections
+      .flatMap(connection => [
+        connection,
+        { ...connection, from: connection.to, to: connection.from },
+      ])
+      .map((connection, index) => ({
+        index,
+        fromIndex: this.registerCity(connection.from),
+        toIndex: this.registerCity(connection.to),
+        connection,
+      }));
+    this.edgesByOrigin = groupBy(this.edges, edge => edge.fromIndex);
+  }
+
+  /** Returns null when the cities are the same or no path fits `options`. */
+  findJourney(fromCityId: string, toCityId: string, options: RoutingOptions = {}): Journey | null {
+    const fromIndex = this.cityIndexes.get(fromCityId);
+    const toIndex = this.cityIndexes.get(toCityId);
+    if (fromIndex === undefined || toIndex === undefined) {
+      return null;
+    }
+    const tree = this.getTree(fromIndex, options);
+    const connections: Connection[] = [];
+    let edge = this.edges[tree[toIndex] ?? NO_EDGE];
+    while (edge) {
+      connections.unshift(edge.connection);
+      edge = this.edges[tree[edge.fromIndex] ?? NO_EDGE];
+    }
+    return connections.length > 0 ? createJourney(connections) : null;
+  }
+
+  private registerCity(cityId: string): number {
+    const index = this.cityIndexes.get(cityId) ?? this.cityIndexes.size;
+    this.cityIndexes.set(cityId, index);
+    return index;
+  }
+
+  private getTree(
+    originIndex: number,
+    { profile = 'recommended', month = null }: RoutingOptions,
+  ): Int32Array {
+    const key = `${originIndex}/${profile}/${month}`;
+    let tree = this.trees.get(key);
+    if (!tree) {
+      tree = this.buildTree(originIndex, connection => {
+        const isRunning = month ? isMonthInRange(month, connection.months) : !connection.months;
+        return isRunning ? ROUTING_PROFILES[profile](connection) : Infinity;
+      });
+      this.trees.set(key, tree);
+    }
+    return tree;
+  }
+
+  /** Dijkstra's algorithm. */
+  private buildTree(originIndex: number, getCost: (connection: Connection) => number): Int32Array {
+    const tree = new Int32Array(this.cityIndexes.size).fill(NO_EDGE);
+    const costs = new Float64Array(this.cityIndexes.size).fill(Infinity);
+    const queue = new FlatQueue<number>();
+    costs[originIndex] = 0;
+    queue.push(originIndex, 0);
+    for (let cityIndex = queue.pop(); cityIndex !== undefined; cityIndex = queue.pop()) {
+      for (const edge of this.edgesByOrigin.get(cityIndex) ?? []) {
+        const cost = (costs[cityIndex] ?? Infinity) + getCost(edge.connection);
+        if (cost < (costs[edge.toIndex] ?? Infinity)) {
+          costs[edge.toIndex] = cost;
+          tree[edge.toIndex] = edge.index;
+          queue.push(edge.toIndex, cost);
+        }
+      }
+    }
+    return tree;
+  }
+}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+const settingsSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+
+  FREE_DAILY_CAP: z.coerce.number().int().min(0).max(1_000_000_000).default(500),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** The injection token for `Settings`. */
+export const SETTINGS = Symbol('Settings');
+
+/** An empty variable counts as unset, so `.env.example` can be copied as it is. */
+export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
+  const variables = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = settingsSchema.safeParse(Object.fromEntries(variables));
+  if (!result.success) {
+    const causes = result.error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`);
+    throw new Error(`Invalid settings. ${causes.join('; ')}`);
+  }
+  return result.data;
+}

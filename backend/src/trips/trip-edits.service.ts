@@ -1,0 +1,88 @@
+import type { BodyOf, ResponseOf } from '@duru/core/api/endpoint';
+import type { postEdits } from '@duru/core/api/trips';
+import type { Edit } from '@duru/core/edits/edit';
+import { applyEdits } from '@duru/core/edits/reducer';
+import { Injectable } from '@nestjs/common';
+
+import type { Caller } from '../accounts/caller';
+import { Catalogue } from '../catalogue/catalogue';
+import { ApiError } from '../http/api-error';
+import { presentTrip } from './present-trip';
+import { TripEvents } from './trip-events';
+import { TripsRepository } from './trips.repository';
+import { TripsService } from './trips.service';
+
+type EditBatch = BodyOf<typeof postEdits>;
+type BatchResult = ResponseOf<typeof postEdits>;
+
+function selectUnprocessedEdits(edits: Edit[], processedEditIds: string[]): Edit[] {
+  const seenIds = new Set(processedEditIds);
+  return edits.filter(edit => {
+    const isNew = !seenIds.has(edit.id);
+    seenIds.add(edit.id);
+    return isNew;
+  });
+}
+
+@Injectable()
+export class TripEditsService {
+  constructor(
+    private readonly trips: TripsService,
+    private readonly repository: TripsRepository,
+    private readonly events: TripEvents,
+    private readonly catalogue: Catalogue,
+  ) {}
+
+  async applyBatch(caller: Caller, tripId: string, batch: EditBatch): Promise<BatchResult> {
+    const record = await this.trips.getRecord(caller, tripId);
+    const processedEdits = await this.repository.listProcessedEdits(
+      tripId,
+      record.version,
+      batch.edits.map(edit => edit.id),
+    );
+    const processedEditIds = processedEdits.map(({ editId }) => editId);
+    const rejected = processedEdits.flatMap(({ rejection }) => rejection ?? []);
+    const edits = selectUnprocessedEdits(batch.edits, processedEditIds);
+
+    if (edits.length === 0) {
+      return { version: record.version, rejected, trip: presentTrip(record) };
+    }
+    if (batch.version !== record.version) {
+      const message = `version ${batch.version} is stale; the trip is at version ${record.version}`;
+      throw new ApiError('stale_version', message, {
+        trip: presentTrip(record),
+        processedEditIds,
+        rejected,
+      });
+    }
+
+    const context = this.trips.createEditContext();
+    const { trip: content, rejections } = applyEdits(
+      record.content,
+      edits.map(edit => this.fillPlaceFields(edit)),
+      context,
+    );
+    const outcomes = edits.map(({ id }) => ({
+      editId: id,
+      rejection: rejections.find(rejection => rejection.editId === id) ?? null,
+    }));
+    if (!(await this.repository.commitEdits(content, record.version, outcomes, context.now))) {
+      // Another request committed first. The second pass sees its version and cannot get here.
+      return this.applyBatch(caller, tripId, batch);
+    }
+
+    const version = record.version + 1;
+    const trip = presentTrip({ ...record, content, version, updatedAt: context.now.toISOString() });
+    await this.events.publish({ type: 'edited', trip, previousContent: record.content });
+    return { version, rejected: [...rejected, ...rejections] };
+  }
+
+  /** Lets a client add a guide place by `placeId` alone. */
+  private fillPlaceFields(edit: Edit): Edit {
+    if (edit.type !== 'addScheduleItem' || !edit.item.placeId) {
+      return edit;
+    }
+    const place = this.catalogue.findPlace(edit.item.placeId);
+    return place ? { ...edit, item: { lat: place.lat, lon: place.lon, ...edit.item } } : edit;
+  }
+}

@@ -1,0 +1,78 @@
+import type { ResponseOf } from '@duru/core/api/endpoint';
+import type { listTrips } from '@duru/core/api/trips';
+import type { EditContext } from '@duru/core/edits/edit-context';
+import { LIMITS } from '@duru/core/limits';
+import { createTripContent, type NewTrip } from '@duru/core/trip/new-trip';
+import type { Trip } from '@duru/core/trip/trip';
+import { Injectable } from '@nestjs/common';
+
+import type { Caller } from '../accounts/caller';
+import { Catalogue } from '../catalogue/catalogue';
+import { Clock } from '../clock';
+import { ApiError } from '../http/api-error';
+import { presentTrip } from './present-trip';
+import { TripEvents } from './trip-events';
+import { TripsRepository, type TripRecord } from './trips.repository';
+
+@Injectable()
+export class TripsService {
+  constructor(
+    private readonly repository: TripsRepository,
+    private readonly events: TripEvents,
+    private readonly catalogue: Catalogue,
+    private readonly clock: Clock,
+  ) {}
+
+  createEditContext(): EditContext {
+    return { now: this.clock.getNow(), findCity: cityId => this.catalogue.findCity(cityId) };
+  }
+
+  async listTrips({ accountId }: Caller): Promise<ResponseOf<typeof listTrips>> {
+    const [trips, revoked] = await Promise.all([
+      this.repository.listSummaries(accountId),
+      this.repository.listRevocations(accountId),
+    ]);
+    return { trips, revoked };
+  }
+
+  async createTrip(caller: Caller, newTrip: NewTrip): Promise<Trip> {
+    const existingRecord =
+      newTrip.id && (await this.repository.findTrip(newTrip.id, caller.accountId));
+    if (existingRecord) {
+      return presentTrip(existingRecord);
+    }
+    if ((await this.repository.countOwnedTrips(caller.accountId)) >= LIMITS.tripsPerAccount) {
+      throw new ApiError('bad_request', `An account owns at most ${LIMITS.tripsPerAccount} trips`);
+    }
+    const context = this.createEditContext();
+    const content = createTripContent(newTrip, context);
+    await this.repository.insertTrip(content, caller.accountId, context.now);
+    const trip = await this.getTrip(caller, content.id);
+    await this.events.publish({ type: 'created', trip, requestId: newTrip.requestId ?? null });
+    return trip;
+  }
+
+  /** Also the access check for every call about a trip: it answers 404 to a non-member. */
+  async getTrip(caller: Caller, tripId: string): Promise<Trip> {
+    return presentTrip(await this.getRecord(caller, tripId));
+  }
+
+  /** Like `getTrip`, but answers 403 to a member who is not the owner. */
+  async getOwnedTrip(caller: Caller, tripId: string): Promise<Trip> {
+    const trip = await this.getTrip(caller, tripId);
+    if (trip.ownerId !== caller.accountId) {
+      throw new ApiError('owner_only', "Only the trip's owner may make this call");
+    }
+    return trip;
+  }
+
+  async getRecord({ accountId }: Caller, tripId: string): Promise<TripRecord> {
+    const record = await this.repository.findTrip(tripId, accountId);
+    if (record) {
+      return record;
+    }
+    const revocations = await this.repository.listRevocations(accountId);
+    const reason = revocations.find(revocation => revocation.tripId === tripId)?.reason;
+    throw new ApiError(reason ?? 'not_found', `Trip ${tripId} is not available to this account`);
+  }
+}

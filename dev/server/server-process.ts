@@ -1,0 +1,33 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+
+import { resolveBackendPath } from '@duru/backend/paths';
+
+export interface ServerProcess {
+  url: string;
+  process: ChildProcess;
+  stop(signal?: NodeJS.Signals): Promise<void>;
+}
+
+/** Starts the bundle made by `npm run build:dev`, and resolves once it is listening. */
+export async function startServerProcess(
+  environment: NodeJS.ProcessEnv = {},
+): Promise<ServerProcess> {
+  const child = fork(resolveBackendPath('.cache/dev-server/main.js'), {
+    env: { ...process.env, ...environment },
+    execArgv: [],
+  });
+  const exitEvent = once(child, 'exit');
+  const url = await new Promise<string>((resolve, reject) => {
+    child.once('message', resolve);
+    child.once('exit', exitCode => reject(new Error(`server exited with code ${exitCode}`)));
+  });
+  return {
+    url,
+    process: child,
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      await exitEvent;
+    },
+  };
+}
