@@ -1,0 +1,69 @@
+import path from 'node:path';
+
+import { transformAsync } from '@babel/core';
+import react from '@vitejs/plugin-react';
+import type { InlineConfig, Plugin } from 'vite';
+
+// React Native libraries ship their browser code as `.web.*` files.
+const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+
+const WORKLET_SOURCES =
+  /[\\/](mobile[\\/]src|react-native-(reanimated|worklets|gesture-handler|sortables)|@gorhom[\\/]bottom-sheet)[\\/].*\.[jt]sx?$/;
+
+/** Does for the browser what the worklets Babel plugin does under Metro. */
+function createWorkletsPlugin(): Plugin {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: { id: WORKLET_SOURCES, code: /worklet|react-native-reanimated|Gesture/ },
+      async handler(code, id) {
+        const result = await transformAsync(code, {
+          filename: id,
+          babelrc: false,
+          configFile: false,
+          parserOpts: { plugins: ['jsx'] },
+          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+        });
+        return { code: result?.code ?? code, map: null };
+      },
+    },
+  };
+}
+
+/** Runs the real app in a browser, and forwards its API calls to `apiUrl`. */
+export function createPreviewConfig(
+  mode: 'development' | 'production',
+  apiUrl?: string,
+): InlineConfig {
+  const define = { __DEV__: String(mode === 'development'), global: 'globalThis' };
+  const moduleTypes = { '.js': 'jsx' } as const;
+  return {
+    configFile: false,
+    root: path.join(import.meta.dirname, 'preview'),
+    mode,
+    logLevel: 'warn',
+    define,
+    plugins: [react(), createWorkletsPlugin()],
+    resolve: {
+      alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+      extensions: EXTENSIONS,
+    },
+    optimizeDeps: {
+      rolldownOptions: {
+        moduleTypes,
+        resolve: { extensions: EXTENSIONS },
+        transform: { define },
+        plugins: [createWorkletsPlugin()],
+      },
+    },
+    build: {
+      chunkSizeWarningLimit: 6000,
+      reportCompressedSize: false,
+      rolldownOptions: { moduleTypes, checks: { pluginTimings: false } },
+    },
+    server: {
+      host: '127.0.0.1',
+      proxy: apiUrl ? { '^/(v1/|health$)': { target: apiUrl, ws: true } } : undefined,
+    },
+  };
+}

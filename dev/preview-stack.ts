@@ -1,0 +1,29 @@
+import { build, preview } from 'vite';
+
+import { createPreviewConfig } from './preview-config';
+import { createTemporaryDatabase, dropDatabase } from './server/databases';
+import { startServerProcess } from './server/server-process';
+
+export async function buildPreview(): Promise<void> {
+  await build(createPreviewConfig('production'));
+}
+
+/** Serves the built preview with its own server and database, for browser tests and benchmarks. */
+export async function startPreviewStack(environment: NodeJS.ProcessEnv = {}) {
+  const databaseUrl = await createTemporaryDatabase();
+  const api = await startServerProcess({ PORT: '0', DATABASE_URL: databaseUrl, ...environment });
+  const previewServer = await preview({
+    ...createPreviewConfig('production', api.url),
+    preview: { port: 0 },
+  });
+  return {
+    databaseUrl,
+    apiUrl: api.url,
+    appUrl: previewServer.resolvedUrls?.local[0] ?? '',
+    async stop() {
+      await previewServer.close();
+      await api.stop();
+      await dropDatabase(databaseUrl);
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import type { Platform } from '../../mobile/src/platform/platform';
+import { browserLocation } from './browser-location';
+import { browserSecureStorage } from './browser-secure-storage';
+import { browserSharing } from './browser-sharing';
+import BrowserDateTimePicker from './BrowserDateTimePicker';
+import BrowserSkeleton from './BrowserSkeleton';
+
+export function createBrowserPlatform(): Platform {
+  return {
+    // The preview's own server forwards API calls.
+    settings: { apiUrl: location.origin, deviceLocale: navigator.language },
+    secureStorage: browserSecureStorage,
+    location: browserLocation,
+    sharing: browserSharing,
+    DateTimePicker: BrowserDateTimePicker,
+    Skeleton: BrowserSkeleton,
+  };
+}

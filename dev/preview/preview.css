@@ -1,0 +1,39 @@
+@font-face {
+  font-family: Pretendard-Regular;
+  src: url('pretendard/dist/web/static/woff2/Pretendard-Regular.woff2');
+}
+@font-face {
+  font-family: Pretendard-Bold;
+  src: url('pretendard/dist/web/static/woff2/Pretendard-Bold.woff2');
+}
+@font-face {
+  font-family: Pretendard-Black;
+  src: url('pretendard/dist/web/static/woff2/Pretendard-Black.woff2');
+}
+@font-face {
+  font-family: Ionicons;
+  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: #000;
+}
+
+/* Korean breaks between words, as it does in the app on iOS. */
+body {
+  word-break: keep-all;
+}
+
+#root {
+  display: flex;
+}
+
+input,
+textarea {
+  outline: none;
+}

@@ -1,0 +1,58 @@
+import path from 'node:path';
+
+import { addDays } from '@duru/core/time/dates';
+
+/** Opens Home as `user`, as if this phone had created that account. */
+export async function openApp(page, user) {
+  await page.goto('/health');
+  await page.evaluate(
+    credentials => localStorage.setItem('duru.credentials', JSON.stringify(credentials)),
+    { accountId: user.accountId, token: user.token },
+  );
+  await page.goto('/');
+}
+
+/** Opens `trip` from Home, and then the panel labelled `panelLabel`, if given. */
+export async function openTrip(page, user, trip, panelLabel) {
+  await openApp(page, user);
+  await page.getByTestId(`trip-card-${trip.id}`).click();
+  if (panelLabel) {
+    await page.getByRole('tab', { name: panelLabel, exact: true }).click();
+  }
+}
+
+export async function openTripTool(page, toolLabel) {
+  await page.getByRole('button', { name: /^(Trip tools|여행 도구)$/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: new RegExp(`^${toolLabel}`) })
+    .click();
+}
+
+/** The drawer's content scrolls only when it is fully open. */
+export async function expandDrawer(page) {
+  await page.getByRole('button', { name: /Expand the panel|패널 펼치기/ }).click();
+  await page.getByRole('button', { name: /Show more of the map|지도 넓게 보기/ }).waitFor();
+}
+
+export async function fillDateTimeField(page, label, value) {
+  await page.getByRole('button', { name: new RegExp(`^${label}: `) }).click();
+  await page.getByTestId('picker-input').fill(value);
+  await page.getByTestId('picker-done').click();
+}
+
+/** Browser tests run on the real clock, so their dates are relative. */
+export function getFutureDate(dayCount) {
+  return addDays(new Date().toISOString().slice(0, 10), dayCount);
+}
+
+/** Saves a picture when SCREENSHOT_DIRECTORY is set. */
+export async function captureScreen(page, name) {
+  if (process.env.SCREENSHOT_DIRECTORY) {
+    await page.evaluate(() => document.fonts.ready);
+    await page.screenshot({
+      path: path.join(process.env.SCREENSHOT_DIRECTORY, `${name}.png`),
+      animations: 'disabled',
+    });
+  }
+}

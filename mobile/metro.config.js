@@ -1,0 +1,8 @@
+const path = require('node:path');
+
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+// `core/` and the hoisted `node_modules` are outside this package.
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [path.resolve(__dirname, '..')],
+});

@@ -1,0 +1,88 @@
+import type { Endpoint, RequestOf, ResponseOf } from '@duru/core/api/endpoint';
+import {
+  hashKey,
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseMutationOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { z } from 'zod';
+
+import { useServices, type Services } from '../lib/services';
+
+interface QueryOptions {
+  enabled?: boolean;
+  /** Shows the previous request's data until the new one has loaded. */
+  keepsPreviousData?: boolean;
+}
+
+/** Without `request`, the key matches every query of `endpoint`. */
+export function getQueryKey<E extends Endpoint>(endpoint: E, request?: RequestOf<E>): unknown[] {
+  return request ? [endpoint.path, request] : [endpoint.path];
+}
+
+/** A query whose response is also kept on the phone. The stored copy shows while it revalidates. */
+export function createCachedQuery<E extends Endpoint>(
+  { api, queryClient, responseCache }: Services,
+  endpoint: E,
+  request: RequestOf<E>,
+) {
+  const queryKey = getQueryKey(endpoint, request);
+  const cacheKey = hashKey(queryKey);
+  return {
+    queryKey,
+    queryFn: async (): Promise<ResponseOf<E>> => {
+      const cached = await responseCache.read(
+        cacheKey,
+        endpoint.response as z.ZodType<ResponseOf<E>>,
+      );
+      if (cached && queryClient.getQueryData(queryKey) === undefined) {
+        queryClient.setQueryData(queryKey, cached.data, { updatedAt: 0 });
+      }
+      const response = await api.revalidate(endpoint, request, cached);
+      if (response !== cached) {
+        // A full disk must not hide a response that did arrive.
+        await responseCache.write(cacheKey, response).catch(console.warn);
+      }
+      return response.data;
+    },
+  };
+}
+
+export function useCachedQuery<E extends Endpoint>(
+  endpoint: E,
+  request: RequestOf<E>,
+  { enabled, keepsPreviousData }: QueryOptions = {},
+): UseQueryResult<ResponseOf<E>> {
+  return useQuery({
+    ...createCachedQuery(useServices(), endpoint, request),
+    enabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+export function useApiQuery<E extends Endpoint>(
+  endpoint: E,
+  request: RequestOf<E>,
+  { enabled, keepsPreviousData }: QueryOptions = {},
+): UseQueryResult<ResponseOf<E>> {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: getQueryKey(endpoint, request),
+    queryFn: ({ signal }) => api.call(endpoint, request, signal),
+    enabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}
+
+export function useApiMutation<E extends Endpoint>(
+  endpoint: E,
+  options?: UseMutationOptions<ResponseOf<E>, Error, RequestOf<E>>,
+) {
+  const { api } = useServices();
+  return useMutation({
+    ...options,
+    mutationFn: (request: RequestOf<E>) => api.call(endpoint, request),
+  });
+}

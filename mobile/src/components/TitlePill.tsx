@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, shadows, sizes, spacing } from '../theme/tokens';
+import Text from './Text';
+
+interface TitlePillProps {
+  title: string;
+  subtitle?: string;
+}
+
+/** The title in a map screen's floating header. */
+export default function TitlePill({ title, subtitle }: TitlePillProps) {
+  return (
+    <View style={styles.pill}>
+      <Text variant="strong" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flex: 1,
+    minHeight: sizes.searchPill,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+});

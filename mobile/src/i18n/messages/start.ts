@@ -1,0 +1,18 @@
+import { defineMessages } from '../define-messages';
+
+export default defineMessages({
+  en: {
+    name: 'Duru',
+    tagline: 'All around Europe,\nfrom one line.',
+    summary: 'Routes, a cost in won, bookings in order and days you can really walk.',
+    start: 'Start without signing in',
+    privacy: 'Nothing to fill in. Your first route and estimate are free.',
+  },
+  ko: {
+    name: '두루',
+    tagline: '한 줄이면,\n유럽을 두루.',
+    summary: '루트부터 원화 견적, 예약 순서, 걸어 다닐 하루 일정까지.',
+    start: '로그인 없이 시작하기',
+    privacy: '가입 절차가 없어요. 첫 루트와 견적은 무료예요.',
+  },
+});

@@ -1,0 +1,3 @@
+export { default as common } from './messages/common';
+export { default as start } from './messages/start';
+export { default as trip } from './messages/trip';

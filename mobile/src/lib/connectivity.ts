@@ -1,0 +1,26 @@
+import { getHealth } from '@duru/core/api/health';
+import NetInfo from '@react-native-community/netinfo';
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+
+/** Feeds NetInfo into `onlineManager`. Returns a function that stops watching. */
+export function watchConnectivity(apiUrl: string): () => void {
+  // Left alone, NetInfo probes a Google host on iOS.
+  NetInfo.configure({
+    reachabilityUrl: apiUrl + getHealth.path,
+    reachabilityTest: response => Promise.resolve(response.status === 200),
+    useNativeReachability: false,
+  });
+  // Null means unknown, which is not offline.
+  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    onlineManager.setOnline(isConnected !== false && isInternetReachable !== false);
+  });
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
+}
+
+function subscribeToOnlineState(onChange: () => void): () => void {
+  return onlineManager.subscribe(onChange);
+}

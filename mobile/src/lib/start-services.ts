@@ -1,0 +1,58 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { loadLanguage } from '../i18n/language';
+import { watchConnectivity } from './connectivity';
+import type { Services } from './services';
+
+async function loadStoredState({ platform, session, storage, tripStore }: Services): Promise<void> {
+  const [credentials] = await Promise.all([
+    platform.secureStorage.readCredentials(),
+    loadLanguage(storage, platform.settings.deviceLocale),
+    tripStore.loadTrips(),
+  ]);
+  session.state.setState({ isLoaded: true, credentials });
+}
+
+async function eraseAccountData({
+  queryClient,
+  responseCache,
+  tripStore,
+  tripSync,
+}: Services): Promise<void> {
+  await tripSync.stop();
+  for (const { trip } of tripStore.listEntries()) {
+    tripStore.removeTrip(trip.id);
+  }
+  queryClient.clear();
+  await responseCache.clear();
+}
+
+/** Loads stored state and keeps trips in sync. Returns a function that stops it all. */
+export function startServices(services: Services): () => void {
+  const { platform, session, tripSync } = services;
+  const syncWhenTrue = (isAvailable: boolean) => {
+    if (isAvailable) {
+      tripSync.syncInBackground();
+    }
+  };
+  const appStateSubscription = AppState.addEventListener('change', state => {
+    focusManager.setFocused(state === 'active');
+  });
+  const cleanups = [
+    () => appStateSubscription.remove(),
+    () => void tripSync.stop(),
+    watchConnectivity(platform.settings.apiUrl),
+    onlineManager.subscribe(syncWhenTrue),
+    focusManager.subscribe(syncWhenTrue),
+    session.state.subscribe(({ credentials }, previousState) => {
+      if (credentials) {
+        tripSync.start();
+      } else if (previousState.credentials) {
+        void eraseAccountData(services);
+      }
+    }),
+  ];
+  void loadStoredState(services);
+  return () => cleanups.forEach(cleanUp => cleanUp());
+}

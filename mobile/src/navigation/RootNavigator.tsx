@@ -1,0 +1,39 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useServices } from '../lib/services';
+import StartScreen from '../screens/start/StartScreen';
+import TripScreen from '../screens/trip/TripScreen';
+import { colors } from '../theme/tokens';
+import type { RootParams } from './routes';
+import { renderScreenLayout } from './ScreenErrorBoundary';
+import TabNavigator from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+export default function RootNavigator() {
+  const { isLoaded, credentials } = useStore(useServices().session.state);
+  if (!isLoaded) {
+    return <View style={styles.launch} />;
+  }
+  return (
+    <NavigationContainer theme={DarkTheme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+        {credentials ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Trip" component={TripScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Start" component={StartScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  launch: { flex: 1, backgroundColor: colors.shell },
+});

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import BrowseScreen from '../screens/browse/BrowseScreen';
+import HomeScreen from '../screens/home/HomeScreen';
+import MeScreen from '../screens/me/MeScreen';
+import StudioScreen from '../screens/studio/StudioScreen';
+import TodayScreen from '../screens/today/TodayScreen';
+import type { TabParams } from './routes';
+import { renderScreenLayout } from './ScreenErrorBoundary';
+import TabPill from './TabPill';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export default function TabNavigator() {
+  return (
+    <Tab.Navigator
+      tabBar={props => <TabPill {...props} />}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Studio" component={StudioScreen} />
+      <Tab.Screen name="Browse" component={BrowseScreen} />
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Me" component={MeScreen} />
+    </Tab.Navigator>
+  );
+}

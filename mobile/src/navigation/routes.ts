@@ -1,0 +1,43 @@
+import type { PackKind } from '@duru/core/api/packs';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export const TRIP_PANEL_NAMES = ['route', 'estimate', 'bookings', 'days'] as const;
+export type TripPanelName = (typeof TRIP_PANEL_NAMES)[number];
+
+export type TabParams = {
+  Home: undefined;
+  Studio: undefined;
+  Browse: undefined;
+  Today: undefined;
+  Me: undefined;
+};
+
+export type RootParams = {
+  Start: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Trip: { tripId: string; panel?: TripPanelName; day?: number };
+
+  Assistant: { tripId: string; text?: string };
+  Checklist: { tripId: string };
+  Expenses: { tripId: string };
+  Exports: { tripId: string };
+  Guidebook: { tripId: string };
+  Passes: { tripId: string };
+  Share: { tripId: string };
+  TripCheck: { tripId: string };
+
+  CityGuide: { cityId: string; tripId?: string; day?: number; placeId?: string };
+  DayPreview: { tripId: string; day: number };
+  EditRoute: { tripId: string };
+  Packs: { requiredKind?: PackKind } | undefined;
+};
+
+export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
+
+export function useAppNavigation() {
+  return useNavigation<NativeStackNavigationProp<RootParams>>();
+}

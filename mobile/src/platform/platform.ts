@@ -1,0 +1,56 @@
+import type { Coordinates } from '@duru/core/geo/distance';
+import type { ComponentType } from 'react';
+
+export interface PlatformSettings {
+  apiUrl: string;
+  /** A BCP 47 tag such as `ko-KR`. */
+  deviceLocale: string;
+}
+
+export interface Credentials {
+  accountId: string;
+  token: string;
+}
+
+export interface SecureStorage {
+  readCredentials(): Promise<Credentials | null>;
+  writeCredentials(credentials: Credentials): Promise<void>;
+  deleteCredentials(): Promise<void>;
+}
+
+export interface LocationService {
+  /** Resolves to false when permission is refused. */
+  requestPermission(): Promise<boolean>;
+  /** Returns a function that stops watching. */
+  watchPosition(onPosition: (position: Coordinates) => void): () => void;
+}
+
+export interface Sharing {
+  shareText(text: string): Promise<void>;
+}
+
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  label: string;
+  /** `YYYY-MM-DD` or `HH:MM`, according to `mode`. */
+  value: string;
+  minimumDate?: string;
+  onConfirm: (value: string) => void;
+  onDismiss: () => void;
+}
+
+export interface SkeletonProps {
+  rowCount: number;
+  rowHeight: number;
+}
+
+/** Everything that the app needs from its host. An entry point builds it and hands it to `App`. */
+export interface Platform {
+  settings: PlatformSettings;
+  secureStorage: SecureStorage;
+  location: LocationService;
+  sharing: Sharing;
+  /** Opens when mounted. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  Skeleton: ComponentType<SkeletonProps>;
+}

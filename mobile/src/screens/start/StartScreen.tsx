@@ -1,0 +1,57 @@
+import { createAccount } from '@duru/core/api/accounts';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { useApiMutation } from '../../api/queries';
+import Button from '../../components/Button';
+import Column from '../../components/Column';
+import FocusedStatusBar from '../../components/FocusedStatusBar';
+import Text from '../../components/Text';
+import { showErrorToast } from '../../lib/error-message';
+import { useServices } from '../../lib/services';
+import { colors, spacing } from '../../theme/tokens';
+
+export default function StartScreen() {
+  const { t } = useTranslation('start');
+  const { session } = useServices();
+  const accountCreation = useApiMutation(createAccount, {
+    onSuccess: ({ account, token }) => session.signIn({ accountId: account.id, token }),
+    onError: showErrorToast,
+  });
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      <FocusedStatusBar isOverDark />
+      <ScrollView contentContainerStyle={styles.content}>
+        <Text variant="display" color="onShell" role="heading" isCentered>
+          {t('name')}
+        </Text>
+        <Column>
+          <Text variant="hero" color="onShell" isCentered>
+            {t('tagline')}
+          </Text>
+          <Text variant="lead" color="onShellMuted" isCentered>
+            {t('summary')}
+          </Text>
+        </Column>
+        <Column>
+          <Button
+            variant="onShell"
+            label={t('start')}
+            isLoading={accountCreation.isPending}
+            onPress={() => accountCreation.mutate({})}
+          />
+          <Text variant="caption" color="onShellMuted" isCentered>
+            {t('privacy')}
+          </Text>
+        </Column>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.shell },
+  content: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xxl, padding: spacing.xxl },
+});

@@ -1,0 +1,17 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+const ROOT_DIRECTORY = path.join(import.meta.dirname, '../..');
+
+/** `relativePath` starts at the repository root, and must be inside a git-ignored directory. */
+export function writeGeneratedFile(relativePath: string, content: string | Uint8Array): void {
+  const filePath = path.join(ROOT_DIRECTORY, relativePath);
+  mkdirSync(path.dirname(filePath), { recursive: true });
+  writeFileSync(filePath, content);
+}
+
+/** The compiler checks one string much faster than a large object literal. */
+export function createJsonExpression(value: unknown, typeName: string): string {
+  const literal = JSON.stringify(value).replace(/[\\']/g, '\\$&');
+  return `JSON.parse('${literal}') as ${typeName}`;
+}
