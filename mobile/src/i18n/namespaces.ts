@@ -1,3 +1,4 @@
 export { default as common } from './messages/common';
+export { default as search } from './messages/search';
 export { default as start } from './messages/start';
 export { default as trip } from './messages/trip';

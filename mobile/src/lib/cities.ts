@@ -1,6 +1,7 @@
 import type { City } from '@duru/core/catalogue/city';
 import type { Country } from '@duru/core/catalogue/country';
 import type { EditContext } from '@duru/core/edits/edit-context';
+import { createNameSearch } from '@duru/core/text/name-search';
 
 import { bundledCities, bundledCountries } from '../generated/catalogue';
 
@@ -21,6 +22,13 @@ export function getCity(cityId: string): City {
   }
   return city;
 }
+
+/** By name or alias in either language, or by initial consonants. Best match first. */
+export const searchCities = createNameSearch(CITIES, city => [
+  city.name,
+  city.nameKo,
+  ...city.aliases,
+]);
 
 export function findCountry(code: string): Country | undefined {
   return COUNTRIES.find(country => country.code === code);

@@ -1,4 +1,5 @@
 import type { PackKind } from '@duru/core/api/packs';
+import type { BookingType } from '@duru/core/trip/booking';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -32,6 +33,17 @@ export type RootParams = {
 
   CityGuide: { cityId: string; tripId?: string; day?: number; placeId?: string };
   DayPreview: { tripId: string; day: number };
+  /** Without `bookingId` it adds a booking, and the other fields are the form's initial values. */
+  EditBooking: {
+    tripId: string;
+    bookingId?: string;
+    type?: BookingType;
+    title?: string;
+    startDate?: string;
+    endDate?: string;
+  };
+  /** Without `itemId` it adds the user's own place to `day`, or else to Unscheduled. */
+  EditItem: { tripId: string; itemId?: string; day?: number };
   EditRoute: { tripId: string };
   Packs: { requiredKind?: PackKind } | undefined;
 };
