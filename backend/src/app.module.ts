@@ -6,6 +6,7 @@ import { HealthModule } from './health/health.module';
 import { LegsModule } from './legs/legs.module';
 import { PacksModule } from './packs/packs.module';
 import { RatesModule } from './rates/rates.module';
+import { TransitModule } from './transit/transit.module';
 import { TripsModule } from './trips/trips.module';
 import { EntitlementsModule } from './entitlements/entitlements.module';
 
@@ -18,6 +19,7 @@ import { EntitlementsModule } from './entitlements/entitlements.module';
     LegsModule,
     PacksModule,
     RatesModule,
+    TransitModule,
     TripsModule,
   ],
 })
