@@ -5,6 +5,7 @@ import { CatalogueModule } from './catalogue/catalogue.module';
 import { HealthModule } from './health/health.module';
 import { LegsModule } from './legs/legs.module';
 import { PacksModule } from './packs/packs.module';
+import { PlansModule } from './plans/plans.module';
 import { RatesModule } from './rates/rates.module';
 import { TransitModule } from './transit/transit.module';
 import { TripsModule } from './trips/trips.module';
@@ -18,6 +19,7 @@ import { EntitlementsModule } from './entitlements/entitlements.module';
     HealthModule,
     LegsModule,
     PacksModule,
+    PlansModule,
     RatesModule,
     TransitModule,
     TripsModule,

@@ -20,7 +20,7 @@ export type TabParams = {
 export type RootParams = {
   Start: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Trip: { tripId: string; panel?: TripPanelName; day?: number };
+  Trip: { tripId: string; panel?: TripPanelName; day?: number; month?: number };
 
   Assistant: { tripId: string; text?: string };
   Checklist: { tripId: string };
@@ -45,6 +45,7 @@ export type RootParams = {
   /** Without `itemId` it adds the user's own place to `day`, or else to Unscheduled. */
   EditItem: { tripId: string; itemId?: string; day?: number };
   EditRoute: { tripId: string };
+  RouteResults: { text: string };
   Packs: { requiredKind?: PackKind } | undefined;
 };
 

@@ -1,0 +1,73 @@
+import type { PlanSource } from '@duru/core/api/suggestions';
+import { seasonSchema, type Season } from '@duru/core/time/dates';
+import { tripTypeSchema, type TripType } from '@duru/core/trip/trip';
+
+import type { CityGraph } from './city-graph';
+import type { Plan } from './plan';
+
+const SEASONS = [null, ...seasonSchema.options];
+const TRIP_TYPES = [null, ...tripTypeSchema.options];
+
+/** Immutable plans in typed arrays: 6 bytes a plan and 3 a stop, and quick to scan in full. */
+export class PlanBlock {
+  readonly planCount: number;
+  private readonly stopOffsets: Uint32Array;
+  private readonly cityIndexes: Uint16Array;
+  private readonly nights: Uint8Array;
+  private readonly seasons: Uint8Array;
+  private readonly tripTypes: Uint8Array;
+
+  /** A plan with a city that has left the catalogue is skipped. */
+  constructor(
+    readonly source: PlanSource,
+    allPlans: readonly Plan[],
+    graph: CityGraph,
+  ) {
+    const plans = allPlans.filter(plan => plan.stops.every(stop => graph.hasCity(stop.cityId)));
+    const stops = plans.flatMap(plan => plan.stops);
+    this.planCount = plans.length;
+    this.cityIndexes = new Uint16Array(stops.map(stop => graph.getIndex(stop.cityId)));
+    this.nights = new Uint8Array(stops.map(stop => stop.nights));
+    this.seasons = new Uint8Array(plans.map(plan => SEASONS.indexOf(plan.season)));
+    this.tripTypes = new Uint8Array(plans.map(plan => TRIP_TYPES.indexOf(plan.tripType)));
+    this.stopOffsets = new Uint32Array(plans.length + 1);
+    plans.forEach((plan, planIndex) => {
+      this.stopOffsets[planIndex + 1] = this.getOffset(planIndex) + plan.stops.length;
+    });
+  }
+
+  countStops(planIndex: number): number {
+    return this.getOffset(planIndex + 1) - this.getOffset(planIndex);
+  }
+
+  getCityIndex(planIndex: number, stopIndex: number): number {
+    return this.cityIndexes[this.getOffset(planIndex) + stopIndex] ?? 0;
+  }
+
+  getNights(planIndex: number, stopIndex: number): number {
+    return this.nights[this.getOffset(planIndex) + stopIndex] ?? 0;
+  }
+
+  /** The index of the plan's first stop in the city, or -1. */
+  findStopIndex(planIndex: number, cityIndex: number): number {
+    const stopCount = this.countStops(planIndex);
+    for (let stopIndex = 0; stopIndex < stopCount; stopIndex++) {
+      if (this.getCityIndex(planIndex, stopIndex) === cityIndex) {
+        return stopIndex;
+      }
+    }
+    return -1;
+  }
+
+  getSeason(planIndex: number): Season | null {
+    return SEASONS[this.seasons[planIndex] ?? 0] ?? null;
+  }
+
+  getTripType(planIndex: number): TripType | null {
+    return TRIP_TYPES[this.tripTypes[planIndex] ?? 0] ?? null;
+  }
+
+  private getOffset(planIndex: number): number {
+    return this.stopOffsets[planIndex] ?? 0;
+  }
+}

@@ -1,0 +1,29 @@
+import { Module } from '@nestjs/common';
+
+import { Catalogue } from '../catalogue/catalogue';
+import { IntercityRouter } from '../legs/intercity-router';
+import { LegsModule } from '../legs/legs.module';
+import { TripsModule } from '../trips/trips.module';
+import { CityGraph } from './city-graph';
+import { PlanIndex } from './plan-index';
+import { PlanRecorder } from './plan-recorder';
+import { PlansRepository } from './plans.repository';
+import { SuggestionsController } from './suggestions.controller';
+
+@Module({
+  imports: [LegsModule, TripsModule],
+  controllers: [SuggestionsController],
+  providers: [
+    PlansRepository,
+    PlanIndex,
+    PlanRecorder,
+    {
+      provide: CityGraph,
+      inject: [Catalogue, IntercityRouter],
+      useFactory: (catalogue: Catalogue, router: IntercityRouter) =>
+        new CityGraph(catalogue.tables.cities, router),
+    },
+  ],
+  exports: [CityGraph, PlanIndex, PlansRepository],
+})
+export class PlansModule {}

@@ -1,0 +1,29 @@
+import type { QueryOf } from '@duru/core/api/endpoint';
+import { getSuggestions, type Suggestions } from '@duru/core/api/suggestions';
+import { Controller, Query } from '@nestjs/common';
+
+import { Route } from '../http/route.decorator';
+import { suggestOtherCities } from './also-chose';
+import { CityGraph } from './city-graph';
+import { suggestNextStops } from './next-stops';
+import { PlanIndex } from './plan-index';
+
+@Controller()
+export class SuggestionsController {
+  constructor(
+    private readonly graph: CityGraph,
+    private readonly planIndex: PlanIndex,
+  ) {}
+
+  @Route(getSuggestions)
+  async getSuggestions(
+    @Query({ schema: getSuggestions.query }) query: QueryOf<typeof getSuggestions>,
+  ): Promise<Suggestions> {
+    const route = query.route.map(cityId => this.graph.getIndex(cityId));
+    const blocks = await this.planIndex.listBlocks();
+    return {
+      ...suggestNextStops(blocks, this.graph, route),
+      ...suggestOtherCities(blocks, this.graph, route),
+    };
+  }
+}
