@@ -1,8 +1,12 @@
 import { runMain } from '@duru/backend/run-main';
 
 import { generateCityList } from './city-list';
+import { generateFontAssets } from './font-assets';
+import { generatePhoneSettings } from './phone-settings';
 
 // Derives the app's bundled data from `backend/data` and from installed packages.
 await runMain(() => {
   generateCityList();
+  generateFontAssets();
+  generatePhoneSettings();
 });

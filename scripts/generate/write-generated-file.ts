@@ -3,7 +3,7 @@ import path from 'node:path';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '../..');
 
-/** `relativePath` starts at the repository root, and must be inside a git-ignored directory. */
+/** `relativePath` starts at the repository root, and must be git-ignored. */
 export function writeGeneratedFile(relativePath: string, content: string | Uint8Array): void {
   const filePath = path.join(ROOT_DIRECTORY, relativePath);
   mkdirSync(path.dirname(filePath), { recursive: true });

@@ -1,0 +1,34 @@
+// Replaces the native half of each library. Everything above that line runs as on a phone.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('react-native-config', () => ({ PUBLIC_URL: 'http://127.0.0.1:9' }));
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
+
+jest.mock('react-native-keychain', () => ({
+  ACCESSIBLE: { AFTER_FIRST_UNLOCK: 'AccessibleAfterFirstUnlock' },
+  getGenericPassword: jest.fn(async () => false),
+  setGenericPassword: jest.fn(async (_username, _password, { service }) => ({ service })),
+  resetGenericPassword: jest.fn(async () => true),
+}));
+
+jest.mock('react-native-geolocation-service', () => ({
+  requestAuthorization: jest.fn(),
+  watchPosition: jest.fn(),
+  clearWatch: jest.fn(),
+}));
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'NativeDateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">두루</string>
+</resources>

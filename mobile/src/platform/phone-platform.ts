@@ -1,0 +1,18 @@
+import { phoneLocation } from './phone-location';
+import { phoneSecureStorage } from './phone-secure-storage';
+import { readPhoneSettings } from './phone-settings';
+import { phoneSharing } from './phone-sharing';
+import PhoneDateTimePicker from './PhoneDateTimePicker';
+import PhoneSkeleton from './PhoneSkeleton';
+import type { Platform } from './platform';
+
+export function createPhonePlatform(): Platform {
+  return {
+    settings: readPhoneSettings(),
+    secureStorage: phoneSecureStorage,
+    location: phoneLocation,
+    sharing: phoneSharing,
+    DateTimePicker: PhoneDateTimePicker,
+    Skeleton: PhoneSkeleton,
+  };
+}

@@ -1,0 +1,13 @@
+import Config from 'react-native-config';
+
+import type { PlatformSettings } from './platform';
+
+export function readPhoneSettings(): PlatformSettings {
+  if (!Config.PUBLIC_URL) {
+    throw new Error('PUBLIC_URL is missing from this build; run `npm run generate` and rebuild');
+  }
+  return {
+    apiUrl: Config.PUBLIC_URL,
+    deviceLocale: Intl.DateTimeFormat().resolvedOptions().locale,
+  };
+}
