@@ -14,5 +14,6 @@ export function createBrowserPlatform(): Platform {
     sharing: browserSharing,
     DateTimePicker: BrowserDateTimePicker,
     Skeleton: BrowserSkeleton,
+    NativeMap: null,
   };
 }

@@ -1,12 +1,14 @@
 import { runMain } from '@duru/backend/run-main';
 
 import { generateCityList } from './city-list';
+import { generateMapGeometry } from './map-geometry';
 import { generateFontAssets } from './font-assets';
 import { generatePhoneSettings } from './phone-settings';
 
 // Derives the app's bundled data from `backend/data` and from installed packages.
 await runMain(() => {
   generateCityList();
+  generateMapGeometry();
   generateFontAssets();
   generatePhoneSettings();
 });

@@ -14,5 +14,6 @@ export function createPhonePlatform(): Platform {
     sharing: phoneSharing,
     DateTimePicker: PhoneDateTimePicker,
     Skeleton: PhoneSkeleton,
+    NativeMap: null,
   };
 }

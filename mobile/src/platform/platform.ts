@@ -1,6 +1,8 @@
 import type { Coordinates } from '@duru/core/geo/distance';
 import type { ComponentType } from 'react';
 
+import type { MapRendererProps } from '../components/map/map-types';
+
 export interface PlatformSettings {
   apiUrl: string;
   /** A BCP 47 tag such as `ko-KR`. */
@@ -53,4 +55,6 @@ export interface Platform {
   /** Opens when mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Skeleton: ComponentType<SkeletonProps>;
+  /** The map shown while online. Null where there is none: the vector map then always shows. */
+  NativeMap: ComponentType<MapRendererProps> | null;
 }

@@ -33,6 +33,25 @@ export const colors = {
 } as const;
 export type ColorName = keyof typeof colors;
 
+export const mapColors = {
+  water: '#05080D',
+  land: '#1F2226',
+  border: '#484D55',
+  grid: '#383C43',
+  district: '#33363C',
+  park: '#21402F',
+  ring: '#484D55',
+  road: '#30343A',
+  network: '#7B828D',
+  station: '#7B828D',
+  dot: '#7B828D',
+  annotation: '#A0A6B0',
+  route: '#7DB1FF',
+  transit: '#FFFFFF',
+  walk: '#FFFFFF',
+  userHalo: 'rgba(59, 130, 246, 0.3)',
+} as const;
+
 export const tones = {
   neutral: { foreground: 'body', background: 'hairline' },
   accent: { foreground: 'accent', background: 'accentTint' },

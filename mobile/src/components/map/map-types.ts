@@ -1,26 +1,13 @@
-import type { PlaceCategory } from '@duru/core/catalogue/place';
 import type { Coordinates } from '@duru/core/geo/distance';
+import type { Camera } from '@duru/core/map/camera';
+import type { Flight } from '@duru/core/map/flight';
+import type { MapLine, MapMarker } from '@duru/core/map/map-content';
+import type { MapSymbol } from '@duru/core/map/symbols';
+import type { Ref } from 'react';
 
-export interface MapMarker extends Coordinates {
-  id: string;
-  /** Drawn beside the marker where there is room, and always read by screen readers. */
-  label: string;
-  /** Markers of kind `city` or a place category are clustered; the others always show. */
-  kind: 'numbered' | 'lodging' | 'city' | PlaceCategory;
-  /** The text inside a `numbered` marker. */
-  badge?: string;
-  /** A higher priority wins when labels collide, and names a cluster. */
-  priority?: number;
-  isSelected?: boolean;
-}
+import type { MapInsets, Viewport } from './viewport';
 
-export interface MapLine {
-  id: string;
-  kind: 'route' | 'transit' | 'walk';
-  points: Coordinates[];
-  /** A transit line's own colour. */
-  color?: string;
-}
+export type { MapLine, MapMarker };
 
 /** What a screen wants on the map. Memoise it: the map draws again when its parts change. */
 export interface MapContent {
@@ -28,6 +15,8 @@ export interface MapContent {
   lines?: readonly MapLine[];
   /** The camera moves to fit these points whenever their coordinates change. */
   focus: readonly Coordinates[];
+  /** Replaces `focus`: the tilted camera flies to each new target. */
+  flight?: Flight;
   /** At city scale, the vector map draws this city's transit lines and landmarks as a backdrop. */
   cityId?: string;
   /** Offers a button that asks for permission and shows "You are here". */
@@ -37,6 +26,23 @@ export interface MapContent {
 }
 
 export interface MapProps extends MapContent {
-  /** The heights that the header and the drawer cover. */
-  insets: { top: number; bottom: number };
+  insets: MapInsets;
+}
+
+export interface MapRendererHandle {
+  /** A `durationMs` of 0 cuts to `camera`. */
+  moveCamera(camera: Camera, durationMs: number): void;
+}
+
+/** The interface that the vector map and the native map both implement. */
+export interface MapRendererProps extends Pick<MapContent, 'markers' | 'cityId' | 'onMapPress'> {
+  ref: Ref<MapRendererHandle>;
+  viewport: Viewport;
+  /** The last camera given to `onCameraChange`. A renderer starts from it, and draws for it. */
+  camera: Camera;
+  lines: readonly MapLine[];
+  userPosition: Coordinates | null;
+  areMarkersPressable: boolean;
+  onCameraChange: (camera: Camera) => void;
+  onSymbolPress: (symbol: MapSymbol) => void;
 }

@@ -1,0 +1,73 @@
+import type { Annotation } from './annotations';
+import { clusterMarkers } from './clusters';
+import type { MapMarker } from './map-content';
+import { projectCoordinates, type Box, type Point } from './projection';
+import { SymbolPlacer } from './symbol-placer';
+import type { MapSymbol } from './symbols';
+
+interface LayoutOptions {
+  annotations?: readonly Annotation[];
+  /** In world points. Without it the layout covers the world, so panning never changes it. */
+  bounds?: Box;
+  pinRadius?: number;
+}
+
+export interface SymbolLayout {
+  /** Most important first. */
+  symbols: MapSymbol[];
+  /** The world points of the markers that have no symbol of their own. */
+  dots: Point[];
+}
+
+/** This many markers of the highest priority need only enough room to be tapped. */
+const PROMINENT_MARKER_COUNT = 40;
+const TAP_CLEARANCE = 15;
+const ORDINARY_CLEARANCE = 52;
+const CLUSTER_CLEARANCE = 26;
+
+function isPin({ kind, isSelected }: MapMarker): boolean {
+  return kind === 'numbered' || kind === 'lodging' || isSelected === true;
+}
+
+/** Decides what shows at `zoom`, so that no symbol or label covers another. */
+export function layOutSymbols(
+  markers: readonly MapMarker[],
+  zoom: number,
+  { annotations = [], bounds, pinRadius }: LayoutOptions = {},
+): SymbolLayout {
+  const placer = new SymbolPlacer(zoom, bounds);
+  const placeAnnotations = (kind: Annotation['kind']) =>
+    annotations
+      .filter(annotation => annotation.kind === kind)
+      .forEach(annotation => placer.placeAnnotation(annotation));
+  const unplacedMarkers: MapMarker[] = [];
+  const placeNamedMarkers = (candidates: MapMarker[], clearance: number) => {
+    for (const marker of candidates) {
+      if (!placer.placeNamedMarker(marker, clearance)) {
+        unplacedMarkers.push(marker);
+      }
+    }
+  };
+
+  const sortedMarkers = [...markers].sort(
+    (first, second) =>
+      Number(second.isSelected ?? false) - Number(first.isSelected ?? false) ||
+      (second.priority ?? 0) - (first.priority ?? 0),
+  );
+  const clusterableMarkers = sortedMarkers.filter(marker => !isPin(marker));
+  placer.placePins(sortedMarkers.filter(isPin), pinRadius);
+  placeNamedMarkers(clusterableMarkers.slice(0, PROMINENT_MARKER_COUNT), TAP_CLEARANCE);
+  placeAnnotations('area');
+  placeNamedMarkers(clusterableMarkers.slice(PROMINENT_MARKER_COUNT), ORDINARY_CLEARANCE);
+
+  const dots: Point[] = [];
+  for (const group of clusterMarkers(unplacedMarkers, zoom)) {
+    const isCluster = group.length > 1;
+    const isPlaced = placer.placeGroup(group, isCluster ? CLUSTER_CLEARANCE : TAP_CLEARANCE);
+    if (isCluster || !isPlaced) {
+      dots.push(...group.map(projectCoordinates));
+    }
+  }
+  placeAnnotations('landmark');
+  return { symbols: placer.symbols, dots };
+}

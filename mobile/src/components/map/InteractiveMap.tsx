@@ -1,0 +1,62 @@
+import type { MapSymbol } from '@duru/core/map/symbols';
+
+import { useIsOnline } from '../../lib/connectivity';
+import { usePlatform } from '../../lib/services';
+import type { MapContent, MapLine } from './map-types';
+import MapControls from './MapControls';
+import ScaleBar from './ScaleBar';
+import { useMapCamera } from './use-map-camera';
+import { useUserPosition } from './use-user-position';
+import VectorMap from './vector/VectorMap';
+import type { Viewport } from './viewport';
+
+const NO_LINES: MapLine[] = [];
+
+interface InteractiveMapProps extends MapContent {
+  viewport: Viewport;
+}
+
+/** Chooses the renderer, and holds what both share: the camera, the buttons and the scale bar. */
+export default function InteractiveMap({ viewport, ...content }: InteractiveMapProps) {
+  const { NativeMap } = usePlatform();
+  const isOnline = useIsOnline();
+  const Renderer = NativeMap && isOnline ? NativeMap : VectorMap;
+  const { rendererRef, camera, setCamera, zoomBy, zoomToCluster, showPosition } = useMapCamera(
+    content,
+    viewport,
+  );
+  const { userPosition, locateUser } = useUserPosition(showPosition);
+
+  function handleSymbolPress(symbol: MapSymbol) {
+    if (symbol.kind === 'cluster') {
+      zoomToCluster(symbol.markers);
+    } else {
+      content.onMarkerPress?.(symbol.id);
+    }
+  }
+
+  return (
+    <>
+      <Renderer
+        ref={rendererRef}
+        viewport={viewport}
+        camera={camera}
+        markers={content.markers}
+        lines={content.lines ?? NO_LINES}
+        cityId={content.cityId}
+        userPosition={userPosition}
+        areMarkersPressable={content.onMarkerPress !== undefined}
+        onCameraChange={setCamera}
+        onSymbolPress={handleSymbolPress}
+        onMapPress={content.onMapPress}
+      />
+      <ScaleBar camera={camera} bottomInset={viewport.insets.bottom} />
+      <MapControls
+        zoom={camera.zoom}
+        bottomInset={viewport.insets.bottom}
+        onZoom={zoomBy}
+        onLocate={content.canLocateUser ? () => void locateUser() : undefined}
+      />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { Camera } from '@duru/core/map/camera';
+import { computeScaleBar } from '@duru/core/map/scale-bar';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, sizes, spacing } from '../../theme/tokens';
+import Text from '../Text';
+
+interface ScaleBarProps {
+  camera: Camera;
+  bottomInset: number;
+}
+
+/** It sits beside the buttons: the native map's logo takes the other corner. */
+export default function ScaleBar({ camera, bottomInset }: ScaleBarProps) {
+  const { width, label } = computeScaleBar(camera);
+  return (
+    <View testID="map-scale" style={[styles.scale, { bottom: bottomInset + spacing.md }]}>
+      <Text variant="caption" color="onShellMuted" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+      <View style={[styles.bar, { width }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scale: {
+    position: 'absolute',
+    right: sizes.touchTarget + spacing.xl,
+    alignItems: 'flex-end',
+    pointerEvents: 'none',
+  },
+  bar: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: colors.onShellMuted },
+});

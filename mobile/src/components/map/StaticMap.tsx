@@ -1,0 +1,23 @@
+import type { StaticScene } from '@duru/core/map/static-scene';
+import Svg from 'react-native-svg';
+
+import ShapePaths from './ShapePaths';
+import SymbolView from './SymbolView';
+
+interface StaticMapProps {
+  scene: StaticScene;
+}
+
+/** Draws `scene` from the top left corner of its parent. */
+export default function StaticMap({ scene }: StaticMapProps) {
+  return (
+    <>
+      <Svg width={scene.width} height={scene.height}>
+        <ShapePaths shapes={scene.shapes} />
+      </Svg>
+      {scene.symbols.map(symbol => (
+        <SymbolView key={symbol.id} symbol={symbol} x={symbol.x} y={symbol.y} />
+      ))}
+    </>
+  );
+}

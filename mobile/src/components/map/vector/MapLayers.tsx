@@ -1,0 +1,139 @@
+import { projectToOffset, type Camera } from '@duru/core/map/camera';
+import { createCanvas } from '@duru/core/map/canvas';
+import type { CityBackdrop } from '@duru/core/map/map-content';
+import {
+  containsPoint,
+  createBox,
+  getWorldSize,
+  projectCoordinates,
+  type Point,
+} from '@duru/core/map/projection';
+import type { SymbolLayout } from '@duru/core/map/symbol-layout';
+import type { MapSymbol } from '@duru/core/map/symbols';
+import { Fragment, memo, useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+
+import type { MapRendererProps } from '../map-types';
+import { getAccessibleName } from '../symbol-appearance';
+import SymbolView from '../SymbolView';
+import UserPositionDot, { USER_DOT_RADIUS } from '../UserPositionDot';
+import Billboard, { BILLBOARD_RADIUS } from './Billboard';
+import GroundImage from './GroundImage';
+import GroundPlane from './GroundPlane';
+import { OVERSCAN } from './use-live-camera';
+
+/** A tilted camera sees this many times further. */
+const TILTED_MAGNIFICATION = 2;
+const ORIGIN_SPACING = 4096;
+
+interface MapLayersProps extends Pick<
+  MapRendererProps,
+  'viewport' | 'camera' | 'lines' | 'userPosition' | 'areMarkersPressable'
+> {
+  liveCamera: SharedValue<Camera>;
+  layout: SymbolLayout;
+  backdrop: CityBackdrop | undefined;
+  onActivateSymbol: (symbolId: string) => void;
+}
+
+/** A point near `camera` that rarely changes, so that symbols keep their positions on a pan. */
+function getPlaneOrigin({ x, y, zoom }: Camera): Point {
+  const spacing = ORIGIN_SPACING / getWorldSize(zoom);
+  return { x: Math.round(x / spacing) * spacing, y: Math.round(y / spacing) * spacing };
+}
+
+/** The ground and its symbols, drawn around `camera` and moved by `liveCamera`. */
+export default memo(function MapLayers({
+  viewport,
+  camera,
+  liveCamera,
+  layout,
+  lines,
+  backdrop,
+  userPosition,
+  areMarkersPressable,
+  onActivateSymbol,
+}: MapLayersProps) {
+  const { t } = useTranslation('map');
+  const isTilted = camera.pitch > 0;
+  const magnification = isTilted ? TILTED_MAGNIFICATION : 1;
+  const canvas = useMemo(
+    () =>
+      createCanvas(camera, {
+        width: (viewport.width + 2 * OVERSCAN) * magnification,
+        height: (viewport.center.y + OVERSCAN) * 2 * magnification,
+      }),
+    [camera, magnification, viewport],
+  );
+  const origin = getPlaneOrigin(camera);
+  const visibleBox = createBox({ x: 0, y: 0 }, viewport.width, viewport.visibleHeight);
+
+  const projectToPlane = ({ x, y }: Point) => ({
+    x: viewport.width / 2 + (x - origin.x) * canvas.worldSize,
+    y: viewport.height / 2 + (y - origin.y) * canvas.worldSize,
+  });
+
+  // On a flat map, overlays ride on the ground plane, so a pan animates one view in all.
+  const renderOverlay = (key: string, point: Point, render: (position: Point) => ReactNode) =>
+    isTilted ? (
+      <Billboard key={key} camera={liveCamera} point={point}>
+        {render({ x: BILLBOARD_RADIUS, y: BILLBOARD_RADIUS })}
+      </Billboard>
+    ) : (
+      <Fragment key={key}>{render(projectToPlane(point))}</Fragment>
+    );
+
+  function renderSymbol(symbol: MapSymbol) {
+    const offset = projectToOffset(camera, symbol.point);
+    const isAccessible = symbol.markers.length > 0 && offset && containsPoint(visibleBox, offset);
+    return renderOverlay(symbol.id, symbol.point, position => (
+      <SymbolView
+        {...position}
+        symbol={symbol}
+        accessibleName={isAccessible ? getAccessibleName(symbol, t) : undefined}
+        onActivate={areMarkersPressable || symbol.kind === 'cluster' ? onActivateSymbol : undefined}
+      />
+    ));
+  }
+
+  const overlays = (
+    <>
+      {layout.symbols.filter(({ point }) => containsPoint(canvas.bounds, point)).map(renderSymbol)}
+      {userPosition &&
+        renderOverlay('user', projectCoordinates(userPosition), ({ x, y }) => (
+          <UserPositionDot style={[styles.userPosition, { left: x, top: y }]} />
+        ))}
+    </>
+  );
+
+  return (
+    <>
+      {/* On iOS, a tilted view cuts through its siblings unless it has a parent of its own. */}
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        {/* Remounting applies a new drawing and its transform in the same frame. */}
+        <GroundPlane
+          key={[camera.zoom, origin.x, origin.y].join()}
+          camera={liveCamera}
+          origin={origin}
+          drawnZoom={camera.zoom}>
+          <GroundImage
+            {...projectToPlane(camera)}
+            canvas={canvas}
+            magnification={magnification}
+            backdrop={backdrop}
+            lines={lines}
+            dots={layout.dots}
+          />
+          {!isTilted && overlays}
+        </GroundPlane>
+      </View>
+      {isTilted && overlays}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  userPosition: { position: 'absolute', margin: -USER_DOT_RADIUS },
+});

@@ -1,0 +1,17 @@
+import { listPlaces } from '@duru/core/api/catalogue';
+import type { CityBackdrop } from '@duru/core/map/map-content';
+import { useMemo } from 'react';
+
+import { useCachedQuery } from '../../../api/queries';
+import { findCity } from '../../../lib/cities';
+
+/** Whatever has loaded or is stored on the phone: the map never waits for it. */
+export function useCityBackdrop(cityId = ''): CityBackdrop | undefined {
+  const city = findCity(cityId);
+  const request = { params: { id: cityId } };
+  const guide = useCachedQuery(listPlaces, request, { enabled: city?.hasGuide === true }).data;
+  return useMemo(
+    () => city && { center: city, landmarks: guide?.places ?? [], transitLines: [] },
+    [city, guide],
+  );
+}
