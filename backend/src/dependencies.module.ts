@@ -3,6 +3,8 @@ import { Module, type DynamicModule } from '@nestjs/common';
 import { Catalogue } from './catalogue/catalogue';
 import { Clock } from './clock';
 import { Database } from './database/database';
+import { FlightProvider } from './flights/flight-provider';
+import { LodgingProvider } from './lodgings/lodging-provider';
 import { RECEIPT_VERIFIERS, type ReceiptVerifiers } from './packs/receipt-verifier';
 import { SETTINGS, type Settings } from './settings/settings';
 import { WorkerPool } from './workers/worker-pool';
@@ -12,6 +14,8 @@ export interface ServerDependencies {
   settings: Settings;
   catalogue: Catalogue;
   clock: Clock;
+  flightProvider: FlightProvider;
+  lodgingProvider: LodgingProvider;
   receiptVerifiers: ReceiptVerifiers;
 }
 
@@ -23,6 +27,8 @@ export class DependenciesModule {
       { provide: SETTINGS, useValue: dependencies.settings },
       { provide: Catalogue, useValue: dependencies.catalogue },
       { provide: Clock, useValue: dependencies.clock },
+      { provide: FlightProvider, useValue: dependencies.flightProvider },
+      { provide: LodgingProvider, useValue: dependencies.lodgingProvider },
       { provide: RECEIPT_VERIFIERS, useValue: dependencies.receiptVerifiers },
       { provide: Database, useFactory: () => new Database(dependencies.settings.DATABASE_URL) },
       WorkerPool,

@@ -1,6 +1,9 @@
 import { loadCatalogue } from './catalogue/load-catalogue';
 import { systemClock } from './clock';
 import type { ServerDependencies } from './dependencies.module';
+import { createCatalogueFlightProvider } from './flights/catalogue-flight-provider';
+import { loadFlightTimetable } from './flights/flight-timetable';
+import { createCatalogueLodgingProvider } from './lodgings/catalogue-lodging-provider';
 import type { Settings } from './settings/settings';
 
 export function createProductionDependencies(settings: Settings): ServerDependencies {
@@ -9,6 +12,8 @@ export function createProductionDependencies(settings: Settings): ServerDependen
     settings,
     catalogue,
     clock: systemClock,
+    flightProvider: createCatalogueFlightProvider(loadFlightTimetable(catalogue)),
+    lodgingProvider: createCatalogueLodgingProvider(catalogue),
     receiptVerifiers: new Map(),
   };
 }

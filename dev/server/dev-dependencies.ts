@@ -4,6 +4,7 @@ import { createProductionDependencies } from '@duru/backend/production-dependenc
 import { parseSettings } from '@duru/backend/settings/settings';
 
 import { createFakeReceiptVerifier } from './fake-receipt-verifier';
+import { selectProviders } from './select-providers';
 
 const DEV_DEFAULTS = {
   HOST: '127.0.0.1',
@@ -21,6 +22,7 @@ export function createDevDependencies(
   );
   return {
     ...production,
+    ...selectProviders(environment, production),
     clock,
     receiptVerifiers: new Map([
       ...production.receiptVerifiers,

@@ -30,6 +30,8 @@ export class IntercityRouter {
   private readonly edgesByOrigin: Map<number, Edge[]>;
   /** For each search, the index of the edge that reaches each city. */
   private readonly trees = new LRUCache<string, Int32Array>({ max: MAX_CACHED_TREES });
+  /** For each profile and month, the cost of each edge. */
+  private readonly edgeCosts = new Map<string, Float32Array>();
 
   constructor(connections: readonly Connection[]) {
     this.edges = connections
@@ -76,17 +78,27 @@ export class IntercityRouter {
     const key = `${originIndex}/${profile}/${month}`;
     let tree = this.trees.get(key);
     if (!tree) {
-      tree = this.buildTree(originIndex, connection => {
-        const isRunning = month ? isMonthInRange(month, connection.months) : !connection.months;
-        return isRunning ? ROUTING_PROFILES[profile](connection) : Infinity;
-      });
+      tree = this.buildTree(originIndex, this.getEdgeCosts(profile, month));
       this.trees.set(key, tree);
     }
     return tree;
   }
 
+  private getEdgeCosts(profile: RoutingProfile, month: number | null): Float32Array {
+    const key = `${profile}/${month}`;
+    let costs = this.edgeCosts.get(key);
+    if (!costs) {
+      costs = Float32Array.from(this.edges, ({ connection }) => {
+        const isRunning = month ? isMonthInRange(month, connection.months) : !connection.months;
+        return isRunning ? ROUTING_PROFILES[profile](connection) : Infinity;
+      });
+      this.edgeCosts.set(key, costs);
+    }
+    return costs;
+  }
+
   /** Dijkstra's algorithm. */
-  private buildTree(originIndex: number, getCost: (connection: Connection) => number): Int32Array {
+  private buildTree(originIndex: number, edgeCosts: Float32Array): Int32Array {
     const tree = new Int32Array(this.cityIndexes.size).fill(NO_EDGE);
     const costs = new Float64Array(this.cityIndexes.size).fill(Infinity);
     const queue = new FlatQueue<number>();
@@ -94,7 +106,7 @@ export class IntercityRouter {
     queue.push(originIndex, 0);
     for (let cityIndex = queue.pop(); cityIndex !== undefined; cityIndex = queue.pop()) {
       for (const edge of this.edgesByOrigin.get(cityIndex) ?? []) {
-        const cost = (costs[cityIndex] ?? Infinity) + getCost(edge.connection);
+        const cost = (costs[cityIndex] ?? Infinity) + (edgeCosts[edge.index] ?? Infinity);
         if (cost < (costs[edge.toIndex] ?? Infinity)) {
           costs[edge.toIndex] = cost;
           tree[edge.toIndex] = edge.index;

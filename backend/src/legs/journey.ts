@@ -23,6 +23,10 @@ export function getConnectionMinutes({ mode, minutes }: Connection): number {
   return mode === 'flight' ? minutes + AIRPORT_OVERHEAD_MIN : minutes;
 }
 
+export function isNightTrain({ mode, overnight }: Connection): boolean {
+  return mode === 'train' && overnight;
+}
+
 function getChangeMinutes([arriving, departing]: [Connection, Connection]): number {
   return arriving.mode === 'train' && departing.mode === 'train'
     ? RAIL_CHANGE_MIN

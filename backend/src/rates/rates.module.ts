@@ -1,7 +1,12 @@
 import { Module } from '@nestjs/common';
 
 import { RatesController } from './rates.controller';
+import { RatesRepository } from './rates.repository';
 import { RatesService } from './rates.service';
 
-@Module({ controllers: [RatesController], providers: [RatesService], exports: [RatesService] })
+@Module({
+  controllers: [RatesController],
+  providers: [RatesRepository, RatesService],
+  exports: [RatesService],
+})
 export class RatesModule {}

@@ -6,6 +6,7 @@ const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 
+  RATES_FILE: z.string().optional(),
   FREE_DAILY_CAP: z.coerce.number().int().min(0).max(1_000_000_000).default(500),
 });
 

@@ -53,6 +53,13 @@ export const flightOptionSchema = z.object({
 });
 export type FlightOption = z.infer<typeof flightOptionSchema>;
 
+export function getFlightMinutes({
+  outbound,
+  inbound,
+}: Pick<FlightOption, 'outbound' | 'inbound'>): number {
+  return outbound.durationMin + inbound.durationMin;
+}
+
 export const lodgingOptionSchema = z.object({
   name: z.string(),
   kind: z.enum(['hostel', 'hotel', 'apartment']),
@@ -77,6 +84,7 @@ const legSegmentSchema = z.object({
   toCityId: slugSchema,
   mode: travelModeSchema,
   durationMin: z.int(),
+  isOvernight: z.boolean(),
   operatorId: slugSchema,
   operatorName: z.string(),
   url: z.string().nullable(),

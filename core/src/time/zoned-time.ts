@@ -44,3 +44,8 @@ export function shiftZonedTime(zonedTime: string, timeZone: string, dayCount: nu
 export function countMinutesBetween(startAt: string, endAt: string): number {
   return Math.round((Date.parse(endAt) - Date.parse(startAt)) / 60_000);
 }
+
+/** The instant `minuteCount` minutes after `instant`, written in `timeZone`. */
+export function addMinutes(instant: string, minuteCount: number, timeZone: string): string {
+  return toZonedTime(Date.parse(instant) + minuteCount * 60_000, timeZone);
+}

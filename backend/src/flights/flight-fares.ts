@@ -1,0 +1,40 @@
+import { getElement } from '@duru/core/collections';
+import { listDates } from '@duru/core/estimate/departure-dates';
+import { findKoreanHoliday } from '@duru/core/estimate/korean-holidays';
+import { addDays, getMonth, getWeekdayIndex } from '@duru/core/time/dates';
+
+import type { FlightSchedule } from './flight-timetable';
+
+/** January first. -1 is the low fare, 0 the shoulder fare and 1 the peak fare. */
+const MONTH_DEMAND = [-0.3, -0.7, -0.6, -0.2, 0.1, 0.3, 1, 0.9, 0.2, 0, -1, 0];
+/** Monday first. */
+const WEEKDAY_FACTORS = [0.99, 0.96, 0.96, 0.99, 1.04, 1.05, 1.01];
+
+/** Fares rise for flights within this many days of a Korean holiday. */
+const HOLIDAY_RADIUS_DAYS = 2;
+const MAJOR_HOLIDAY_FACTOR = 1.35;
+const MINOR_HOLIDAY_FACTOR = 1.1;
+
+/** Half of the round-trip fare, so that an open-jaw fare is the sum of its two directions. */
+export function computeMonthFareKrw(schedule: FlightSchedule, month: number): number {
+  const { lowFareKrw, shoulderFareKrw, peakFareKrw } = schedule;
+  const demand = getElement(MONTH_DEMAND, month - 1);
+  const spreadKrw = demand > 0 ? peakFareKrw - shoulderFareKrw : shoulderFareKrw - lowFareKrw;
+  return (shoulderFareKrw + demand * spreadKrw) / 2;
+}
+
+function getHolidayFactor(date: string): number {
+  const holidays = listDates(addDays(date, -HOLIDAY_RADIUS_DAYS), 2 * HOLIDAY_RADIUS_DAYS + 1)
+    .map(findKoreanHoliday)
+    .filter(holiday => holiday !== undefined);
+  if (holidays.some(holiday => holiday.isMajor)) {
+    return MAJOR_HOLIDAY_FACTOR;
+  }
+  return holidays.length > 0 ? MINOR_HOLIDAY_FACTOR : 1;
+}
+
+/** Returns a function that prices one direction of any schedule on `date`. */
+export function createFareCalculator(date: string): (schedule: FlightSchedule) => number {
+  const factor = getElement(WEEKDAY_FACTORS, getWeekdayIndex(date)) * getHolidayFactor(date);
+  return schedule => computeMonthFareKrw(schedule, getMonth(date)) * factor;
+}
