@@ -3,6 +3,7 @@ import { Module } from '@nestjs/common';
 import { AccountsModule } from './accounts/accounts.module';
 import { CatalogueModule } from './catalogue/catalogue.module';
 import { EstimatesModule } from './estimates/estimates.module';
+import { DayTripsModule } from './day-trips/day-trips.module';
 import { HealthModule } from './health/health.module';
 import { LegsModule } from './legs/legs.module';
 import { PacksModule } from './packs/packs.module';
@@ -16,6 +17,7 @@ import { EntitlementsModule } from './entitlements/entitlements.module';
   imports: [
     AccountsModule,
     CatalogueModule,
+    DayTripsModule,
     EntitlementsModule,
     EstimatesModule,
     HealthModule,

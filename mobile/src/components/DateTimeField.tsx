@@ -1,15 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useLocale } from '../i18n/use-locale';
 import { usePlatform } from '../lib/services';
-import { spacing } from '../theme/tokens';
-import Field, { type FieldProps } from './Field';
-import Icon from './Icon';
-import IconButton from './IconButton';
-import Text from './Text';
-import Touchable from './Touchable';
+import type { FieldProps } from './Field';
+import PickerField from './PickerField';
 
 interface DateTimeFieldProps extends Omit<FieldProps, 'children'> {
   mode: 'date' | 'time';
@@ -29,39 +24,24 @@ export default function DateTimeField({
   initialValue,
   minimumDate,
   onChange,
-  onClear,
   ...fieldProps
 }: DateTimeFieldProps) {
   const { t } = useTranslation();
   const { formatDateWithYear } = useLocale();
   const { DateTimePicker } = usePlatform();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { label } = fieldProps;
-  const placeholder = t(mode === 'date' ? 'chooseDate' : 'chooseTime');
-  const text = (value && mode === 'date' ? formatDateWithYear(value) : value) ?? placeholder;
 
   return (
-    <Field {...fieldProps}>
-      <Touchable
-        aria-label={`${label}: ${text}`}
-        style={styles.button}
-        onPress={() => setIsPickerOpen(true)}>
-        <Icon
-          name={mode === 'date' ? 'calendar-outline' : 'time-outline'}
-          size={18}
-          color="secondary"
-        />
-        <Text variant="lead" color={value ? 'heading' : 'secondary'}>
-          {text}
-        </Text>
-      </Touchable>
-      {onClear && value !== null && (
-        <IconButton icon="close" label={t('clearField', { label })} onPress={onClear} />
-      )}
+    <PickerField
+      icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
+      valueText={value && mode === 'date' ? formatDateWithYear(value) : value}
+      placeholder={t(mode === 'date' ? 'chooseDate' : 'chooseTime')}
+      onPress={() => setIsPickerOpen(true)}
+      {...fieldProps}>
       {isPickerOpen && (
         <DateTimePicker
           mode={mode}
-          label={label}
+          label={fieldProps.label}
           value={value ?? initialValue}
           minimumDate={minimumDate}
           onDismiss={() => setIsPickerOpen(false)}
@@ -71,17 +51,6 @@ export default function DateTimeField({
           }}
         />
       )}
-    </Field>
+    </PickerField>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    flex: 1,
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-  },
-});

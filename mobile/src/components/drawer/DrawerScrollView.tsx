@@ -1,17 +1,20 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { useBottomInset } from '../../navigation/bottom-inset';
 import { spacing } from '../../theme/tokens';
 
 interface DrawerScrollViewProps {
   children: ReactNode;
+  ref?: Ref<ScrollView>;
 }
 
-export default function DrawerScrollView({ children }: DrawerScrollViewProps) {
+export default function DrawerScrollView({ children, ref }: DrawerScrollViewProps) {
   const paddingBottom = useBottomInset() + spacing.lg;
   return (
     <BottomSheetScrollView
+      ref={ref}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom }}>
       {children}

@@ -1,5 +1,85 @@
-import type { TripPanelProps } from '../trip/trip-panel';
+import { getElement } from '@duru/core/collections';
+import { buildDayRows, type DayRow } from '@duru/core/trip/day-rows';
+import { listTripDays } from '@duru/core/trip/days';
+import { useCallback, useMemo, useRef, useState } from 'react';
 
-export default function DaysPanel(_props: TripPanelProps) {
-  return null;
+import { useAppNavigation } from '../../navigation/routes';
+import { usePanelMapContent, type TripPanelProps } from '../trip/trip-panel';
+import DaySchedule from './DaySchedule';
+import DayStrip, { type DaySelection, type DayStripHandle } from './DayStrip';
+import ItemSheet from './ItemSheet';
+import UnscheduledList from './UnscheduledList';
+import { useDayMapContent } from './use-day-map-content';
+import { useMoveItem } from './use-move-item';
+
+export default function DaysPanel({ trip, day, onDayChange }: TripPanelProps) {
+  const navigation = useAppNavigation();
+  const moveItem = useMoveItem(trip);
+  const stripRef = useRef<DayStripHandle>(null);
+  const [showsUnscheduled, setShowsUnscheduled] = useState(false);
+  const [openItemId, setOpenItemId] = useState<string | null>(null);
+
+  const { id: tripId, startDate, stops, schedule, bookings } = trip;
+  const days = useMemo(() => listTripDays({ startDate, stops }), [startDate, stops]);
+  const tripDay = getElement(days, day - 1);
+  const rows = useMemo(
+    () => buildDayRows({ schedule, bookings }, tripDay),
+    [bookings, schedule, tripDay],
+  );
+  const unscheduledItems = useMemo(() => schedule.filter(item => item.day === null), [schedule]);
+  const openItem = schedule.find(item => item.id === openItemId);
+
+  const openRow = useCallback(
+    ({ entry }: DayRow) => {
+      if (entry.kind === 'item') {
+        setOpenItemId(entry.item.id);
+      } else if (entry.kind !== 'transfer') {
+        navigation.navigate('EditBooking', { tripId, bookingId: entry.booking.id });
+      }
+    },
+    [navigation, tripId],
+  );
+  const mapContent = useDayMapContent(rows, tripDay.stop.cityId, openRow);
+  usePanelMapContent(showsUnscheduled ? null : mapContent);
+
+  const selectTab = (tab: DaySelection) => {
+    setShowsUnscheduled(tab === 'unscheduled');
+    if (tab !== 'unscheduled') {
+      onDayChange(tab);
+    }
+  };
+
+  const dropOnTab = (itemId: string, tab: DaySelection) => {
+    const item = schedule.find(({ id }) => id === itemId);
+    if (item) {
+      moveItem(item, tab === 'unscheduled' ? null : getElement(days, tab - 1));
+    }
+  };
+
+  return (
+    <>
+      <DayStrip
+        ref={stripRef}
+        days={days}
+        selection={showsUnscheduled ? 'unscheduled' : day}
+        unscheduledCount={unscheduledItems.length}
+        onSelect={selectTab}
+      />
+      {showsUnscheduled ? (
+        <UnscheduledList tripId={tripId} items={unscheduledItems} onItemPress={setOpenItemId} />
+      ) : (
+        <DaySchedule
+          tripId={tripId}
+          tripDay={tripDay}
+          rows={rows}
+          stripRef={stripRef}
+          onRowPress={openRow}
+          onDropOnTab={dropOnTab}
+        />
+      )}
+      {openItem && (
+        <ItemSheet trip={trip} days={days} item={openItem} onClose={() => setOpenItemId(null)} />
+      )}
+    </>
+  );
 }

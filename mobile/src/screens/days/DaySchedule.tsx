@@ -1,0 +1,84 @@
+import type { DayRow } from '@duru/core/trip/day-rows';
+import type { TripDay } from '@duru/core/trip/days';
+import { createDropEdit } from '@duru/core/trip/item-moves';
+import type { RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+
+import Button from '../../components/Button';
+import Column from '../../components/Column';
+import DrawerScrollView from '../../components/drawer/DrawerScrollView';
+import Notice from '../../components/Notice';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { useLocale } from '../../i18n/use-locale';
+import { useAppNavigation } from '../../navigation/routes';
+import { showToast } from '../../store/toast-store';
+import { useEditTrip } from '../../store/trip-hooks';
+import DayActions from './DayActions';
+import type { DaySelection, DayStripHandle } from './DayStrip';
+import { describeDayCities } from './describe-day';
+import SortableTimeline from './SortableTimeline';
+
+interface DayScheduleProps {
+  tripId: string;
+  tripDay: TripDay;
+  rows: DayRow[];
+  stripRef: RefObject<DayStripHandle | null>;
+  onRowPress: (row: DayRow) => void;
+  onDropOnTab: (itemId: string, tab: DaySelection) => void;
+}
+
+export default function DaySchedule({ tripId, tripDay, rows, ...timelineProps }: DayScheduleProps) {
+  const { t } = useTranslation('days');
+  const locale = useLocale();
+  const navigation = useAppNavigation();
+  const editTrip = useEditTrip(tripId);
+  const scrollRef = useAnimatedRef<ScrollView>();
+  const { day, date } = tripDay;
+
+  const reorderItem = (itemId: string, droppedRows: DayRow[]) => {
+    const edit = createDropEdit(tripDay, rows, itemId, droppedRows);
+    if (edit) {
+      editTrip([edit]);
+    } else {
+      showToast({ message: t('bookingsKeepTime') });
+    }
+  };
+
+  return (
+    <DrawerScrollView ref={scrollRef}>
+      <View>
+        <Row>
+          <Column gap="none" grows>
+            <Text variant="subtitle" role="heading">
+              {describeDayCities(tripDay, locale)}
+            </Text>
+            {date && <Text>{locale.formatDateWithWeekday(date)}</Text>}
+          </Column>
+          {rows.some(row => row.pinNumber) && (
+            <Button
+              variant="secondary"
+              isCompact
+              icon="play"
+              label={t('preview')}
+              onPress={() => navigation.navigate('DayPreview', { tripId, day })}
+            />
+          )}
+        </Row>
+        <SortableTimeline
+          key={day}
+          rows={rows}
+          scrollRef={scrollRef}
+          onReorder={reorderItem}
+          {...timelineProps}
+        />
+      </View>
+      {!rows.some(row => row.entry.kind === 'item') && (
+        <Notice icon="map-outline" message={t('emptyDay')} />
+      )}
+      <DayActions tripId={tripId} tripDay={tripDay} />
+    </DrawerScrollView>
+  );
+}

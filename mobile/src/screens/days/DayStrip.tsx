@@ -1,0 +1,148 @@
+import type { TripDay } from '@duru/core/trip/days';
+import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
+// React Native's own list does not scroll sideways inside the drawer on Android.
+import { FlatList } from 'react-native-gesture-handler';
+
+import Icon from '../../components/Icon';
+import Text from '../../components/Text';
+import { useLocale } from '../../i18n/use-locale';
+import { spacing } from '../../theme/tokens';
+import DayTab from './DayTab';
+
+const DAY_TAB_WIDTH = 68;
+const UNSCHEDULED_TAB_WIDTH = 48;
+const TAB_GAP = 6;
+const MAX_FONT_SCALE = 1.4;
+
+/** A day number, or the list of items that have no day. */
+export type DaySelection = number | 'unscheduled';
+
+/** Makes the tabs drop targets. Coordinates are relative to the window. */
+export interface DayStripHandle {
+  startDrag(): void;
+  moveDrag(x: number, y: number): void;
+  /** Returns the tab under the last position, unless that is the selected one. */
+  endDrag(): DaySelection | null;
+}
+
+interface DayStripProps {
+  days: readonly TripDay[];
+  selection: DaySelection;
+  unscheduledCount: number;
+  onSelect: (selection: DaySelection) => void;
+  ref?: Ref<DayStripHandle>;
+}
+
+export default function DayStrip({
+  days,
+  selection,
+  unscheduledCount,
+  onSelect,
+  ref,
+}: DayStripProps) {
+  const { t } = useTranslation(['days', 'common']);
+  const { formatDate, getCityName } = useLocale();
+  const tabWidth = DAY_TAB_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const tabPitch = tabWidth + TAB_GAP;
+  const stripRef = useRef<View>(null);
+  const listRef = useRef<FlatList<TripDay>>(null);
+  const scrollOffset = useRef(0);
+  // Null unless an item is being dragged.
+  const [dropFrame, setDropFrame] = useState<LayoutRectangle | null>(null);
+  const [hoveredTab, setHoveredTab] = useState<DaySelection | null>(null);
+
+  const findTabAt = (x: number, y: number): DaySelection | null => {
+    if (!dropFrame || y < dropFrame.y || y > dropFrame.y + dropFrame.height) {
+      return null;
+    }
+    if (x > dropFrame.x + dropFrame.width - UNSCHEDULED_TAB_WIDTH) {
+      return 'unscheduled';
+    }
+    return days[Math.floor((x - dropFrame.x + scrollOffset.current) / tabPitch)]?.day ?? null;
+  };
+
+  useImperativeHandle(ref, () => ({
+    startDrag: () =>
+      stripRef.current?.measureInWindow((x, y, width, height) =>
+        setDropFrame({ x, y, width, height }),
+      ),
+    moveDrag: (x, y) => setHoveredTab(findTabAt(x, y)),
+    endDrag: () => {
+      setDropFrame(null);
+      setHoveredTab(null);
+      return hoveredTab === selection ? null : hoveredTab;
+    },
+  }));
+
+  // Keeps the previous day in view too, so that an item can be dropped on either neighbour.
+  useEffect(() => {
+    if (selection !== 'unscheduled') {
+      listRef.current?.scrollToOffset({ offset: Math.max(0, selection - 2) * tabPitch });
+    }
+  }, [selection, tabPitch]);
+
+  const getTabProps = (tab: DaySelection) => ({
+    isSelected: tab === selection,
+    onPress: () => onSelect(tab),
+    ...(dropFrame && ({ dropState: tab === hoveredTab ? 'hovered' : 'available' } as const)),
+  });
+
+  const renderDay = ({ item: { day, date, stop } }: { item: TripDay }) => {
+    const title = t('common:dayNumber', { day });
+    const detail = date ? formatDate(date) : getCityName(stop.cityId);
+    return (
+      <View style={{ width: tabPitch }}>
+        <DayTab label={`${title}, ${detail}`} width={tabWidth} {...getTabProps(day)}>
+          <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {title}
+          </Text>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {detail}
+          </Text>
+        </DayTab>
+      </View>
+    );
+  };
+
+  return (
+    <View ref={stripRef} collapsable={false} role="radiogroup" style={styles.strip}>
+      <FlatList
+        ref={listRef}
+        horizontal
+        data={days}
+        renderItem={renderDay}
+        keyExtractor={({ day }) => String(day)}
+        getItemLayout={(_days, index) => ({ index, length: tabPitch, offset: tabPitch * index })}
+        initialNumToRender={6}
+        windowSize={3}
+        showsHorizontalScrollIndicator={false}
+        onScroll={({ nativeEvent }) => {
+          scrollOffset.current = nativeEvent.contentOffset.x;
+        }}
+      />
+      <DayTab
+        label={t('unscheduledCount', { count: unscheduledCount })}
+        width={UNSCHEDULED_TAB_WIDTH}
+        {...getTabProps('unscheduled')}>
+        <Icon name="file-tray-outline" size={18} />
+        <Text
+          variant="label"
+          color={unscheduledCount > 0 ? 'accent' : 'secondary'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {unscheduledCount}
+        </Text>
+      </DayTab>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    gap: TAB_GAP,
+    marginHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+});

@@ -1,0 +1,92 @@
+import type { DayRow } from '@duru/core/trip/day-rows';
+import { useCallback, useState, type RefObject } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+
+import Icon from '../../components/Icon';
+import { sizes } from '../../theme/tokens';
+import DayRowView from './DayRowView';
+import type { DaySelection, DayStripHandle } from './DayStrip';
+
+interface SortableTimelineProps {
+  rows: DayRow[];
+  scrollRef: AnimatedRef<ScrollView>;
+  stripRef: RefObject<DayStripHandle | null>;
+  onRowPress: (row: DayRow) => void;
+  onReorder: (itemId: string, droppedRows: DayRow[]) => void;
+  onDropOnTab: (itemId: string, tab: DaySelection) => void;
+}
+
+/** A day's rows. An item is dragged by its handle, within the day or onto the day strip. */
+export default function SortableTimeline({
+  rows,
+  scrollRef,
+  stripRef,
+  onRowPress,
+  onReorder,
+  onDropOnTab,
+}: SortableTimelineProps) {
+  // The grid keeps a dropped order until its data changes, so a refused drop remounts it.
+  const [resetCount, setResetCount] = useState(0);
+  const renderRow = useCallback(
+    ({ item: row }: { item: DayRow }) => (
+      <DayRowView
+        row={row}
+        onPress={onRowPress}
+        itemControl={
+          <Sortable.Handle>
+            <View testID="drag-handle" style={styles.handle}>
+              <Icon name="reorder-two" size={22} color="secondary" />
+            </View>
+          </Sortable.Handle>
+        }
+      />
+    ),
+    [onRowPress],
+  );
+
+  return (
+    <Sortable.Grid
+      key={resetCount}
+      data={rows}
+      renderItem={renderRow}
+      customHandle
+      overDrag="vertical"
+      dragActivationDelay={0}
+      enableActiveItemSnap={false}
+      activeItemScale={1.02}
+      itemEntering={null}
+      itemExiting={null}
+      itemsLayoutTransitionMode="reorder"
+      scrollableRef={scrollRef}
+      autoScrollMaxOverscroll={0}
+      onDragStart={() => stripRef.current?.startDrag()}
+      onDragMove={({ touchData }) =>
+        stripRef.current?.moveDrag(touchData.absoluteX, touchData.absoluteY)
+      }
+      onDragEnd={({ key, data, fromIndex, toIndex }) => {
+        const tab = stripRef.current?.endDrag();
+        if (tab) {
+          onDropOnTab(key, tab);
+        } else if (fromIndex !== toIndex) {
+          onReorder(key, data);
+        }
+      }}
+      onActiveItemDropped={({ indexToKey }) => {
+        if (rows.some((row, index) => row.key !== indexToKey[index])) {
+          setResetCount(count => count + 1);
+        }
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
