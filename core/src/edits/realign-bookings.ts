@@ -1,4 +1,5 @@
 import { getElement } from '../collections';
+import { LIMITS } from '../limits';
 import { addDays, countDaysBetween } from '../time/dates';
 import { getLocalDate, shiftZonedTime } from '../time/zoned-time';
 import { compareBookings, type Booking } from '../trip/booking';
@@ -73,6 +74,18 @@ function computeDisplacement(booking: Booking, oldStays: Stay[], newStays: Stay[
   return { ...displacement, isMismatched: newDate > newStay.checkOutDate };
 }
 
+/** Keeps the nightly price of a stay that is extended or shortened by `addedNights`. */
+function rescalePrice(booking: Booking, addedNights: number): Pick<Booking, 'price' | 'priceKrw'> {
+  const { startAt, endAt, price, priceKrw } = booking;
+  const nights = countDaysBetween(getLocalDate(startAt), getLocalDate(endAt ?? startAt));
+  const factor = nights > 0 ? (nights + addedNights) / nights : 1;
+  const scaleAmount = (amount: number) => Math.min(amount * factor, LIMITS.priceKrw);
+  return {
+    price: price && { ...price, amount: Number(scaleAmount(price.amount).toFixed(2)) },
+    priceKrw: priceKrw && Math.round(scaleAmount(priceKrw)),
+  };
+}
+
 function applyDisplacement(booking: Booking, displacement: Displacement): Booking {
   const { startDays, endDays, isMismatched } = displacement;
   if (booking.status === 'cancelled' || (startDays === 0 && endDays === 0 && !isMismatched)) {
@@ -86,7 +99,13 @@ function applyDisplacement(booking: Booking, displacement: Displacement): Bookin
   if (booking.status === 'booked' || endsBeforeStart) {
     return { ...booking, needsReview: true };
   }
-  return { ...booking, startAt, endAt, needsReview: booking.needsReview || isMismatched };
+  return {
+    ...booking,
+    ...rescalePrice(booking, endDays - startDays),
+    startAt,
+    endAt,
+    needsReview: booking.needsReview || isMismatched,
+  };
 }
 
 /** Planned bookings move with their stop. Booked ones keep their dates and are flagged. */
