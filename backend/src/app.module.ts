@@ -10,6 +10,7 @@ import { PacksModule } from './packs/packs.module';
 import { PlansModule } from './plans/plans.module';
 import { RatesModule } from './rates/rates.module';
 import { TransitModule } from './transit/transit.module';
+import { RequestsModule } from './requests/requests.module';
 import { TripsModule } from './trips/trips.module';
 import { EntitlementsModule } from './entitlements/entitlements.module';
 
@@ -25,6 +26,7 @@ import { EntitlementsModule } from './entitlements/entitlements.module';
     PacksModule,
     PlansModule,
     RatesModule,
+    RequestsModule,
     TransitModule,
     TripsModule,
   ],

@@ -13,6 +13,9 @@ import { seasonSchema } from '../time/dates';
 import { tripTypeSchema } from '../trip/trip';
 
 export const MAX_REQUEST_LENGTH = 500;
+export const MAX_STATED_NIGHTS = 9999;
+export const MAX_STATED_TRAVELLERS = 999;
+
 export const requestTextSchema = createTextSchema(MAX_REQUEST_LENGTH).min(1);
 
 const countryListSchema = z.array(countryCodeSchema).max(100).default([]);
@@ -36,12 +39,12 @@ export const conditionsSchema = z.object({
   region: createTextSchema(50).nullable().default(null),
   firstCity: slugSchema.nullable().default(null),
   lastCity: slugSchema.nullable().default(null),
-  nights: z.int().min(0).max(9999).nullable().default(null),
+  nights: z.int().min(0).max(MAX_STATED_NIGHTS).nullable().default(null),
   startDate: dateSchema.nullable().default(null),
   month: monthSchema.nullable().default(null),
   season: seasonSchema.nullable().default(null),
   tripType: tripTypeSchema.nullable().default(null),
-  travellers: z.int().min(1).max(999).nullable().default(null),
+  travellers: z.int().min(1).max(MAX_STATED_TRAVELLERS).nullable().default(null),
   /** For the whole party. */
   budgetKrw: krwSchema.nullable().default(null),
   interests: z.array(cityTagSchema).max(30).default([]),

@@ -26,7 +26,7 @@ export const newTripSchema = z.object({
 });
 export type NewTrip = z.infer<typeof newTripSchema>;
 
-const DEFAULT_TRAVELLERS = 2;
+export const DEFAULT_TRAVELLERS = 2;
 
 /** @throws EditRejectedError when the stops or the start date break a trip rule. */
 export function createTripContent(newTrip: NewTrip, context: EditContext): TripContent {

@@ -1,0 +1,104 @@
+import { addDays, getMonth, getWeekdayIndex, type Season } from '@duru/core/time/dates';
+
+import { findTableValue, regex, type PatternTable } from '../text/patterns';
+import type { Scanner } from '../text/scanner';
+import { extractCalendarDates } from './calendar-dates';
+import { findHolidayMonth } from './holidays';
+import { MONTH_NAME, parseMonth } from './month-names';
+
+const SEASONS: PatternTable<Season> = [
+  ['spring', /(?<!hot )\bspring(?:time)?\b|(?<![가해와])봄/],
+  ['summer', /\bsummer(?:time)?\b|여름|하계/],
+  ['autumn', /\bautumn\b|\bfall\b(?! in love)|가을|단풍/],
+  ['winter', /\bwinter(?:time)?\b|겨울|동계/],
+];
+
+const MONTH = regex`(?<!\d)(1[0-2]|0?[1-9])(?:[-~,/·] ?\d{1,2})? ?월|(${MONTH_NAME})|(?<!\d)([1-9])말 ?\d초`;
+const PERIOD = regex`${MONTH}|spring|summer|autumn|winter|봄|여름|가을|겨울`;
+const REFUSED_PERIOD = regex`\b(?:not|avoid|avoiding|except) (?:in |during |the )*${PERIOD}
+  |${PERIOD}[은는을]? ?(?:말고|빼고|피[해하]|제외)`;
+/** These look like lengths, but say when. */
+const WEEK_OF_MONTH = /\d ?(?:주 ?차|째 ?주)/;
+
+const MONTH_OFFSETS: PatternTable<number> = [
+  [2, /다다음 ?달|month after next/],
+  [1, /(?:다음|담) ?달|내달|next month/],
+  [0, /이번 ?달|this month/],
+];
+const WEEK_OFFSETS: PatternTable<number> = [
+  [2, /다다음 ?주|week after next/],
+  [1, /(?:다음|담) ?주|next (?:week|[a-z]+day)/],
+  [0, /이번 ?주|this (?:week|(?!holi|birth)[a-z]+day)/],
+];
+const DAY_OFFSETS: PatternTable<number> = [
+  [2, /모레|day after tomorrow/],
+  [1, /내일|tomorrow/],
+];
+const WEEKDAYS = [
+  /월요일|monday/,
+  /화요일|tuesday/,
+  /수요일|wednesday/,
+  /목요일|thursday/,
+  /금요일|friday/,
+  /토요일|주말|saturday|weekend/,
+  /일요일|sunday/,
+];
+
+/** `in 2 weeks` alone is a length, as in `Italy in 2 weeks`. */
+const createDelayPattern = (
+  unit: RegExp,
+) => regex`(?<![\d.])(\d{1,2}) ?${unit} ?(?:뒤|후|from now|from today)(?! ?[@_] ?\d)
+  |\b(?:leav|depart|start|go|fly)(?:e|ing)? in (\d{1,2}) ${unit}`;
+const DAY_DELAY = createDelayPattern(/일|days?/);
+const WEEK_DELAY = createDelayPattern(/주일?|weeks?/);
+const MONTH_DELAY = regex`${createDelayPattern(/달|개월|months?/)}|\bin ([2-9]|1[0-2]) months`;
+
+/** Rewrites `next month` and `3개월 뒤` as a month's number, so that a day may follow it. */
+function resolveRelativeMonths(scanner: Scanner, today: string): void {
+  const formatMonth = (offset: number) => `${((getMonth(today) - 1 + offset) % 12) + 1}월`;
+  for (const [offset, pattern] of MONTH_OFFSETS) {
+    scanner.text = scanner.text.replace(pattern, formatMonth(offset));
+  }
+  const [delay] = scanner.takeNumbers(MONTH_DELAY);
+  if (delay !== undefined) {
+    scanner.text += `, ${formatMonth(delay)}`;
+  }
+}
+
+function extractRelativeDate(scanner: Scanner, today: string): string | null {
+  const [dayCount = findTableValue(DAY_OFFSETS, scanner.text)] = [
+    ...scanner.takeNumbers(DAY_DELAY),
+    ...scanner.takeNumbers(WEEK_DELAY).map(weekCount => 7 * weekCount),
+  ];
+  if (dayCount !== null) {
+    return addDays(today, dayCount);
+  }
+  const weekOffset = findTableValue(WEEK_OFFSETS, scanner.text);
+  if (weekOffset === null) {
+    return null;
+  }
+  const weekdayIndex = Math.max(
+    0,
+    WEEKDAYS.findIndex(weekday => weekday.test(scanner.text)),
+  );
+  return addDays(today, Math.max(0, 7 * weekOffset + weekdayIndex - getWeekdayIndex(today)));
+}
+
+/** Reads when the trip is. `nights` is set only by a range of dates. */
+export function extractTiming(scanner: Scanner, fullText: string, today: string) {
+  scanner.takeAll(REFUSED_PERIOD);
+  scanner.takeAll(WEEK_OF_MONTH);
+  resolveRelativeMonths(scanner, today);
+  const dates = extractCalendarDates(scanner, today);
+  const relativeDate = extractRelativeDate(scanner, today);
+  const statedMonth = scanner.takeAll(MONTH)[0]?.slice(1).find(Boolean);
+  const startDate = dates?.startDate ?? (statedMonth ? null : relativeDate);
+  const undatedMonth = statedMonth ? parseMonth(statedMonth) : findHolidayMonth(fullText, today);
+  return {
+    // A trip cannot start in the past, but the month still says which routes suit.
+    startDate: startDate && startDate >= today ? startDate : null,
+    nights: dates?.nights ?? null,
+    month: startDate ? getMonth(startDate) : undatedMonth,
+    season: findTableValue(SEASONS, scanner.text),
+  };
+}

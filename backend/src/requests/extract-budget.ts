@@ -1,0 +1,98 @@
+import { convertToKrw, type Rates } from '@duru/core/money/money';
+
+import { parseNumeral } from './text/number-words';
+import { findTableValue, regex, type PatternTable } from './text/patterns';
+import type { Scanner } from './text/scanner';
+
+const CURRENCIES: PatternTable<string> = [
+  ['KRW', /₩|원|\b(?:krw|won)\b/],
+  ['EUR', /€|유로|\beur(?:os?)?\b/],
+  ['USD', /\$|달러|불(?![가-힣](?<![로이정]))|\b(?:usd|(?:us )?dollars?|bucks)\b/],
+  ['GBP', /£|파운드|\b(?:gbp|(?:british )?pounds?|quid)\b/],
+  ['CHF', /프랑|\b(?:chf|(?:swiss )?francs?)\b/],
+  ['CZK', /코루나|\b(?:czk|korunas?)\b/],
+  ['HUF', /포린트|\b(?:huf|forints?)\b/],
+  ['PLN', /즈워티|\b(?:pln|zlotys?)\b/],
+  ['TRY', /리라|\blira\b/],
+  ...['DKK', 'SEK', 'NOK', 'ISK', 'RON', 'BAM', 'MKD', 'RSD'].map(
+    code => [code, new RegExp(`\\b${code.toLowerCase()}\\b`)] as const,
+  ),
+];
+const MULTIPLIERS: PatternTable<number> = [
+  [1e3, /^(?:k|thousand|grand)$/],
+  [1e6, /^m/],
+];
+
+const CURRENCY = new RegExp(CURRENCIES.map(([, pattern]) => pattern.source).join('|'));
+const DIGITS = /\d+(?:\.\d+)?/;
+const KOREAN_NUMERAL = regex`(?:${DIGITS} ?[십백천만억]+(?: (?=\d+[십백천만]))?)+(?:[일이삼사오육칠팔구][십백천만]+)*
+  |(?<![가-힣](?<!예산|인당))(?:[일이삼사오육칠팔구]?[십백천])+ ?만`;
+const BUDGET_CUE = /예산[은이]?|경비[는가]?|비용|인당|\bbudget(?: of| is)?|\bunder|\bmax|\bup to/;
+const AMOUNT = regex`(?<cue>${BUDGET_CUE}:? ?(?:약 |총 |about |around )?)?
+  (?:(?<prefix>${CURRENCY}) ?)?(?:${DIGITS} ?[-~] ?(?=\d{3}))?
+  (?<numeral>${KOREAN_NUMERAL}|${DIGITS})
+  (?: (?<multiplier>k|thousand|grand|m|mil|million)\b)?(?: ?(?<suffix>${CURRENCY})(?!\d{3}))?`;
+/** Matches only amounts with a currency, a multiplier or a word such as 예산. */
+const MONEY = regex`(?<![\d.])(?=${BUDGET_CUE}\D{0,9}\d{3}
+  |(?:${BUDGET_CUE}:? ?)?(?:(?![가-힣])${CURRENCY} ?\d
+    |(?:${DIGITS} ?[-~] ?(?=\d{3}))?(?:${KOREAN_NUMERAL}|${DIGITS} ?(?:${CURRENCY}(?!\d{3})|(?:k|thousand|grand|m|mil|million)\b))))
+  ${AMOUNT}`;
+
+const PER_PERSON =
+  /인당|1 ?(?:명|사람) ?당|1인(?= ?(?:예산|기준)? ?\d+ ?[백천만])|각자|두당|\b(?:per (?:person|head)|pp|a head|a person)\b/;
+/** The 1 of `1인당` or `1박 20만원`, which is neither a party size nor a length. */
+const RATE_QUANTITY =
+  /(?<!\d)1(?= ?(?:인|명|사람|박) ?당|[인박]에? ?(?:예산|기준)? ?\d+ ?[백천만])/;
+const EACH_AFTER = /^ ?(?:each\b|씩)/;
+const PER_DAY = /하루에?|1일 ?(?:예산|경비)|\b(?:(?:per|a) day|daily)\b|\/ ?day\b/;
+const ROOM_RATE_BEFORE = /(?:_ 박[에당]?|숙소[는비]?|숙박비?|호텔은?) ?$/;
+const ROOM_RATE_AFTER = /^ ?(?:per|a|\/) ?night/;
+/** Below this, a Korean amount without a unit is in 만원 and an English one is in euros. */
+const MIN_PLAIN_KRW = 100_000;
+const MAN_WON = 10_000;
+
+export interface Budget {
+  amountKrw: number;
+  isPerPerson: boolean;
+  isPerDay: boolean;
+}
+
+function convertAmount(match: RegExpExecArray, rates: Rates): number | null {
+  const { prefix, suffix, numeral = '', multiplier = '' } = match.groups ?? {};
+  const amount = parseNumeral(numeral) * (findTableValue(MULTIPLIERS, multiplier) ?? 1);
+  let currency = findTableValue(CURRENCIES, suffix ?? prefix ?? '');
+  if (!currency && (amount >= MIN_PLAIN_KRW || numeral.includes('만'))) {
+    return amount;
+  }
+  if (!currency && /[가-힣]/.test(match[0])) {
+    return amount * MAN_WON;
+  }
+  currency ??= 'EUR';
+  return currency === 'KRW' || currency in rates ? convertToKrw({ amount, currency }, rates) : null;
+}
+
+function getTextAfter(match: RegExpExecArray): string {
+  return match.input.slice(match.index + match[0].length);
+}
+
+function isRoomRate(match: RegExpExecArray): boolean {
+  return (
+    ROOM_RATE_BEFORE.test(match.input.slice(0, match.index)) ||
+    ROOM_RATE_AFTER.test(getTextAfter(match))
+  );
+}
+
+export function extractBudget(scanner: Scanner, rates: Rates): Budget | null {
+  const hasPerPersonCue = PER_PERSON.test(scanner.text);
+  scanner.takeAll(RATE_QUANTITY);
+  const match = scanner.takeAll(MONEY).find(candidate => !isRoomRate(candidate));
+  const amountKrw = match && convertAmount(match, rates);
+  if (!match || !amountKrw) {
+    return null;
+  }
+  return {
+    amountKrw,
+    isPerPerson: hasPerPersonCue || EACH_AFTER.test(getTextAfter(match)),
+    isPerDay: scanner.takeAll(PER_DAY).length > 0,
+  };
+}

@@ -1,0 +1,85 @@
+import { CONSUMED_MARK } from '../text/scanner';
+import { findExcludedMentions } from './exclusions';
+import type { Destination, Gazetteer } from './gazetteer';
+import { findMentions, isWithin, type Mention } from './mentions';
+import { findRouteEnds } from './route-ends';
+
+/** Stands in the remaining text for each distinct place that can have its own nights. */
+export const STAY_MARK = '@';
+
+/** With these words, a place inside a region is one part of the trip and not all of it. */
+const PARTIAL_CUE =
+  /포함|꼭|필수|위주|중심|\b(?:incl[a-z]*|must|especially|definitely|and the|with)\b/;
+
+function listUnique<T>(values: readonly T[]): T[] {
+  return [...new Set(values)];
+}
+
+function listIds(destinations: readonly Destination[], kind: Destination['kind']): string[] {
+  return listUnique(
+    destinations.filter(destination => destination.kind === kind).map(({ id }) => id),
+  );
+}
+
+/** `북유럽 노르웨이` and `Swiss Alps` mean the country, not the rest of its region. */
+function isNarrowed(
+  region: Destination,
+  included: readonly Mention[],
+  endCityIds: (string | null)[],
+) {
+  const inner = included.filter(
+    ({ destination }) => isWithin(destination, region) && !endCityIds.includes(destination.id),
+  );
+  return inner.length > 0 && !inner.some(({ before, after }) => PARTIAL_CUE.test(before + after));
+}
+
+function maskMentions(text: string, mentions: readonly Mention[], included: readonly Mention[]) {
+  const isStay = (mention: Mention) =>
+    mention === included.find(({ destination }) => destination === mention.destination) &&
+    !included.some(other => isWithin(other.destination, mention.destination));
+  const parts = mentions.map(
+    mention => ` ${isStay(mention) ? STAY_MARK : CONSUMED_MARK} ${mention.after}`,
+  );
+  return (mentions[0]?.before ?? text) + parts.join('');
+}
+
+/** Reads the place conditions in the normalised `text`, and returns the text without the names. */
+export function extractPlaces(text: string, gazetteer: Gazetteer) {
+  const mentions = findMentions(text, gazetteer);
+  const excluded = findExcludedMentions(mentions).map(mention => mention.destination);
+  const remaining = mentions.filter(({ destination }) => !excluded.includes(destination));
+  const included = remaining.filter(({ destination }) => destination.kind !== 'uncovered');
+  const destinations = included.map(mention => mention.destination);
+  const routeEnds = findRouteEnds(included);
+
+  const regions = destinations.filter(({ kind }) => kind === 'region');
+  const namedCountries = destinations
+    .filter(({ kind }) => kind !== 'region')
+    .flatMap(({ countries }) => countries);
+  const excludeCountries = excluded
+    .filter(({ cityIds }) => cityIds.length === 0)
+    .flatMap(({ countries }) => countries)
+    .filter(code => !namedCountries.includes(code));
+  const optionalCountries = regions
+    .filter(region => !isNarrowed(region, included, Object.values(routeEnds)))
+    .flatMap(({ countries }) => countries)
+    .filter(code => !namedCountries.includes(code) && !excludeCountries.includes(code));
+
+  return {
+    conditions: {
+      countries: listUnique([...namedCountries, ...optionalCountries]),
+      optionalCountries: listUnique(optionalCountries),
+      cities: listIds(destinations, 'city'),
+      areas: listIds(destinations, 'area'),
+      excludeCountries: listUnique(excludeCountries),
+      excludeCities: listUnique(excluded.flatMap(({ cityIds }) => cityIds)).filter(
+        id => !destinations.some(destination => destination.id === id),
+      ),
+      region: regions[0]?.id ?? null,
+      ...routeEnds,
+    },
+    namesEurope: included.length > 0,
+    uncoveredMentions: remaining.filter(mention => !included.includes(mention)),
+    remainingText: maskMentions(text, mentions, included).replace(/ +/g, ' ').trim(),
+  };
+}

@@ -1,0 +1,107 @@
+import { MONTH_NAME } from '../dates/month-names';
+import { regex } from '../text/patterns';
+import { findNames, type NameMatch } from './find-names';
+import type { Destination, Gazetteer } from './gazetteer';
+import { AMBIGUOUS_NAMES, TRAVEL_WORD_NAMES } from './homonyms';
+
+export interface Mention extends NameMatch {
+  /** The text since the previous mention. */
+  before: string;
+  /** The text up to the next mention. */
+  after: string;
+}
+
+const LIST_GAP = /^(?:[ ,/&+·→~-]|\b(?:and|or|then|to)\b|이?랑|하고|이?나|[와과])*$/;
+const LOCATIVE_BEFORE = /\b(?:in|into|to|from|via|visit|visiting|around|near|out of|skip|except) $/;
+const LOCATIVE_AFTER = /^ ?(?:\d+ ?(?:박|nights?\b)|에서|(?:인|아웃)(?![가-힣]))/;
+const ENGLISH_NAME_BEFORE = regex`(?:^|[^a-z ]|${LOCATIVE_BEFORE}
+  |\b(?:and|or|then|plus|no|not|without|including|also|only|just|see|nights?|days?|weeks?|solo
+    |honeymoon|trip|summer|spring|autumn|winter|${MONTH_NAME})) ?$`;
+const ENGLISH_NAME_AFTER = regex`^ ?(?:$|[^a-z ]
+  |(?:and|or|then|plus|to|for|in|out|with|on|over|during|from|by|at|this|next|only|please|but|as
+    |early|mid|late|solo|alone|honeymoon|carnival|one|two|three|four|five|six|seven|ten|a week
+    |${MONTH_NAME})\b)`;
+
+function addContext(text: string, matches: readonly NameMatch[]): Mention[] {
+  return matches.map((match, index) => ({
+    ...match,
+    before: text.slice(matches[index - 1]?.end ?? 0, match.start),
+    after: text.slice(match.end, matches[index + 1]?.start),
+  }));
+}
+
+export function isWithin(inner: Destination, outer: Destination): boolean {
+  switch (outer.kind) {
+    case 'europe':
+      return inner.countries.length > 0;
+    case 'region':
+    case 'country':
+      return (
+        inner.kind !== outer.kind &&
+        inner.kind !== 'region' &&
+        inner.countries.some(code => outer.countries.includes(code))
+      );
+    case 'area':
+      return inner.kind === 'city' && outer.cityIds.includes(inner.id);
+    default:
+      return false;
+  }
+}
+
+/** The mentions directly before and after `mentions[index]` in a list, each with its separator. */
+function listNeighbours(mentions: readonly Mention[], index: number) {
+  const previous = mentions[index - 1];
+  const next = mentions[index + 1];
+  return [
+    ...(previous ? [{ ...previous.destination, gap: previous.after }] : []),
+    ...(next ? [{ ...next.destination, gap: next.before }] : []),
+  ].filter(({ gap }) => LIST_GAP.test(gap));
+}
+
+function isUsedAsName(mention: Mention, index: number, mentions: readonly Mention[]): boolean {
+  const { key, before, after, destination } = mention;
+  if (!AMBIGUOUS_NAMES.has(key) && !TRAVEL_WORD_NAMES.has(key)) {
+    return true;
+  }
+  const isEnglish = /[a-z]/.test(key);
+  if (isEnglish && !(ENGLISH_NAME_BEFORE.test(before) && ENGLISH_NAME_AFTER.test(after))) {
+    return false;
+  }
+  const sharesCountry = (other: Destination) => other.countries[0] === destination.countries[0];
+  const neighbours = listNeighbours(mentions, index);
+  const others = mentions.filter(other => other !== mention).map(other => other.destination);
+  if (TRAVEL_WORD_NAMES.has(key)) {
+    const cities = neighbours.filter(other => other.kind === 'city' && sharesCountry(other));
+    return (
+      LOCATIVE_BEFORE.test(before) || cities.length > 1 || cities.some(({ gap }) => gap.trim())
+    );
+  }
+  if (LOCATIVE_BEFORE.test(before) || LOCATIVE_AFTER.test(after) || others.some(sharesCountry)) {
+    return true;
+  }
+  if (key.length === 1) {
+    return false;
+  }
+  return (
+    others.length === 0 ||
+    neighbours.some(({ kind, gap }) => kind === destination.kind || gap.trim() !== '')
+  );
+}
+
+function resolveLandmarks(matches: NameMatch[]): NameMatch[] {
+  const named = matches.filter(({ destination }) => destination.kind !== 'landmark');
+  if (named.some(({ destination }) => destination.countries.length > 0)) {
+    return named;
+  }
+  return matches.map(match =>
+    named.includes(match)
+      ? match
+      : { ...match, destination: { ...match.destination, kind: 'city' } },
+  );
+}
+
+/** The destinations that the normalised `text` names, from left to right. */
+export function findMentions(text: string, gazetteer: Gazetteer): Mention[] {
+  const candidates = addContext(text, findNames(text, gazetteer));
+  return addContext(text, resolveLandmarks(candidates.filter(isUsedAsName)));
+}

@@ -1,0 +1,28 @@
+/**
+ * A template tag that composes a regular expression from others, each as a non-capturing group.
+ * Line breaks and the indentation after them are ignored.
+ */
+export function regex(strings: TemplateStringsArray, ...parts: RegExp[]): RegExp {
+  const groups = parts.map(part => `(?:${part.source})`);
+  return new RegExp(String.raw(strings, ...groups).replace(/\n */g, ''));
+}
+
+const globalPatterns = new WeakMap<RegExp, RegExp>();
+
+/** A cached copy of `pattern` with the `g` flag. */
+export function toGlobal(pattern: RegExp): RegExp {
+  const globalPattern = globalPatterns.get(pattern) ?? new RegExp(pattern, 'g');
+  globalPatterns.set(pattern, globalPattern);
+  return globalPattern;
+}
+
+export function splitList(commaSeparatedText: string): string[] {
+  return commaSeparatedText.split(',').map(element => element.trim());
+}
+
+/** Pairs of a value and the wording that means it, highest priority first. */
+export type PatternTable<Value> = readonly (readonly [Value, RegExp])[];
+
+export function findTableValue<Value>(table: PatternTable<Value>, text: string): Value | null {
+  return table.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
+}

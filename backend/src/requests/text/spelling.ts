@@ -1,0 +1,44 @@
+import { distance } from 'fastest-levenshtein';
+
+import { splitList } from './patterns';
+
+const KEYWORDS = splitList(`honeymoon, backpacking, backpack, family, friends, parents, people,
+  adults, nights, night, weeks, fortnight, budget, christmas, summer, winter, autumn, january,
+  february, april, august, september, october, november, december`);
+/** Real words that are one typo away from a keyword. */
+const KEYWORD_LOOKALIKES = new Set(
+  splitList('friend, parent, patents, adult, weeds, winner, winker, simmer, nighty, fiends'),
+);
+
+/** Jamo that Korean spellings of foreign names use interchangeably, the canonical one first. */
+const SIMILAR_JAMO = ['ᄏᄁ', 'ᄐᄄ', 'ᄑᄈ', 'ᄉᄊ', 'ᄌᄍ', 'ᅦᅢᅨ', 'ᅩᅥ', 'ᅮᅳᅱᅲ', 'ᅬᅰᅫ'];
+const CANONICAL_JAMO = new Map(
+  SIMILAR_JAMO.flatMap(group => [...group].map(jamo => [jamo, group.charAt(0)])),
+);
+
+/** Decomposes Hangul into jamo and merges similar ones. Other characters are kept. */
+export function toPhoneticKey(word: string): string {
+  return [...word.normalize('NFD')].map(jamo => CANONICAL_JAMO.get(jamo) ?? jamo).join('');
+}
+
+/** The edit distance, where swapping the first two letters that differ counts as one edit. */
+export function countTypos(word: string, expected: string): number {
+  const index = [...word].findIndex((letter, position) => letter !== expected[position]);
+  if (index < 0) {
+    return expected.length - word.length;
+  }
+  const swapped =
+    word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2);
+  return Math.min(distance(word, expected), distance(swapped, expected) + 1);
+}
+
+export function correctKeywords(text: string): string {
+  return text.replace(/[a-z]{5,}/g, word => {
+    if (KEYWORDS.includes(word) || KEYWORD_LOOKALIKES.has(word)) {
+      return word;
+    }
+    return (
+      KEYWORDS.find(keyword => keyword[0] === word[0] && countTypos(word, keyword) === 1) ?? word
+    );
+  });
+}
