@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { colors, fonts, spacing } from '../theme/tokens';
@@ -6,10 +6,12 @@ import Field, { type FieldProps } from './Field';
 
 export interface TextFieldProps
   extends Omit<TextInputProps, 'style'>, Omit<FieldProps, 'children'> {
+  /** Shown inside the box, after the input. */
+  trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export default function TextField({ label, hint, error, ...props }: TextFieldProps) {
+export default function TextField({ label, hint, error, trailing, ...props }: TextFieldProps) {
   return (
     <Field label={label} hint={hint} error={error}>
       <TextInput
@@ -18,6 +20,7 @@ export default function TextField({ label, hint, error, ...props }: TextFieldPro
         style={[styles.input, props.multiline && styles.multiline]}
         {...props}
       />
+      {trailing}
     </Field>
   );
 }

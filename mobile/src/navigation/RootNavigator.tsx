@@ -4,6 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '../lib/services';
+import EditBookingScreen from '../screens/bookings/EditBookingScreen';
+import EditItemScreen from '../screens/days/EditItemScreen';
+import CityGuideScreen from '../screens/guide/CityGuideScreen';
 import StartScreen from '../screens/start/StartScreen';
 import TripScreen from '../screens/trip/TripScreen';
 import { colors } from '../theme/tokens';
@@ -25,6 +28,9 @@ export default function RootNavigator() {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Trip" component={TripScreen} />
+            <Stack.Screen name="CityGuide" component={CityGuideScreen} />
+            <Stack.Screen name="EditBooking" component={EditBookingScreen} />
+            <Stack.Screen name="EditItem" component={EditItemScreen} />
           </>
         ) : (
           <Stack.Screen name="Start" component={StartScreen} />

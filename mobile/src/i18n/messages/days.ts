@@ -34,7 +34,6 @@ export default defineMessages({
       duration: 'Time to spend',
       noDuration: 'Not set',
       note: 'Note',
-      noteInvalid: "This note has a character that can't be saved.",
     },
   },
   ko: {
@@ -69,7 +68,6 @@ export default defineMessages({
       duration: '머무는 시간',
       noDuration: '정하지 않음',
       note: '메모',
-      noteInvalid: '저장할 수 없는 문자가 있어요.',
     },
   },
 });

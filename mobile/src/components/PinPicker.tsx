@@ -1,0 +1,79 @@
+import type { Coordinates } from '@duru/core/geo/distance';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getCity } from '../lib/cities';
+import { colors, sizes, spacing } from '../theme/tokens';
+import Button from './Button';
+import IconButton from './IconButton';
+import type { MapProps } from './map/map-types';
+import MapView from './map/MapView';
+import Row from './Row';
+import TitlePill from './TitlePill';
+
+interface PinPickerProps {
+  initialPin: Coordinates | null;
+  cityId: string;
+  onConfirm: (pin: Coordinates) => void;
+  onDismiss: () => void;
+}
+
+/** A full-screen map on which a tap places a pin. It is open while mounted. */
+export default function PinPicker({ initialPin, cityId, onConfirm, onDismiss }: PinPickerProps) {
+  const { t } = useTranslation(['fields', 'common']);
+  const safeArea = useSafeAreaInsets();
+  const top = safeArea.top + spacing.md;
+  const bottom = safeArea.bottom + spacing.lg;
+  const [pin, setPin] = useState(initialPin);
+  const mapProps = useMemo<MapProps>(
+    () => ({
+      markers: pin
+        ? [{ id: 'pin', kind: 'numbered', badge: '•', label: t('pin.here'), ...pin }]
+        : [],
+      focus: [initialPin ?? getCity(cityId)],
+      cityId,
+      canLocateUser: true,
+      insets: { top: top + sizes.searchPill, bottom: bottom + sizes.field },
+      onMapPress: setPin,
+    }),
+    [bottom, cityId, initialPin, pin, t, top],
+  );
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={t('pin.label')}
+      onRequestClose={onDismiss}>
+      <GestureHandlerRootView style={styles.screen}>
+        <MapView {...mapProps} />
+        <Row style={[styles.floating, { top }]}>
+          <IconButton
+            variant="floating"
+            icon="close"
+            label={t('common:close')}
+            onPress={onDismiss}
+          />
+          <TitlePill title={t('pin.instruction')} />
+        </Row>
+        {pin && (
+          <Button
+            variant="onShell"
+            label={t('pin.confirm')}
+            style={[styles.floating, { bottom }]}
+            onPress={() => onConfirm(pin)}
+          />
+        )}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.shell },
+  floating: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+});

@@ -1,0 +1,45 @@
+import { listDayTrips } from '@duru/core/api/day-trips';
+import type { City } from '@duru/core/catalogue/city';
+import { useTranslation } from 'react-i18next';
+
+import { useCachedQuery } from '../../api/queries';
+import DrawerScrollView from '../../components/drawer/DrawerScrollView';
+import QueryView from '../../components/QueryView';
+import Section from '../../components/Section';
+import Text from '../../components/Text';
+import { useLocale } from '../../i18n/use-locale';
+import DayTripCard from './DayTripCard';
+
+interface CityOverviewProps {
+  city: City;
+  onCityPress: (cityId: string) => void;
+}
+
+/** What the guide says about the city as a whole. */
+export default function CityOverview({ city, onCityPress }: CityOverviewProps) {
+  const { t } = useTranslation('guide');
+  const { language } = useLocale();
+  const query = useCachedQuery(listDayTrips, { params: { id: city.id } });
+  return (
+    <DrawerScrollView>
+      <Text variant="lead">{language === 'ko' ? city.summaryKo : city.summary}</Text>
+      <Section title={t('dayTrips')}>
+        <QueryView query={query}>
+          {({ dayTrips }) =>
+            dayTrips.length > 0 ? (
+              dayTrips.map(dayTrip => (
+                <DayTripCard
+                  key={dayTrip.cityId}
+                  dayTrip={dayTrip}
+                  onPress={() => onCityPress(dayTrip.cityId)}
+                />
+              ))
+            ) : (
+              <Text>{t('noDayTrips')}</Text>
+            )
+          }
+        </QueryView>
+      </Section>
+    </DrawerScrollView>
+  );
+}

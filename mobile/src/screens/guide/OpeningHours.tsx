@@ -1,0 +1,53 @@
+import { parseOpeningHours, type OpeningInterval } from '@duru/core/catalogue/opening-hours';
+import type { Place } from '@duru/core/catalogue/place';
+import { formatClockTime, MINUTES_PER_DAY } from '@duru/core/time/clock-time';
+import { useTranslation } from 'react-i18next';
+
+import Card from '../../components/Card';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { useLocale } from '../../i18n/use-locale';
+import { formatWeekdayIndex } from './place-facts';
+
+interface OpeningHoursProps {
+  place: Place;
+}
+
+export default function OpeningHours({ place: { hours, openMonths } }: OpeningHoursProps) {
+  const { t } = useTranslation('guide');
+  const locale = useLocale();
+  const formatInterval = ({ open, close }: OpeningInterval) =>
+    close - open >= MINUTES_PER_DAY
+      ? t('openAllDay')
+      : `${formatClockTime(open)} – ${formatClockTime(close)}`;
+
+  return (
+    <Card>
+      <Text variant="label" role="heading">
+        {t('hours')}
+      </Text>
+      {openMonths && (
+        <Text variant="strong" color="warning">
+          {t('openMonths', {
+            first: locale.formatMonth(openMonths[0]),
+            last: locale.formatMonth(openMonths[1]),
+          })}
+        </Text>
+      )}
+      {hours ? (
+        parseOpeningHours(hours).map((intervals, weekdayIndex) => (
+          <Row key={weekdayIndex} accessible testID="weekday-hours">
+            <Text variant="strong" grows>
+              {formatWeekdayIndex(weekdayIndex, locale)}
+            </Text>
+            <Text color={intervals.length > 0 ? 'body' : 'warning'}>
+              {intervals.map(formatInterval).join('\n') || t('closed')}
+            </Text>
+          </Row>
+        ))
+      ) : (
+        <Text>{t('noHours')}</Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import { listPlaces } from '@duru/core/api/catalogue';
+import { placeCategorySchema, type Place } from '@duru/core/catalogue/place';
+import { createNameSearch } from '@duru/core/text/name-search';
+import { useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCachedQuery } from '../../api/queries';
+
+export const GUIDE_TABS = [...placeCategorySchema.options, 'overview'] as const;
+export type GuideTab = (typeof GUIDE_TABS)[number];
+
+const NO_PLACES: readonly Place[] = [];
+
+/** A search covers every category, and also matches a kind, such as "museum". */
+export function useGuidePlaces(cityId: string, tab: GuideTab, searchText: string) {
+  const { t } = useTranslation('guide');
+  const query = useCachedQuery(listPlaces, { params: { id: cityId } });
+  const places = query.data?.places ?? NO_PLACES;
+  const searchPlaces = useMemo(
+    () => createNameSearch(places, place => [place.name, place.nameKo, t(`kind.${place.kind}`)]),
+    [places, t],
+  );
+  const deferredText = useDeferredValue(searchText);
+  const shownPlaces = useMemo(() => {
+    const showsOneCategory = deferredText === '' && tab !== 'overview';
+    return showsOneCategory
+      ? places.filter(place => place.category === tab)
+      : searchPlaces(deferredText);
+  }, [deferredText, places, searchPlaces, tab]);
+  return { query, places, shownPlaces };
+}
