@@ -2,15 +2,9 @@ import path from 'node:path';
 
 import { addDays } from '@duru/core/time/dates';
 
-/** Opens Home as `user`, as if this phone had created that account. */
-export async function openApp(page, user) {
-  await page.goto('/health');
-  await page.evaluate(
-    credentials => localStorage.setItem('duru.credentials', JSON.stringify(credentials)),
-    { accountId: user.accountId, token: user.token },
-  );
-  await page.goto('/');
-}
+import { openApp } from './open-app';
+
+export { openApp };
 
 /** Opens `trip` from Home, and then the panel labelled `panelLabel`, if given. */
 export async function openTrip(page, user, trip, panelLabel) {

@@ -32,3 +32,13 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'NativeDateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+jest.mock('react-native-maps', () => {
+  const { createElement, useImperativeHandle } = require('react');
+  const commands = { animateCamera: jest.fn(), setCamera: jest.fn(), getCamera: jest.fn() };
+  function MapView({ ref, ...props }) {
+    useImperativeHandle(ref, () => commands);
+    return createElement('NativeMap', { testID: 'native-map', ...props });
+  }
+  return { __esModule: true, default: MapView, Marker: 'Marker', Polyline: 'Polyline', commands };
+});

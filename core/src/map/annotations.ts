@@ -10,13 +10,14 @@ import { formatRoundDistance } from './scale-bar';
 /** A name that belongs to the base map, and gives way to a screen's markers. */
 export interface Annotation {
   id: string;
-  kind: 'area' | 'landmark';
+  kind: 'area' | 'landmark' | 'station';
   name: string;
   point: Point;
 }
 
 /** A country is named once a circle of this radius, in points, fits inside it. */
 const MIN_COUNTRY_RADIUS = 17;
+const STATION_NAME_MIN_ZOOM = 14;
 
 export function listAnnotations(
   zoom: number,
@@ -43,6 +44,14 @@ export function listAnnotations(
       name: getLocalizedName(landmark, language),
       point: projectCoordinates(landmark),
     })),
+    ...(zoom >= STATION_NAME_MIN_ZOOM ? (backdrop.stations ?? []) : []).map(
+      (station, index): Annotation => ({
+        id: `station:${index}`,
+        kind: 'station',
+        name: station.name,
+        point: projectCoordinates(station),
+      }),
+    ),
     ...listDistanceRings(backdrop).map(({ metres, points }): Annotation => ({
       id: `ring:${metres}`,
       kind: 'area',

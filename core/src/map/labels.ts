@@ -1,5 +1,4 @@
-import type { CollisionIndex } from './collision-index';
-import { createBox, type Point } from './projection';
+import { createBox, type Box, type Point } from './projection';
 
 export const LABEL_FONT_SIZE = 12;
 export const LABEL_HEIGHT = 16;
@@ -9,6 +8,7 @@ const LABEL_GAP = 3;
 /** The offsets lead from the symbol's centre to the text's `anchor`, at half its height. */
 export interface PlacedLabel {
   text: string;
+  width: number;
   anchor: 'start' | 'middle' | 'end';
   offsetX: number;
   offsetY: number;
@@ -26,7 +26,7 @@ function estimateCharacterWidth(character: string): number {
 }
 
 /** Shortens `text` with an ellipsis if it is wider than `MAX_LABEL_WIDTH`. */
-export function fitLabelText(text: string): { text: string; width: number } {
+function fitLabelText(text: string): { text: string; width: number } {
   let width = 0;
   let fittedText = '';
   for (const character of text) {
@@ -42,35 +42,38 @@ export function fitLabelText(text: string): { text: string; width: number } {
 
 const ANCHOR_TO_CENTER = { start: 0.5, middle: 0, end: -0.5 };
 
+export function getLabelBox(center: Point, { anchor, offsetX, offsetY, width }: PlacedLabel): Box {
+  const x = center.x + offsetX + width * ANCHOR_TO_CENTER[anchor];
+  return createBox({ x, y: center.y + offsetY }, width + LABEL_GAP, LABEL_HEIGHT);
+}
+
 /**
- * Reserves the first free side of a symbol for `fullText`, or returns null if none is free.
- * With a `radius` of 0 there is no symbol, and the text is centred on `center` if possible.
+ * The positions that a symbol's label may take, best first. With a `radius` of 0 there is no
+ * symbol, and the text is centred.
  */
-export function placeLabel(
-  collisions: CollisionIndex,
-  center: Point,
+export function listLabelCandidates(
+  name: string,
   radius: number,
-  fullText: string,
-): PlacedLabel | null {
-  if (fullText === '') {
-    return null;
+  prefersLeft: boolean,
+): PlacedLabel[] {
+  if (name === '') {
+    return [];
   }
-  const { text, width } = fitLabelText(fullText);
-  const sideOffset = radius + LABEL_GAP;
+  const { text, width } = fitLabelText(name);
+  const createLabel = (anchor: PlacedLabel['anchor'], offsetX: number, offsetY: number) => ({
+    text,
+    width,
+    anchor,
+    offsetX,
+    offsetY,
+  });
   const verticalOffset = radius + 1 + LABEL_HEIGHT / 2;
-  const candidates: PlacedLabel[] = [
-    { text, anchor: radius > 0 ? 'start' : 'middle', offsetX: sideOffset, offsetY: 0 },
-    { text, anchor: 'end', offsetX: -sideOffset, offsetY: 0 },
-    { text, anchor: 'middle', offsetX: 0, offsetY: verticalOffset },
-    { text, anchor: 'middle', offsetX: 0, offsetY: -verticalOffset },
-  ];
-  for (const label of candidates) {
-    const x = center.x + label.offsetX + width * ANCHOR_TO_CENTER[label.anchor];
-    const box = createBox({ x, y: center.y + label.offsetY }, width + LABEL_GAP, LABEL_HEIGHT);
-    if ((radius > 0 || label.anchor === 'middle') && collisions.isFree(box)) {
-      collisions.addBox(box);
-      return label;
-    }
+  const below = createLabel('middle', 0, verticalOffset);
+  const above = createLabel('middle', 0, -verticalOffset);
+  if (radius === 0) {
+    return [createLabel('middle', 0, 0), below, above];
   }
-  return null;
+  const right = createLabel('start', radius + LABEL_GAP, 0);
+  const left = createLabel('end', -radius - LABEL_GAP, 0);
+  return prefersLeft ? [left, below, above, right] : [right, left, below, above];
 }

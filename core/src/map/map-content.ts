@@ -1,4 +1,6 @@
+import type { Station, TransitMap } from '../api/transit';
 import type { PlaceCategory, PlaceKind } from '../catalogue/place';
+import { getElement } from '../collections';
 import type { Coordinates } from '../geo/distance';
 
 export interface MapMarker extends Coordinates {
@@ -36,6 +38,20 @@ export interface CityBackdrop {
   landmarks: readonly Landmark[];
   /** Each line's points are its stations. */
   transitLines: readonly { color: string; points: readonly Coordinates[] }[];
+  /** Named at street scale. */
+  stations?: readonly Station[];
+}
+
+export function createCityBackdrop(
+  center: Coordinates,
+  landmarks: readonly Landmark[],
+  { lines, stations }: TransitMap = { lines: [], stations: [] },
+): CityBackdrop {
+  const transitLines = lines.map(({ colour, stationIndexes }) => ({
+    color: colour,
+    points: stationIndexes.map(index => getElement(stations, index)),
+  }));
+  return { center, landmarks, transitLines, stations };
 }
 
 /** Numbered markers joined by a line, with the camera fitted to them. */

@@ -29,11 +29,13 @@ export interface MapShape {
   opacity?: number;
 }
 
+const DEFAULT_DOT_DIAMETER = 2.5;
+
 export function createDotShape(
   canvas: Canvas,
   role: ShapeRole,
   points: readonly Point[],
-  diameter: number,
+  diameter = DEFAULT_DOT_DIAMETER,
 ): MapShape {
   return { role, path: buildDotPath(canvas, points, diameter), strokeWidth: diameter };
 }

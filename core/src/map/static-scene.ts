@@ -7,15 +7,17 @@ import { buildCityShapes } from './city-shapes';
 import { buildLandShapes, getBackgroundRole } from './land-shapes';
 import { buildLineShapes } from './line-shapes';
 import type { CityBackdrop, MapLine, MapMarker } from './map-content';
-import type { Point, Size } from './projection';
+import { projectCoordinates, type Point, type Size } from './projection';
 import { computeScaleBar, type ScaleBar } from './scale-bar';
-import type { MapShape } from './shape';
+import { createDotShape, hasPath, type MapShape } from './shape';
 import { layOutSymbols } from './symbol-layout';
 import type { MapSymbol } from './symbols';
 
 export interface StaticSceneOptions extends Size {
   markers: readonly MapMarker[];
   lines?: readonly MapLine[];
+  /** Positions drawn as faint dots, under the lines. */
+  dots?: readonly Coordinates[];
   /** Defaults to `markers`. */
   focus?: readonly Coordinates[];
   backdrop?: CityBackdrop;
@@ -42,6 +44,7 @@ export function buildStaticScene({
   height,
   markers,
   lines = [],
+  dots = [],
   focus = markers,
   backdrop,
   language,
@@ -53,6 +56,7 @@ export function buildStaticScene({
   const camera = fitCamera(focus, paddedSize, maxZoom);
   const canvas = createCanvas(camera, { width, height });
   const { symbols } = layOutSymbols(markers, camera.zoom, {
+    lines,
     annotations: language && listAnnotations(camera.zoom, language, backdrop),
     bounds: canvas.bounds,
     pinRadius,
@@ -64,8 +68,9 @@ export function buildStaticScene({
       { role: getBackgroundRole(camera.zoom), path: `M0 0H${width}V${height}H0Z` },
       ...buildLandShapes(canvas),
       ...buildCityShapes(canvas, backdrop),
+      createDotShape(canvas, 'dot', dots.map(projectCoordinates)),
       ...buildLineShapes(canvas, lines),
-    ],
+    ].filter(hasPath),
     symbols: symbols.map(symbol => ({ ...symbol, ...projectToCanvas(canvas, symbol.point) })),
     scaleBar: computeScaleBar(camera),
   };

@@ -1,11 +1,13 @@
 import type { Annotation } from './annotations';
 import { clusterMarkers } from './clusters';
-import type { MapMarker } from './map-content';
+import { traceLine } from './line-shapes';
+import type { MapLine, MapMarker } from './map-content';
 import { projectCoordinates, type Box, type Point } from './projection';
 import { SymbolPlacer } from './symbol-placer';
 import type { MapSymbol } from './symbols';
 
 interface LayoutOptions {
+  lines?: readonly MapLine[];
   annotations?: readonly Annotation[];
   /** In world points. Without it the layout covers the world, so panning never changes it. */
   bounds?: Box;
@@ -33,7 +35,7 @@ function isPin({ kind, isSelected }: MapMarker): boolean {
 export function layOutSymbols(
   markers: readonly MapMarker[],
   zoom: number,
-  { annotations = [], bounds, pinRadius }: LayoutOptions = {},
+  { lines = [], annotations = [], bounds, pinRadius }: LayoutOptions = {},
 ): SymbolLayout {
   const placer = new SymbolPlacer(zoom, bounds);
   const placeAnnotations = (kind: Annotation['kind']) =>
@@ -55,6 +57,7 @@ export function layOutSymbols(
       (second.priority ?? 0) - (first.priority ?? 0),
   );
   const clusterableMarkers = sortedMarkers.filter(marker => !isPin(marker));
+  lines.forEach(line => placer.addLine(traceLine(line)));
   placer.placePins(sortedMarkers.filter(isPin), pinRadius);
   placeNamedMarkers(clusterableMarkers.slice(0, PROMINENT_MARKER_COUNT), TAP_CLEARANCE);
   placeAnnotations('area');
@@ -69,5 +72,6 @@ export function layOutSymbols(
     }
   }
   placeAnnotations('landmark');
+  placeAnnotations('station');
   return { symbols: placer.symbols, dots };
 }

@@ -1,9 +1,16 @@
-import { getElement, sumBy } from '../collections';
+import { getElement, listAdjacentPairs, sumBy } from '../collections';
 import type { Annotation } from './annotations';
 import { CollisionIndex } from './collision-index';
-import { placeLabel } from './labels';
+import { getLabelBox, listLabelCandidates, type PlacedLabel } from './labels';
 import type { MapMarker } from './map-content';
-import { createBox, getWorldSize, projectCoordinates, type Box, type Point } from './projection';
+import {
+  computeBounds,
+  createBox,
+  getWorldSize,
+  projectCoordinates,
+  type Box,
+  type Point,
+} from './projection';
 import type { MapSymbol } from './symbols';
 
 const SYMBOL_RADII: Record<MapSymbol['kind'], number> = {
@@ -15,9 +22,18 @@ const SYMBOL_RADII: Record<MapSymbol['kind'], number> = {
   city: 4.5,
   cluster: 14,
   landmark: 2.5,
+  station: 3.5,
   area: 0,
 };
 const SELECTED_RADIUS = 16;
+/** The empty space around a landmark or station, which keeps the backdrop quiet. */
+const ANNOTATION_CLEARANCE = 22;
+const LINE_SAMPLE_SPACING = 10;
+const MAX_SEGMENT_SAMPLE_COUNT = 20;
+/** Pins this close to the easternmost one are near the edge of a fitted view. */
+const EASTERN_MARGIN = 60;
+/** Crowded pins may overlap down to this fraction of their radius, and stay readable. */
+const PIN_CORE_FRACTION = 0.6;
 
 /** Where a pin may move when its own position is taken, in diameters, nearest first. */
 const PIN_DISPLACEMENTS = [0, 0.4, 0.75, 1.05, 1.5, 2.1].flatMap(distance =>
@@ -41,6 +57,7 @@ export class SymbolPlacer {
   private readonly collisions: CollisionIndex;
   /** Markers without their labels, for keeping tap targets apart. */
   private readonly targets = new CollisionIndex();
+  private readonly lines = new CollisionIndex();
 
   /** Nothing is placed across the edge of `bounds`, which is in world points. */
   constructor(zoom: number, bounds?: Box) {
@@ -55,6 +72,23 @@ export class SymbolPlacer {
     );
   }
 
+  /** Labels keep off the line through `points` where they can. */
+  addLine(points: readonly Point[]): void {
+    for (const [from, to] of listAdjacentPairs(points)) {
+      const length = Math.hypot(to.x - from.x, to.y - from.y) * this.worldSize;
+      const sampleCount = Math.min(
+        MAX_SEGMENT_SAMPLE_COUNT,
+        Math.ceil(length / LINE_SAMPLE_SPACING),
+      );
+      for (let index = 0; index < sampleCount; index++) {
+        const progress = index / sampleCount;
+        const x = from.x + (to.x - from.x) * progress;
+        const y = from.y + (to.y - from.y) * progress;
+        this.lines.addBox(this.getBox({ x, y }, 1));
+      }
+    }
+  }
+
   /** Pins always show. One that would cover another moves aside, and a name is labelled once. */
   placePins(markers: readonly MapMarker[], pinRadius?: number): void {
     const pins = markers.map(createMarkerSymbol).map(symbol => {
@@ -63,9 +97,11 @@ export class SymbolPlacer {
       this.addSymbol(pin);
       return pin;
     });
+    const { left, right } = computeBounds(pins.map(pin => pin.point));
+    const eastX = Math.max((left + right) / 2, right - EASTERN_MARGIN / this.worldSize);
     for (const pin of pins) {
       if (!pins.some(other => other.label && other.name === pin.name)) {
-        this.labelSymbol(pin);
+        this.labelSymbol(pin, pin.point.x > eastX);
       }
     }
   }
@@ -96,7 +132,9 @@ export class SymbolPlacer {
 
   placeAnnotation(annotation: Annotation): void {
     const radius = SYMBOL_RADII[annotation.kind];
-    this.placeWithLabel({ ...annotation, radius, label: null, markers: [] });
+    if (radius === 0 || this.hasRoom({ point: annotation.point, radius: ANNOTATION_CLEARANCE })) {
+      this.placeWithLabel({ ...annotation, radius, label: null, markers: [] });
+    }
   }
 
   /** A cluster sits at its centroid, or failing that on one of its markers. */
@@ -124,7 +162,9 @@ export class SymbolPlacer {
       PIN_DISPLACEMENTS.map(({ x, y }) => ({
         x: point.x + x * diameter,
         y: point.y + y * diameter,
-      })).find(candidate => this.hasRoom({ point: candidate, radius: radius / 2 })) ?? point
+      })).find(candidate =>
+        this.hasRoom({ point: candidate, radius: radius * PIN_CORE_FRACTION }),
+      ) ?? point
     );
   }
 
@@ -138,9 +178,19 @@ export class SymbolPlacer {
     return symbol.label !== null;
   }
 
-  private labelSymbol(symbol: MapSymbol): void {
+  /** Takes the best free side, and one that no line crosses if there is one. */
+  private labelSymbol(symbol: MapSymbol, prefersLeft = false): void {
     const center = this.scalePoint(symbol.point);
-    symbol.label = placeLabel(this.collisions, center, symbol.radius, symbol.name);
+    const isFreeIn = (index: CollisionIndex) => (label: PlacedLabel) =>
+      index.isFree(getLabelBox(center, label));
+    const freeLabels = listLabelCandidates(symbol.name, symbol.radius, prefersLeft).filter(
+      isFreeIn(this.collisions),
+    );
+    const fallbackLabel = symbol.markers.length > 0 ? freeLabels[0] : undefined;
+    symbol.label = freeLabels.find(isFreeIn(this.lines)) ?? fallbackLabel ?? null;
+    if (symbol.label) {
+      this.collisions.addBox(getLabelBox(center, symbol.label));
+    }
   }
 
   private hasRoom({ point, radius }: Pick<MapSymbol, 'point' | 'radius'>): boolean {

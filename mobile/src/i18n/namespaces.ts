@@ -7,5 +7,6 @@ export { default as guide } from './messages/guide';
 export { default as map } from './messages/map';
 export { default as route } from './messages/route';
 export { default as search } from './messages/search';
+export { default as preview } from './messages/preview';
 export { default as start } from './messages/start';
 export { default as trip } from './messages/trip';

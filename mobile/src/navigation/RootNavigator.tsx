@@ -7,6 +7,7 @@ import { useServices } from '../lib/services';
 import EditBookingScreen from '../screens/bookings/EditBookingScreen';
 import EditItemScreen from '../screens/days/EditItemScreen';
 import CityGuideScreen from '../screens/guide/CityGuideScreen';
+import DayPreviewScreen from '../screens/preview/DayPreviewScreen';
 import StartScreen from '../screens/start/StartScreen';
 import TripScreen from '../screens/trip/TripScreen';
 import { colors } from '../theme/tokens';
@@ -31,6 +32,7 @@ export default function RootNavigator() {
             <Stack.Screen name="CityGuide" component={CityGuideScreen} />
             <Stack.Screen name="EditBooking" component={EditBookingScreen} />
             <Stack.Screen name="EditItem" component={EditItemScreen} />
+            <Stack.Screen name="DayPreview" component={DayPreviewScreen} />
           </>
         ) : (
           <Stack.Screen name="Start" component={StartScreen} />

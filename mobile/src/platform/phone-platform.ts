@@ -1,6 +1,7 @@
+import PhoneMap from './native-map/PhoneMap';
 import { phoneLocation } from './phone-location';
 import { phoneSecureStorage } from './phone-secure-storage';
-import { readPhoneSettings } from './phone-settings';
+import { isNativeMapAvailable, readPhoneSettings } from './phone-settings';
 import { phoneSharing } from './phone-sharing';
 import PhoneDateTimePicker from './PhoneDateTimePicker';
 import PhoneSkeleton from './PhoneSkeleton';
@@ -14,6 +15,6 @@ export function createPhonePlatform(): Platform {
     sharing: phoneSharing,
     DateTimePicker: PhoneDateTimePicker,
     Skeleton: PhoneSkeleton,
-    NativeMap: null,
+    NativeMap: isNativeMapAvailable() ? PhoneMap : null,
   };
 }

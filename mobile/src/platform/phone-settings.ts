@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import Config from 'react-native-config';
 
 import type { PlatformSettings } from './platform';
@@ -10,4 +11,9 @@ export function readPhoneSettings(): PlatformSettings {
     apiUrl: Config.PUBLIC_URL,
     deviceLocale: Intl.DateTimeFormat().resolvedOptions().locale,
   };
+}
+
+/** Google Maps crashes when it is mounted without a key. Apple Maps needs none. */
+export function isNativeMapAvailable(): boolean {
+  return Platform.OS === 'ios' || Boolean(Config.GOOGLE_MAPS_API_KEY);
 }

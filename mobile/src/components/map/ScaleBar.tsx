@@ -14,7 +14,7 @@ interface ScaleBarProps {
 export default function ScaleBar({ camera, bottomInset }: ScaleBarProps) {
   const { width, label } = computeScaleBar(camera);
   return (
-    <View testID="map-scale" style={[styles.scale, { bottom: bottomInset + spacing.md }]}>
+    <View testID="map-scale" style={[styles.scale, { bottom: bottomInset + spacing.xs }]}>
       <Text variant="caption" color="onShellMuted" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
@@ -27,7 +27,9 @@ const styles = StyleSheet.create({
   scale: {
     position: 'absolute',
     right: sizes.touchTarget + spacing.xl,
-    alignItems: 'flex-end',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     pointerEvents: 'none',
   },
   bar: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: colors.onShellMuted },

@@ -6,7 +6,7 @@ import { useLocale } from '../../i18n/use-locale';
 import { getCity } from '../../lib/cities';
 import type { MapContent } from './map-types';
 
-export function useRouteMapContent(stops: readonly RouteStop[]): MapContent {
+export function useRouteMapContent(stops: readonly Pick<RouteStop, 'cityId'>[]): MapContent {
   const { getName } = useLocale();
   return useMemo(() => {
     const cities = stops.map(stop => getCity(stop.cityId));

@@ -1,6 +1,6 @@
 import { createAccount } from '@duru/core/api/accounts';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useApiMutation } from '../../api/queries';
@@ -11,6 +11,7 @@ import Text from '../../components/Text';
 import { showErrorToast } from '../../lib/error-message';
 import { useServices } from '../../lib/services';
 import { colors, spacing } from '../../theme/tokens';
+import StartMap from './StartMap';
 
 export default function StartScreen() {
   const { t } = useTranslation('start');
@@ -27,6 +28,9 @@ export default function StartScreen() {
         <Text variant="display" color="onShell" role="heading" isCentered>
           {t('name')}
         </Text>
+        <View style={styles.picture}>
+          <StartMap />
+        </View>
         <Column>
           <Text variant="hero" color="onShell" isCentered>
             {t('tagline')}
@@ -54,4 +58,5 @@ export default function StartScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.shell },
   content: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xxl, padding: spacing.xxl },
+  picture: { flex: 1, minHeight: 260, marginHorizontal: -spacing.xxl, marginVertical: -spacing.xl },
 });

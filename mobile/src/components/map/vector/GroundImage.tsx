@@ -11,8 +11,6 @@ import Svg from 'react-native-svg';
 
 import ShapePaths from '../ShapePaths';
 
-const DOT_DIAMETER = 2.5;
-
 /** `x` and `y` are the canvas's centre within the parent view. */
 interface GroundImageProps extends Point {
   canvas: Canvas;
@@ -37,7 +35,7 @@ export default memo(function GroundImage({
     [backdrop, canvas],
   );
   const contentShapes = [
-    createDotShape(canvas, 'dot', dots, DOT_DIAMETER),
+    createDotShape(canvas, 'dot', dots),
     ...buildLineShapes(canvas, lines),
   ].filter(hasPath);
   const width = canvas.width / magnification;

@@ -34,7 +34,7 @@ export default function VectorMap({
   onMapPress,
   ...layerProps
 }: MapRendererProps) {
-  const { viewport, camera, areMarkersPressable } = layerProps;
+  const { viewport, camera, lines, areMarkersPressable } = layerProps;
   const { language } = useLocale();
   const backdrop = useCityBackdrop(cityId);
   const live = useLiveCamera(camera, onCameraChange);
@@ -44,9 +44,10 @@ export default function VectorMap({
   const layout = useMemo(
     () =>
       layOutSymbols(markers, layoutZoom, {
+        lines,
         annotations: listAnnotations(camera.zoom, language, backdrop),
       }),
-    [backdrop, camera.zoom, language, layoutZoom, markers],
+    [backdrop, camera.zoom, language, layoutZoom, lines, markers],
   );
 
   const moveCamera = (target: Camera, durationMs: number) =>

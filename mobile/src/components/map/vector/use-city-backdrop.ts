@@ -1,5 +1,6 @@
 import { listPlaces } from '@duru/core/api/catalogue';
-import type { CityBackdrop } from '@duru/core/map/map-content';
+import { getTransitNetwork } from '@duru/core/api/transit';
+import { createCityBackdrop, type CityBackdrop } from '@duru/core/map/map-content';
 import { useMemo } from 'react';
 
 import { useCachedQuery } from '../../../api/queries';
@@ -10,8 +11,11 @@ export function useCityBackdrop(cityId = ''): CityBackdrop | undefined {
   const city = findCity(cityId);
   const request = { params: { id: cityId } };
   const guide = useCachedQuery(listPlaces, request, { enabled: city?.hasGuide === true }).data;
+  const network = useCachedQuery(getTransitNetwork, request, {
+    enabled: city?.hasTransit === true,
+  }).data;
   return useMemo(
-    () => city && { center: city, landmarks: guide?.places ?? [], transitLines: [] },
-    [city, guide],
+    () => city && createCityBackdrop(city, guide?.places ?? [], network),
+    [city, guide, network],
   );
 }

@@ -1,0 +1,134 @@
+import { getLayoutZoom } from '@duru/core/map/camera';
+import { createCanvas } from '@duru/core/map/canvas';
+import { LINE_STROKES, traceLine } from '@duru/core/map/line-shapes';
+import { containsPoint, projectCoordinates } from '@duru/core/map/projection';
+import { layOutSymbols } from '@duru/core/map/symbol-layout';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import MapView, { Polyline, type MapPressEvent } from 'react-native-maps';
+import useLatestCallback from 'use-latest-callback';
+
+import type { MapRendererProps } from '../../components/map/map-types';
+import { getAppearanceKey } from '../../components/map/symbol-appearance';
+import UserPositionDot from '../../components/map/UserPositionDot';
+import { mapColors } from '../../theme/tokens';
+import { DARK_MAP_STYLE } from './dark-map-style';
+import {
+  convertFromLatLng,
+  convertFromNativeCamera,
+  convertToLatLng,
+  convertToNativeCamera,
+} from './native-camera';
+import StillMarker from './StillMarker';
+import SymbolMarker from './SymbolMarker';
+
+/** Markers are mounted over this many views' width and height, so that a pan finds them ready. */
+const MOUNTED_VIEW_COUNT = 2;
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+/** Apple Maps on iOS and Google Maps on Android. */
+export default function PhoneMap({
+  ref,
+  viewport,
+  camera,
+  markers,
+  lines,
+  userPosition,
+  onCameraChange,
+  onSymbolPress,
+  onMapPress,
+}: MapRendererProps) {
+  const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const [initialCamera] = useState(() => convertToNativeCamera(camera, viewport.height));
+  const requestedCamera = useRef(initialCamera);
+  const handleSymbolPress = useLatestCallback(onSymbolPress);
+
+  useImperativeHandle(ref, () => ({
+    moveCamera(target, durationMs) {
+      requestedCamera.current = convertToNativeCamera(target, viewport.height);
+      // `animateCamera` reads a duration of 0 as 500 ms.
+      if (isReady && durationMs === 0) {
+        mapRef.current?.setCamera(requestedCamera.current);
+      } else if (isReady) {
+        mapRef.current?.animateCamera(requestedCamera.current, { duration: durationMs });
+      }
+    },
+  }));
+
+  const layoutZoom = getLayoutZoom(camera);
+  const { symbols } = useMemo(
+    () => layOutSymbols(markers, layoutZoom, { lines }),
+    [layoutZoom, lines, markers],
+  );
+  const { bounds } = createCanvas(
+    { ...camera, zoom: layoutZoom },
+    { width: viewport.width * MOUNTED_VIEW_COUNT, height: viewport.height * MOUNTED_VIEW_COUNT },
+  );
+
+  // Padding is set only on a ready map and shifts its centre, so the camera is set after it.
+  useEffect(() => {
+    if (isReady) {
+      mapRef.current?.setCamera(requestedCamera.current);
+    }
+  }, [isReady]);
+
+  function reportCamera() {
+    mapRef.current
+      ?.getCamera()
+      .then(nativeCamera => onCameraChange(convertFromNativeCamera(nativeCamera, viewport.height)))
+      .catch(console.warn);
+  }
+
+  function handlePress({ nativeEvent }: MapPressEvent) {
+    if (nativeEvent.action !== 'marker-press') {
+      onMapPress?.(convertFromLatLng(nativeEvent.coordinate));
+    }
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      initialCamera={initialCamera}
+      mapPadding={isReady ? { ...viewport.insets, left: 0, right: 0 } : undefined}
+      userInterfaceStyle="dark"
+      customMapStyle={DARK_MAP_STYLE}
+      rotateEnabled={false}
+      showsCompass={false}
+      showsPointsOfInterests={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setIsReady(true)}
+      onRegionChangeComplete={reportCamera}
+      onPress={handlePress}>
+      {lines
+        .filter(line => line.points.length > 1)
+        .map(line => (
+          <Polyline
+            key={line.id}
+            coordinates={traceLine(line).map(convertToLatLng)}
+            strokeColor={line.color ?? mapColors[line.kind]}
+            strokeWidth={LINE_STROKES[line.kind].strokeWidth}
+            lineDashPattern={LINE_STROKES[line.kind].dash}
+          />
+        ))}
+      {symbols
+        .filter(({ point }) => containsPoint(bounds, point))
+        .map(symbol => (
+          <SymbolMarker
+            key={getAppearanceKey(symbol)}
+            symbol={symbol}
+            onPress={handleSymbolPress}
+          />
+        ))}
+      {userPosition && (
+        <StillMarker
+          coordinate={convertToLatLng(projectCoordinates(userPosition))}
+          anchor={CENTER_ANCHOR}>
+          <UserPositionDot />
+        </StillMarker>
+      )}
+    </MapView>
+  );
+}
