@@ -6,6 +6,7 @@ import { EstimatesModule } from './estimates/estimates.module';
 import { DayTripsModule } from './day-trips/day-trips.module';
 import { HealthModule } from './health/health.module';
 import { LegsModule } from './legs/legs.module';
+import { MatchingModule } from './matching/matching.module';
 import { PacksModule } from './packs/packs.module';
 import { PlansModule } from './plans/plans.module';
 import { RatesModule } from './rates/rates.module';
@@ -23,6 +24,7 @@ import { EntitlementsModule } from './entitlements/entitlements.module';
     EstimatesModule,
     HealthModule,
     LegsModule,
+    MatchingModule,
     PacksModule,
     PlansModule,
     RatesModule,

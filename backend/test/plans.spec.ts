@@ -52,7 +52,8 @@ describe('plan data and suggestions', () => {
     const user = await server.createUser();
     const trip = await user.createTrip({ stops: createStops('riga', 'tallinn', 'helsinki') });
     await pollPlanCount('riga').toBe(1);
-    await user.postEdits(trip.id, [{ type: 'removeStop', stopId: trip.stops[0].id }]);
+    const steps = [{ type: 'removeStop', stopId: trip.stops[0].id }];
+    await user.postEdits(trip.id, [{ type: 'changeRoute', steps }]);
     await pollPlanCount('riga').toBe(0);
     await pollPlanCount('tallinn').toBe(1);
   });

@@ -5,6 +5,7 @@ export { default as days } from './messages/days';
 export { default as fields } from './messages/fields';
 export { default as guide } from './messages/guide';
 export { default as map } from './messages/map';
+export { default as results } from './messages/results';
 export { default as route } from './messages/route';
 export { default as search } from './messages/search';
 export { default as preview } from './messages/preview';

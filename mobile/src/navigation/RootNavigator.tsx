@@ -8,6 +8,7 @@ import EditBookingScreen from '../screens/bookings/EditBookingScreen';
 import EditItemScreen from '../screens/days/EditItemScreen';
 import CityGuideScreen from '../screens/guide/CityGuideScreen';
 import DayPreviewScreen from '../screens/preview/DayPreviewScreen';
+import RouteResultsScreen from '../screens/results/RouteResultsScreen';
 import StartScreen from '../screens/start/StartScreen';
 import TripScreen from '../screens/trip/TripScreen';
 import { colors } from '../theme/tokens';
@@ -28,6 +29,7 @@ export default function RootNavigator() {
         {credentials ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="RouteResults" component={RouteResultsScreen} />
             <Stack.Screen name="Trip" component={TripScreen} />
             <Stack.Screen name="CityGuide" component={CityGuideScreen} />
             <Stack.Screen name="EditBooking" component={EditBookingScreen} />

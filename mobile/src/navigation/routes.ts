@@ -1,3 +1,4 @@
+import type { MatchResult } from '@duru/core/api/matching';
 import type { PackKind } from '@duru/core/api/packs';
 import type { BookingType } from '@duru/core/trip/booking';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
@@ -45,7 +46,7 @@ export type RootParams = {
   /** Without `itemId` it adds the user's own place to `day`, or else to Unscheduled. */
   EditItem: { tripId: string; itemId?: string; day?: number };
   EditRoute: { tripId: string };
-  RouteResults: { text: string };
+  RouteResults: { text: string; reopenedMatch?: MatchResult };
   Packs: { requiredKind?: PackKind } | undefined;
 };
 

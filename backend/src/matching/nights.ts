@@ -1,0 +1,99 @@
+import type { City } from '@duru/core/catalogue/city';
+import { sumBy } from '@duru/core/collections';
+import { LIMITS } from '@duru/core/limits';
+import type { RouteStop } from '@duru/core/trip/stop';
+
+import type { Candidate } from './candidates';
+import { namesOnlyCities, type Scope } from './scope';
+
+export interface Stay {
+  candidate: Candidate;
+  nights: number;
+}
+
+// Values are in the unit of appeal: one night in the best city.
+const VISIT_BONUS = 0.5;
+const NIGHTLY_DECLINE = 0.08;
+const EXTRA_NIGHT_FACTOR = 0.4;
+const OVERSTAY_PENALTY = 0.15;
+const MISSING_NIGHT_PENALTY = 0.7;
+const ONE_NIGHT_PENALTY = 0.3;
+
+const DEFAULT_NIGHTS = 10;
+const NIGHTS_PER_EXTRA_GROUP = 3;
+const HIGHLIGHT_COUNT = 4;
+
+/** What the `nightNumber`th night of a stay adds. */
+function computeNightValue(candidate: Candidate, nightNumber: number): number {
+  const { appeal, city, maxNights } = candidate;
+  if (nightNumber > maxNights) {
+    return (-OVERSTAY_PENALTY * nightNumber) / maxNights;
+  }
+  return nightNumber <= city.usualNights
+    ? appeal * (1 - NIGHTLY_DECLINE * (nightNumber - 1))
+    : (appeal * EXTRA_NIGHT_FACTOR * city.usualNights) / nightNumber;
+}
+
+function computeShortStayPenalty({ minNights, usualNights }: Candidate, nights: number): number {
+  const oneNightPenalty = nights === 1 && usualNights > 1 ? ONE_NIGHT_PENALTY : 0;
+  return oneNightPenalty + MISSING_NIGHT_PENALTY * Math.max(0, minNights - nights);
+}
+
+export function computeStayValue({ candidate, nights }: Stay): number {
+  let value = VISIT_BONUS * candidate.appeal - computeShortStayPenalty(candidate, nights);
+  for (let nightNumber = 1; nightNumber <= nights; nightNumber++) {
+    value += computeNightValue(candidate, nightNumber);
+  }
+  return value;
+}
+
+function computeNextNightGain({ candidate, nights }: Stay): number {
+  return (
+    computeNightValue(candidate, nights + 1) +
+    computeShortStayPenalty(candidate, nights) -
+    computeShortStayPenalty(candidate, nights + 1)
+  );
+}
+
+/** Gives every stop one night, then each further night to the stop where it adds the most. */
+export function allocateNights(route: readonly Candidate[], totalNights: number): Stay[] {
+  const stays = route.map(candidate => ({ candidate, nights: 1 }));
+  for (let nightCount = stays.length; nightCount < totalNights; nightCount++) {
+    const bestStay = stays.reduce((best, stay) =>
+      computeNextNightGain(stay) > computeNextNightGain(best) ? stay : best,
+    );
+    bestStay.nights++;
+  }
+  return stays;
+}
+
+/** Joins consecutive stays in one city, then splits those over the limit into consecutive stops. */
+export function convertToStops(stays: readonly Stay[]): RouteStop[] {
+  const stops: RouteStop[] = [];
+  for (const { candidate, nights } of stays) {
+    for (let nightIndex = 0; nightIndex < nights; nightIndex++) {
+      const lastStop = stops.at(-1);
+      if (lastStop?.cityId === candidate.city.id && lastStop.nights < LIMITS.nightsPerStop) {
+        lastStop.nights++;
+      } else {
+        stops.push({ cityId: candidate.city.id, nights: 1 });
+      }
+    }
+  }
+  return stops;
+}
+
+/** A length that suits the places, for a request that names none. */
+export function chooseTotalNights(scope: Scope): number {
+  const { namedCities, requiredGroups } = scope;
+  const countUsualNights = (cities: City[]) => sumBy(cities, city => city.usualNights);
+  const groupNights = Math.min(
+    sumBy(requiredGroups, group => countUsualNights(group.slice(0, HIGHLIGHT_COUNT))),
+    DEFAULT_NIGHTS + NIGHTS_PER_EXTRA_GROUP * (requiredGroups.length - 1),
+  );
+  const isOpenEnded = requiredGroups.length === 0 && !namesOnlyCities(scope);
+  // One night more than the places leaves room to return to the first city.
+  const minNights = isOpenEnded ? DEFAULT_NIGHTS : namedCities.length + requiredGroups.length + 1;
+  const nights = Math.max(minNights, countUsualNights(namedCities) + groupNights);
+  return Math.min(nights, LIMITS.nightsPerTrip);
+}

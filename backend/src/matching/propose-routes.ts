@@ -1,0 +1,99 @@
+import { planSourceSchema } from '@duru/core/api/suggestions';
+import { sumBy } from '@duru/core/collections';
+import { LIMITS } from '@duru/core/limits';
+import { countNights } from '@duru/core/trip/stop';
+
+import type { PlanBlock } from '../plans/plan-block';
+import { adaptRoute, coverRequirements, orderRoute, planInsertion, type Seed } from './adapt-route';
+import { createProposal, type Proposal } from './proposal';
+import { retrievePlans } from './retrieve-plans';
+import type { Search } from './search';
+
+const EMPTY_SEED: Seed = { route: [] };
+const ANCHOR_COUNT = 10;
+const STAY_FACTORS = [0.85, 1.25, 1.6];
+/** Each pair avoids the stops whose rank leaves that remainder with that divisor. */
+const AVOIDANCE_PATTERNS = [
+  [1, 0],
+  [2, 0],
+  [2, 1],
+  [3, 0],
+  [3, 2],
+] as const;
+
+const MIN_NEARBY_TOWN_COUNT = 8;
+/** In the unit of appeal: a three-night stay reaches towns about two hours away. */
+const MAX_LEG_COST_PER_NIGHT = 0.1;
+
+function listNamedStops(search: Search) {
+  const groups = search.groups.filter(group => group[0]?.isNamed);
+  return coverRequirements({ ...search, groups }, EMPTY_SEED);
+}
+
+/** Limits a search to its named cities and the towns near them. */
+export function restrictToNearbyTowns(search: Search): Search {
+  const namedStops = listNamedStops(search);
+  const maxLegCost = MAX_LEG_COST_PER_NIGHT * search.nights;
+  const nearbyTowns = search.candidates
+    .filter(town => !town.isNamed && town.usualNights <= Math.ceil(search.nights / 2))
+    .map(town => ({
+      town,
+      legCost: Math.min(...namedStops.map(stop => search.getLegCost(stop, town))),
+    }))
+    .sort((first, second) => first.legCost - second.legCost)
+    .filter(({ legCost }, rank) => rank < MIN_NEARBY_TOWN_COUNT || legCost <= maxLegCost)
+    .map(({ town }) => town);
+  const candidates = search.candidates.filter(stop => stop.isNamed || nearbyTowns.includes(stop));
+  return { ...search, candidates };
+}
+
+/** The named cities alone. Null when they are only the ends of a trip too long to spend in them. */
+export function proposeLiteralRoute(search: Search): Proposal | null {
+  const route = listNamedStops(search);
+  const isTooLong = search.nights > sumBy(route, stop => stop.maxNights);
+  return isTooLong && (search.first ?? search.last)
+    ? null
+    : createProposal(search, orderRoute(search, route), EMPTY_SEED);
+}
+
+function listAnchorSeeds(search: Search): Seed[] {
+  const namedStops = listNamedStops(search);
+  return search.candidates
+    .filter(candidate => !candidate.isNamed)
+    .map(candidate => planInsertion(search, namedStops, candidate))
+    .sort((first, second) => second.gain - first.gain)
+    .slice(0, ANCHOR_COUNT)
+    .map(({ candidate }) => ({ route: [candidate], anchor: candidate }));
+}
+
+/** Long routes converge on the same cities. These keep `best`'s highlights and vary the rest. */
+function listContrastSeeds(best: Proposal): Seed[] {
+  const lesserStops = best.route
+    .toSorted((first, second) => second.appeal - first.appeal)
+    .slice(Math.floor(best.route.length / 3));
+  return AVOIDANCE_PATTERNS.map(([divisor, remainder]) => ({
+    route: [],
+    avoided: lesserStops.filter((_stop, rank) => rank % divisor === remainder),
+  }));
+}
+
+/** Adapts the closest stored plans, and composes further routes in case those are few or alike. */
+export function proposeRoutes(
+  search: Search,
+  blocks: readonly PlanBlock[],
+  cityCount: number,
+): Proposal[] {
+  const adaptSeeds = (seeds: Seed[]) =>
+    seeds
+      .map(seed => createProposal(search, adaptRoute(search, seed), seed))
+      .filter(
+        ({ stops }) => stops.length <= LIMITS.stopsPerTrip && countNights(stops) === search.nights,
+      );
+  const proposals = adaptSeeds([
+    ...planSourceSchema.options.flatMap(source => retrievePlans(search, blocks, source, cityCount)),
+    EMPTY_SEED,
+    ...STAY_FACTORS.map(stayFactor => ({ route: [], stayFactor })),
+    ...listAnchorSeeds(search),
+  ]).sort((first, second) => second.score - first.score);
+  return [...proposals, ...adaptSeeds(proposals.slice(0, 1).flatMap(listContrastSeeds))];
+}

@@ -1,0 +1,107 @@
+import type { MatchedRoute, MatchResult } from '@duru/core/api/matching';
+import { listAdjacentPairs, sumBy } from '@duru/core/collections';
+import type { Conditions } from '@duru/core/requests/conditions';
+import { getTravelMonth } from '@duru/core/requests/travel-month';
+import type { RouteStop } from '@duru/core/trip/stop';
+
+import type { IntercityRouter } from '../legs/intercity-router';
+import type { PlanBlock } from '../plans/plan-block';
+import { explainRoute } from './explain-route';
+import { findProblem } from './find-problem';
+import type { Geography } from './geography';
+import { chooseTotalNights } from './nights';
+import type { Proposal } from './proposal';
+import { proposeLiteralRoute, proposeRoutes, restrictToNearbyTowns } from './propose-routes';
+import { isExcluded, namesOnlyCities, resolveScope, type Scope } from './scope';
+import { createSearch, type Search, type SearchOptions } from './search';
+import { MIN_ROUTE_COUNT, selectRoutes } from './select-routes';
+
+export type Match = Pick<MatchResult, 'routes' | 'problem'>;
+
+type ComputeCostKrw = (stops: RouteStop[], conditions: Conditions) => number;
+
+const OVER_BUDGET_PENALTY = 0.2;
+/** A scope this small, such as Monaco, has no variants within it. */
+const MAX_TINY_SCOPE_CITIES = 2;
+
+/** Turns conditions into a few clearly different routes. */
+export class RouteMatcher {
+  constructor(
+    private readonly geography: Geography,
+    private readonly router: IntercityRouter,
+    private readonly computeCostKrw: ComputeCostKrw,
+  ) {}
+
+  matchRoutes(conditions: Conditions, blocks: readonly PlanBlock[]): Match {
+    const scope = resolveScope(conditions, this.geography.graph.cities);
+    const problem = findProblem(conditions, scope);
+    if (problem) {
+      return { routes: [], problem };
+    }
+    const nights = conditions.nights ?? chooseTotalNights(scope);
+    const options = { conditions, scope, nights, prefersCheapCities: false };
+    const isNarrow = namesOnlyCities(scope) && conditions.areas.length === 0;
+
+    let routes = this.findRoutes(options, isNarrow, blocks);
+    if (routes.length < MIN_ROUTE_COUNT && scope.allowedCities.length <= MAX_TINY_SCOPE_CITIES) {
+      routes = this.findRoutes({ ...options, scope: this.widenScope(options) }, true, blocks);
+    } else if (routes.every(route => route.fitsBudget === false)) {
+      routes = this.findRoutes({ ...options, prefersCheapCities: true }, isNarrow, blocks);
+    }
+    return { routes, problem: null };
+  }
+
+  /** Treats a tiny scope's main cities as named, and lets labelled variants cross its border. */
+  private widenScope({ conditions, scope }: SearchOptions): Scope {
+    return {
+      allowedCities: this.geography.graph.cities.filter(city => !isExcluded(city, conditions)),
+      namedCities: [
+        ...scope.namedCities,
+        ...scope.requiredGroups.flatMap(group => group.slice(0, 1)),
+      ],
+      requiredGroups: [],
+    };
+  }
+
+  private findRoutes(options: SearchOptions, isNarrow: boolean, blocks: readonly PlanBlock[]) {
+    const fullSearch = createSearch(this.geography, options);
+    const search = isNarrow ? restrictToNearbyTowns(fullSearch) : fullSearch;
+    const proposals = proposeRoutes(search, blocks, this.geography.graph.cities.length).map(
+      proposal => this.applyBudget(proposal, options.conditions),
+    );
+    const getRank = ({ variant, fitsBudget }: MatchedRoute) =>
+      variant === 'literal' ? 0 : 1 + Number(fitsBudget === false);
+    return selectRoutes(proposals, isNarrow ? proposeLiteralRoute(search) : null)
+      .map(proposal => this.presentRoute(search, proposal, isNarrow))
+      .sort((first, second) => getRank(first) - getRank(second));
+  }
+
+  private applyBudget(proposal: Proposal, conditions: Conditions): Proposal {
+    if (conditions.budgetKrw === null) {
+      return proposal;
+    }
+    const excessShare = 1 - conditions.budgetKrw / this.computeCostKrw(proposal.stops, conditions);
+    const penalty = excessShare > 0 ? OVER_BUDGET_PENALTY + excessShare : 0;
+    return { ...proposal, score: proposal.score - penalty };
+  }
+
+  private presentRoute(search: Search, proposal: Proposal, isNarrow: boolean): MatchedRoute {
+    const { conditions } = search;
+    const month = getTravelMonth(conditions);
+    const legMinutes = listAdjacentPairs(proposal.stops).map(
+      ([from, to]) => this.router.findJourney(from.cityId, to.cityId, { month })?.durationMin ?? 0,
+    );
+    const typicalCostKrw = this.computeCostKrw(proposal.stops, conditions);
+    const variant = proposal.route.every(stop => stop.isNamed) ? 'literal' : 'nearby';
+    return {
+      stops: proposal.stops,
+      source: proposal.source ?? 'curated',
+      isComposed: proposal.source === null,
+      variant: isNarrow ? variant : null,
+      travelMin: sumBy(legMinutes, minutes => minutes),
+      typicalCostKrw,
+      fitsBudget: conditions.budgetKrw === null ? null : typicalCostKrw <= conditions.budgetKrw,
+      reasons: explainRoute(search, proposal, legMinutes),
+    };
+  }
+}
