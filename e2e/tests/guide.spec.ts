@@ -1,0 +1,87 @@
+import { captureScreen, expandDrawer, openTrip } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { createPlannedTrip } from '../support/planned-trip';
+
+async function openParisGuide(page, user) {
+  const trip = await createPlannedTrip(user);
+  await openTrip(page, user, trip, 'Days');
+  await page.getByRole('button', { name: 'Paris guide' }).click();
+  await page.getByTestId('place-card').first().waitFor();
+  return trip;
+}
+
+const getPlaceCard = (page, name) =>
+  page.getByTestId('place-card').getByRole('button', { name: new RegExp(`^${name}`) });
+
+test('a card found by initial consonants opens into its hours and admission', async ({
+  page,
+  user,
+}) => {
+  await openParisGuide(page, user);
+
+  await page.getByLabel('Search Paris').fill('ㄹㅂㄹ');
+  await getPlaceCard(page, 'Louvre Museum').click();
+
+  await expect(page.getByTestId('weekday-hours').nth(1)).toHaveText('TueClosed');
+  await expect(page.getByText(/^About [\d,]+ won at the rate of/)).toBeVisible();
+  await captureScreen(page, 'guide-detail');
+});
+
+test('"Add to day 1" schedules a place and marks its card', async ({ page, user }) => {
+  const trip = await openParisGuide(page, user);
+
+  await getPlaceCard(page, 'Eiffel Tower').click();
+  await page.getByRole('button', { name: 'Add to day 1' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(getPlaceCard(page, 'Eiffel Tower')).toContainText('Planned for day 1');
+  await expect
+    .poll(async () => (await user.getTrip(trip.id)).schedule)
+    .toMatchObject([{ day: 1, placeId: 'paris.eiffel-tower' }]);
+  await captureScreen(page, 'guide');
+});
+
+test('the days in the city are offered first, with a closing day marked', async ({
+  page,
+  user,
+}) => {
+  await openParisGuide(page, user);
+
+  await page.getByRole('button', { name: 'Add Louvre Museum to a day' }).click();
+
+  await expect(page.getByRole('button', { name: /^Add to day/ })).toHaveText([
+    /day 1/,
+    /day 2.*Closed/,
+    /day 3/,
+    /day 4/,
+  ]);
+  await captureScreen(page, 'guide-add');
+});
+
+test('a place shown on the map is selected in the list', async ({ page, user }) => {
+  await openParisGuide(page, user);
+
+  await page.getByRole('button', { name: 'Show Louvre Museum on the map' }).click();
+
+  await expect(page.getByTestId('selected-place-card')).toContainText('Louvre Museum');
+});
+
+test("a day trip opens that town's guide", async ({ page, user }) => {
+  await openParisGuide(page, user);
+  await expandDrawer(page);
+
+  await page.getByRole('tab', { name: 'Around' }).click();
+  await page.getByRole('button', { name: /^Versailles.*each way/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Versailles' })).toBeVisible();
+});
+
+test('a guide that was opened once can be read offline after a restart', async ({ page, user }) => {
+  const trip = await openParisGuide(page, user);
+
+  await page.route('**/v1/**', route => route.abort());
+  await openTrip(page, user, trip, 'Days');
+  await page.getByRole('button', { name: 'Paris guide' }).click();
+
+  await expect(getPlaceCard(page, 'Eiffel Tower')).toBeVisible();
+});
