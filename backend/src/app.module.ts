@@ -10,6 +10,7 @@ import { MatchingModule } from './matching/matching.module';
 import { PacksModule } from './packs/packs.module';
 import { PlansModule } from './plans/plans.module';
 import { RatesModule } from './rates/rates.module';
+import { SchedulingModule } from './scheduling/scheduling.module';
 import { TransitModule } from './transit/transit.module';
 import { RequestsModule } from './requests/requests.module';
 import { TripsModule } from './trips/trips.module';
@@ -29,6 +30,7 @@ import { EntitlementsModule } from './entitlements/entitlements.module';
     PlansModule,
     RatesModule,
     RequestsModule,
+    SchedulingModule,
     TransitModule,
     TripsModule,
   ],

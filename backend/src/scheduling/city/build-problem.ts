@@ -1,0 +1,111 @@
+import { getElement, sumBy } from '@duru/core/collections';
+import type { Coordinates } from '@duru/core/geo/distance';
+
+import { computeTravelTimeMatrix } from '../../transit/router';
+import type { Problem, Tour, Visit } from '../solver/problem';
+import { DAILY_QUOTAS, getCategoryIndex } from './activity-categories';
+import type { CityTask, TaskDay } from './city-task';
+import { roundUpToStep } from './time-step';
+
+/** In points, where an hour at a place of importance 3 scores 90. */
+const WEIGHTS = { travel: 1.7, wait: 0.002, load: 0.15 };
+const LESS_WALKING_TRAVEL_FACTOR = 2;
+const MIN_SUPPLY_RATIO = 0.4;
+const MAX_SUPPLY_RATIO = 2.2;
+/** Far above any other required visit, so that an appointment is never left out. */
+const APPOINTMENT_SCORE = 1e9;
+
+type UngroupedVisit = Omit<Visit, 'group'>;
+
+/** Numbers the distinct points of `task` and routes between all of them. */
+function createTravelMatrix({ network, days, activities }: CityTask) {
+  const getKey = ({ lat, lon }: Coordinates) => `${lat},${lon}`;
+  const points = [
+    ...days.flatMap(day => [day.base, ...day.appointments.map(({ point }) => point)]),
+    ...activities.map(({ point }) => point),
+  ];
+  const pointsByKey = new Map(points.map(point => [getKey(point), point]));
+  const keys = [...pointsByKey.keys()];
+  const rows = computeTravelTimeMatrix(network, [...pointsByKey.values()]).map(row =>
+    Int32Array.from(row, roundUpToStep),
+  );
+  const getLocation = (point: Coordinates) => keys.indexOf(getKey(point));
+  const getMinutes = (from: Coordinates, to: Coordinates) =>
+    getElement(rows, getLocation(from))[getLocation(to)] ?? 0;
+  return { rows, getLocation, getMinutes };
+}
+type TravelMatrix = ReturnType<typeof createTravelMatrix>;
+
+/**
+ * The user's own times may conflict. To stay feasible, the tour joins such an appointment late, and
+ * stretches to reach those outside its hours. Activities keep to the hours by their own windows.
+ */
+function buildTour(task: CityTask, day: TaskDay, matrix: TravelMatrix) {
+  const tour: Tour = {
+    startLocation: matrix.getLocation(day.base),
+    endLocation: matrix.getLocation(day.base),
+    startTime: roundUpToStep(day.hours.open),
+    endTime: day.hours.close,
+    quotas: Object.values(DAILY_QUOTAS),
+    maxLoad: day.maxLoadMin,
+  };
+  const appointmentVisits: UngroupedVisit[] = [];
+  let previous = { point: day.base, endTime: -Infinity };
+  for (const { point, startMin, endMin, category, loadMin } of day.appointments) {
+    const arrivalTime = previous.endTime + matrix.getMinutes(previous.point, point);
+    const startTime = Math.max(startMin, arrivalTime);
+    const endTime = roundUpToStep(Math.max(startTime, endMin));
+    const window = { earliest: startTime, latest: startTime };
+    appointmentVisits.push({
+      location: matrix.getLocation(point),
+      duration: endTime - startTime,
+      score: APPOINTMENT_SCORE,
+      windowsByTour: task.days.map(otherDay => (otherDay === day ? [window] : [])),
+      isRequired: true,
+      category: getCategoryIndex(category),
+      load: loadMin,
+    });
+    tour.startTime = Math.min(tour.startTime, startTime - matrix.getMinutes(day.base, point));
+    tour.endTime = Math.max(tour.endTime, endTime + matrix.getMinutes(point, day.base));
+    previous = { point, endTime };
+  }
+  return { tour, appointmentVisits };
+}
+
+/** Travel costs most where sights outnumber the hours; with time to spare, far ones are worth it. */
+function getTravelWeight({ activities, days, hasLessWalking }: CityTask): number {
+  const capacityMin = Math.max(
+    1,
+    sumBy(days, day => day.maxLoadMin),
+  );
+  const supplyRatio = sumBy(activities, activity => activity.loadMin) / capacityMin;
+  const weight =
+    WEIGHTS.travel * Math.min(MAX_SUPPLY_RATIO, Math.max(MIN_SUPPLY_RATIO, supplyRatio));
+  return hasLessWalking ? weight * LESS_WALKING_TRAVEL_FACTOR : weight;
+}
+
+/** The problem's visits are the task's activities, in order, followed by its appointments. */
+export function buildProblem(task: CityTask): Problem {
+  const matrix = createTravelMatrix(task);
+  const keys = task.activities.map(({ key }) => key);
+  const activityVisits = task.activities.map((activity): Visit => ({
+    location: matrix.getLocation(activity.point),
+    duration: roundUpToStep(activity.durationMin),
+    score: activity.score,
+    windowsByTour: activity.windowsByDay,
+    isRequired: activity.isRequired,
+    category: getCategoryIndex(activity.category),
+    load: activity.loadMin,
+    group: keys.indexOf(activity.key),
+  }));
+  const days = task.days.map(day => buildTour(task, day, matrix));
+  const appointmentVisits = days
+    .flatMap(day => day.appointmentVisits)
+    .map((visit, index) => ({ ...visit, group: activityVisits.length + index }));
+  return {
+    travelTimes: matrix.rows,
+    visits: [...activityVisits, ...appointmentVisits],
+    tours: days.map(day => day.tour),
+    weights: { ...WEIGHTS, travel: getTravelWeight(task) },
+  };
+}

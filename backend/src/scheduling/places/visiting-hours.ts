@@ -1,0 +1,46 @@
+import {
+  getOpeningIntervals,
+  parseOpeningHours,
+  type OpeningInterval,
+} from '@duru/core/catalogue/opening-hours';
+import type { Place } from '@duru/core/catalogue/place';
+import { sumBy } from '@duru/core/collections';
+import { getMonth } from '@duru/core/time/dates';
+import { isMonthInRange } from '@duru/core/time/month-range';
+
+import type { DayFrame } from '../days/day-frame';
+import { DEFAULT_TYPICAL_HOURS, SETTINGS_BY_KIND, TYPICAL_HOURS_BY_KIND } from './place-traits';
+
+export function clipIntervals(
+  intervals: readonly OpeningInterval[],
+  limit: OpeningInterval,
+): OpeningInterval[] {
+  return intervals
+    .map(({ open, close }) => ({
+      open: Math.max(open, limit.open),
+      close: Math.min(close, limit.close),
+    }))
+    .filter(({ open, close }) => open < close);
+}
+
+/** The intervals of the open weekday with the median length. */
+function listUsualIntervals(hours: string): OpeningInterval[] {
+  const countMinutes = (day: OpeningInterval[]) => sumBy(day, ({ open, close }) => close - open);
+  const openDays = parseOpeningHours(hours)
+    .filter(day => day.length > 0)
+    .sort((first, second) => countMinutes(first) - countMinutes(second));
+  return openDays[Math.floor(openDays.length / 2)] ?? [];
+}
+
+/** When `place` is both open and, if it is unlit, in daylight. */
+export function listVisitingIntervals(place: Place, frame: DayFrame): OpeningInterval[] {
+  if (!isMonthInRange(getMonth(frame.referenceDate), place.openMonths)) {
+    return [];
+  }
+  const hours = place.hours ?? TYPICAL_HOURS_BY_KIND.get(place.kind) ?? DEFAULT_TYPICAL_HOURS;
+  const intervals = frame.date
+    ? (getOpeningIntervals({ hours, openMonths: null }, frame.date) ?? [])
+    : listUsualIntervals(hours);
+  const needsDaylight = SETTINGS_BY_KIND.get(place.kind) === 'daylight';
+  return needsDaylight ? clipIntervals(intervals, frame.daylight) : intervals;
+}
