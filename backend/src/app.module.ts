@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 
 import { AccountsModule } from './accounts/accounts.module';
+import { BrowseModule } from './browse/browse.module';
 import { CatalogueModule } from './catalogue/catalogue.module';
 import { EstimatesModule } from './estimates/estimates.module';
 import { DayTripsModule } from './day-trips/day-trips.module';
@@ -11,6 +12,7 @@ import { PacksModule } from './packs/packs.module';
 import { PlansModule } from './plans/plans.module';
 import { RatesModule } from './rates/rates.module';
 import { SchedulingModule } from './scheduling/scheduling.module';
+import { StudioModule } from './studio/studio.module';
 import { TransitModule } from './transit/transit.module';
 import { RequestsModule } from './requests/requests.module';
 import { TripsModule } from './trips/trips.module';
@@ -19,6 +21,7 @@ import { EntitlementsModule } from './entitlements/entitlements.module';
 @Module({
   imports: [
     AccountsModule,
+    BrowseModule,
     CatalogueModule,
     DayTripsModule,
     EntitlementsModule,
@@ -31,6 +34,7 @@ import { EntitlementsModule } from './entitlements/entitlements.module';
     RatesModule,
     RequestsModule,
     SchedulingModule,
+    StudioModule,
     TransitModule,
     TripsModule,
   ],

@@ -1,4 +1,5 @@
 export { default as bookings } from './messages/bookings';
+export { default as browse } from './messages/browse';
 export { default as common } from './messages/common';
 export { default as conditions } from './messages/conditions';
 export { default as days } from './messages/days';
@@ -6,8 +7,9 @@ export { default as fields } from './messages/fields';
 export { default as guide } from './messages/guide';
 export { default as map } from './messages/map';
 export { default as results } from './messages/results';
+export { default as preview } from './messages/preview';
 export { default as route } from './messages/route';
 export { default as search } from './messages/search';
-export { default as preview } from './messages/preview';
 export { default as start } from './messages/start';
+export { default as studio } from './messages/studio';
 export { default as trip } from './messages/trip';

@@ -2,6 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { loadLanguage } from '../i18n/language';
+import { eraseStudioDraft } from '../store/studio-draft';
 import { watchConnectivity } from './connectivity';
 import type { Services } from './services';
 
@@ -17,6 +18,7 @@ async function loadStoredState({ platform, session, storage, tripStore }: Servic
 async function eraseAccountData({
   queryClient,
   responseCache,
+  storage,
   tripStore,
   tripSync,
 }: Services): Promise<void> {
@@ -26,6 +28,7 @@ async function eraseAccountData({
   }
   queryClient.clear();
   await responseCache.clear();
+  await eraseStudioDraft(storage);
 }
 
 /** Loads stored state and keeps trips in sync. Returns a function that stops it all. */

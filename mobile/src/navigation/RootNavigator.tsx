@@ -5,11 +5,14 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../lib/services';
 import EditBookingScreen from '../screens/bookings/EditBookingScreen';
+import BrowseDetailScreen from '../screens/browse/BrowseDetailScreen';
 import EditItemScreen from '../screens/days/EditItemScreen';
 import CityGuideScreen from '../screens/guide/CityGuideScreen';
 import DayPreviewScreen from '../screens/preview/DayPreviewScreen';
 import RouteResultsScreen from '../screens/results/RouteResultsScreen';
+import EditTripDetailsScreen from '../screens/route/EditTripDetailsScreen';
 import StartScreen from '../screens/start/StartScreen';
+import EditRouteScreen from '../screens/studio/EditRouteScreen';
 import TripScreen from '../screens/trip/TripScreen';
 import { colors } from '../theme/tokens';
 import type { RootParams } from './routes';
@@ -34,6 +37,9 @@ export default function RootNavigator() {
             <Stack.Screen name="CityGuide" component={CityGuideScreen} />
             <Stack.Screen name="EditBooking" component={EditBookingScreen} />
             <Stack.Screen name="EditItem" component={EditItemScreen} />
+            <Stack.Screen name="EditRoute" component={EditRouteScreen} />
+            <Stack.Screen name="EditTripDetails" component={EditTripDetailsScreen} />
+            <Stack.Screen name="BrowseDetail" component={BrowseDetailScreen} />
             <Stack.Screen name="DayPreview" component={DayPreviewScreen} />
           </>
         ) : (

@@ -1,4 +1,5 @@
 import type { MatchResult } from '@duru/core/api/matching';
+import type { BrowseItem } from '@duru/core/api/browse';
 import type { PackKind } from '@duru/core/api/packs';
 import type { BookingType } from '@duru/core/trip/booking';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
@@ -32,6 +33,7 @@ export type RootParams = {
   Share: { tripId: string };
   TripCheck: { tripId: string };
 
+  BrowseDetail: { item: BrowseItem };
   CityGuide: { cityId: string; tripId?: string; day?: number; placeId?: string };
   DayPreview: { tripId: string; day: number };
   /** Without `bookingId` it adds a booking, and the other fields are the form's initial values. */
@@ -47,6 +49,8 @@ export type RootParams = {
   EditItem: { tripId: string; itemId?: string; day?: number };
   EditRoute: { tripId: string };
   RouteResults: { text: string; reopenedMatch?: MatchResult };
+  EditTripDetails: { tripId: string };
+  RouteResults: { text: string };
   Packs: { requiredKind?: PackKind } | undefined;
 };
 

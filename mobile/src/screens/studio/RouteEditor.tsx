@@ -1,0 +1,99 @@
+import { getSuggestions } from '@duru/core/api/suggestions';
+import type { City } from '@duru/core/catalogue/city';
+import { getMonth } from '@duru/core/time/dates';
+import type { NewStop } from '@duru/core/trip/stop';
+import type { Trip } from '@duru/core/trip/trip';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { useApiQuery } from '../../api/queries';
+import BackButton from '../../components/BackButton';
+import DrawerScrollView from '../../components/drawer/DrawerScrollView';
+import LoadingState from '../../components/LoadingState';
+import MapScreen from '../../components/MapScreen';
+import Notice from '../../components/Notice';
+import type { RouteDraft } from '../../store/route-draft';
+import { useRouteLegs } from '../route/use-route-legs';
+import CitySearchButton from './CitySearchButton';
+import DraftActions from './DraftActions';
+import DraftSummary from './DraftSummary';
+import { showRejection } from './show-rejection';
+import StopList from './StopList';
+import SuggestionList from './SuggestionList';
+import { useEditorMap } from './use-editor-map';
+
+interface RouteEditorProps {
+  draft: RouteDraft;
+  /** The trip whose route is being edited, if it exists already. */
+  trip?: Trip;
+  onSave: (stops: NewStop[]) => void;
+}
+
+export default function RouteEditor({ draft, trip, onSave }: RouteEditorProps) {
+  const { t } = useTranslation('studio');
+  // Only the cities are read here, so that a change of nights does not draw the map again.
+  const cityIds = useStore(
+    draft.state,
+    useShallow(({ stops }) => stops.map(stop => stop.cityId)),
+  );
+  const month = trip?.startDate ? getMonth(trip.startDate) : undefined;
+  const { legs, durationMin } = useRouteLegs(cityIds, month);
+  const suggestions = useApiQuery(
+    getSuggestions,
+    { query: { route: cityIds.join() } },
+    { keepsPreviousData: true },
+  );
+  const { mapContent, fitRoute } = useEditorMap(draft, cityIds);
+  const scrollRef = useAnimatedRef<ScrollView>();
+
+  const addCity = useCallback(
+    (city: City) => {
+      showRejection(draft.appendCity(city));
+      fitRoute();
+    },
+    [draft, fitRoute],
+  );
+
+  return (
+    <MapScreen
+      mapContent={mapContent}
+      header={
+        <>
+          {trip && <BackButton variant="floating" />}
+          <CitySearchButton onSelect={addCity} />
+        </>
+      }>
+      <DraftSummary draft={draft} durationMin={durationMin} onSave={onSave} />
+      <DrawerScrollView ref={scrollRef}>
+        {suggestions.isPending && <LoadingState rowCount={1} />}
+        {suggestions.isError && <Notice icon="cloud-offline-outline" message={t('offline')} />}
+        {suggestions.data && (
+          <SuggestionList
+            title={t(cityIds.length > 0 ? 'nextStops' : 'firstStops')}
+            suggestions={suggestions.data.next}
+            basis={suggestions.data.nextBasis}
+            onSelect={addCity}
+          />
+        )}
+        {cityIds.length > 0 && (
+          <>
+            <StopList draft={draft} legs={legs} tripId={trip?.id} scrollRef={scrollRef} />
+            <DraftActions draft={draft} month={month} />
+            {suggestions.data && (
+              <SuggestionList
+                title={t('alsoChose')}
+                suggestions={suggestions.data.alsoChose}
+                basis={suggestions.data.alsoChoseBasis}
+                onSelect={addCity}
+              />
+            )}
+          </>
+        )}
+      </DrawerScrollView>
+    </MapScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { RouteLeg } from '@duru/core/api/studio';
+import type { NewStop } from '@duru/core/trip/stop';
+import { useCallback, useState } from 'react';
+import type { ScrollView } from 'react-native';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+import { useStore } from 'zustand';
+
+import { SORTABLE_LIST_PROPS } from '../../components/sortable-list-props';
+import type { RouteDraft } from '../../store/route-draft';
+import StopRow from './StopRow';
+import StopSheet from './StopSheet';
+
+interface StopListProps {
+  draft: RouteDraft;
+  /** By the index of the stop that each leaves. */
+  legs: readonly (RouteLeg | undefined)[];
+  tripId: string | undefined;
+  scrollRef: AnimatedRef<ScrollView>;
+}
+
+export default function StopList({ draft, legs, tripId, scrollRef }: StopListProps) {
+  const stops = useStore(draft.state, state => state.stops);
+  const [openStop, setOpenStop] = useState<NewStop | null>(null);
+  const renderStop = useCallback<SortableGridRenderItem<NewStop>>(
+    ({ item, index }) => (
+      <StopRow draft={draft} stop={item} index={index} leg={legs[index]} onOpen={setOpenStop} />
+    ),
+    [draft, legs],
+  );
+
+  return (
+    <>
+      <Sortable.Grid
+        data={stops}
+        renderItem={renderStop}
+        scrollableRef={scrollRef}
+        onDragEnd={({ fromIndex, toIndex }) => draft.moveStop(fromIndex, toIndex)}
+        {...SORTABLE_LIST_PROPS}
+      />
+      {openStop && (
+        <StopSheet
+          draft={draft}
+          stop={openStop}
+          tripId={tripId}
+          onClose={() => setOpenStop(null)}
+        />
+      )}
+    </>
+  );
+}
