@@ -5,27 +5,30 @@ import { findTableValue, regex, toGlobal, type PatternTable } from './text/patte
 import type { Scanner } from './text/scanner';
 
 const NIGHT_UNIT = /박|밤|(?:nights?|nites?|nts?|n)\b/;
-const DAY_UNIT = /일(?!차|정)|(?:days?|d)\b/;
+const DAY_UNIT = /일(?!차|정(?!도))|(?:days?|d)\b/;
 const WEEK_UNIT = /주일?|(?:weeks?|wks?|w)\b/;
 const MONTH_UNIT = /달|개월|months?\b/;
 const YEAR_UNIT = /년(?= ?(?:동안|간|살))/;
+const HOUR_UNIT = /시간|(?:hours|hrs)\b/;
 const UNIT_DAYS: PatternTable<number> = [
   [7, WEEK_UNIT],
   [30, MONTH_UNIT],
   [365, YEAR_UNIT],
+  [1 / 24, HOUR_UNIT],
 ];
 
 const COUNT = /\d+(?:\.\d+)?/;
 const DURATION = regex`(?<![\d.])(?<low>${COUNT})
   (?:(?:일|박|주| days| nights| weeks)?(?:[-~]| ?(?:~|to|or|에서|이?나|내지|또는) ?)(?<high>${COUNT}))?
   \+?[ -]?(?:full |whole |ish )?
-  (?<unit>${NIGHT_UNIT}|${WEEK_UNIT}|${DAY_UNIT}|${MONTH_UNIT}|${YEAR_UNIT})`;
+  (?<unit>${NIGHT_UNIT}|${WEEK_UNIT}|${DAY_UNIT}|${MONTH_UNIT}|${YEAR_UNIT}
+    |(?<=(?:24|36|48|72|96) ?)${HOUR_UNIT})`;
 
 /** In `9박 11일` the days include the flights, so only the nights count. */
 const DAYS_BESIDE_NIGHTS = regex`(?<=\d ?${NIGHT_UNIT})[ /,]*(?:and )?\d+ ?${DAY_UNIT}
   |(?<![\d.])\d+ ?${DAY_UNIT}[ /,]*(?:and )?(?=\d+ ?${NIGHT_UNIT})`;
-const NOT_A_LENGTH =
-  /\b[1-3] day[ -]?trips?\b(?= (?:to|from))|\d+ day[ -]?trips|\d+일권|\d+[ -]day pass/;
+const NOT_A_LENGTH = regex`\b1 day[ -]?trip\b|\d+ day[ -]?trips|\d+일권|\d+[ -]day pass
+  |\d+ ?(?:${DAY_UNIT}|${WEEK_UNIT}|${MONTH_UNIT}) ?(?:전(?![후체부])|ago)`;
 const WEEKS_AND_DAYS = regex`(?<![\d.])(\d+) ?${WEEK_UNIT} ?(?:and |하고 |\+ ?)?([1-6]) ?${DAY_UNIT}`;
 /** The second number in `3 nights in Paris, 4 in Rome`, or each in `파리 3 로마 4`. */
 const COUNT_WITHOUT_UNIT =
@@ -36,6 +39,10 @@ const SUBSET_CUE =
 const UNCOUNTED_NIGHTS: PatternTable<number> = [
   [3, /long weekend/],
   [2, /weekend|주말/],
+  [
+    7,
+    /(?<!\b(?:this|next|first|second|third|fourth|last|st|nd|rd|th|holy|fashion) )\bweek\b(?! after)/,
+  ],
 ];
 
 interface Duration {

@@ -23,7 +23,7 @@ const TRIP_TYPES: PatternTable<TripType> = [
   ['honeymoon', /honey ?moon|newly ?wed|just married|after (?:our|the) wedding|신혼|신행|허니문/],
   [
     'family',
-    regex`\bfamil(?:y|ies)|\b${CHILD_EN}|${CHILD_KO}|${PARENTS}|${RELATIVE}|\bsiblings|\bsisters
+    regex`\bfamil(?:y|ies)|\b${CHILD_EN}|${CHILD_KO}|${PARENTS}|${RELATIVE}|\bgenerations|\bsiblings|\bsisters
       |\b(?:\d|1[0-7])[ -](?:years?|yrs?)[ -]olds?|가족|식구|효도|모녀|부녀|자매|남매|형제|환갑|칠순|조카`,
   ],
   ['backpack', /back ?pack|배낭|베낭|백패[킹커]/],
@@ -49,15 +49,20 @@ const CHILD_COUNT = createRolePattern(CHILD_EN, CHILD_KO);
 const OTHER_FRIEND_COUNT = regex`\b(?:with|me and|me \+|me plus|i and) (?:my )?(\d{1,2}) (?:[a-z]+ ){0,2}?${FRIEND}
   |(\d{1,2}) ${FRIEND} and (?:i|me)\b
   |${FRIEND}들? ?(\d{1,2}) ?명?(?:이?랑|[과와]|하고| ?데리고)`;
+const PARENT_AND_CHILD =
+  /(?<!my )\b(?:mother|m[ou]m|father|dad)(?:[ -]| and | & )(?:daughter|son)\b/;
 const COUPLE_COUNT = /(\d) ?(?:couples|커플|쌍)/;
 const STATED_TOTAL = regex`\b(?:family|group|party|total) of ${BARE_COUNT}|(\d+) of us\b
-  |(?:총|모두|포함|전부|합쳐서?) ?(\d+) ?[명인]|(\d+) ?(?:인 ?가족|식구)`;
+  |(?:총|모두|포함|전부|합쳐서?) ?(\d+) ?[명인]|(\d+) ?(?:인 ?가족|식구)|인원[은수는: ]*${BARE_COUNT}
+  |\b(?:travell?ers|people|pax): ?${BARE_COUNT}`;
 const HEAD_COUNT = regex`(?<![\d.])(\d+)[ -]?(?:명|인(?![실당])|사람
   |(?:people|persons?|ppl|pax|travell?ers?|guests|students|guys|girls|women|men|ladies)\b)
   |(?<![\d.])(\d+) (?:(?:best|close|college|old) )?(?=[a-z])${FRIEND}`;
 const IMPLICIT_COUNT = regex`\b(?:for|we are|we're) ${BARE_COUNT}`;
 const SOLO = /\b(?:solo|alone|by myself|on my own|just me)\b|혼자|홀로|혼행|혼여|솔로/;
 const ONE_FRIEND = /\bmy (?:best )?(?:friend|mate|buddy|bestie)\b/;
+const ONE_CHILD =
+  /\b(?:son|daughter|baby|toddler|(?<=(?:our|my) )(?:kid|child))\b|아들(?!들)|딸(?![들기린])/;
 const ANY_CHILD = regex`\b${CHILD_EN}|${CHILD_KO}`;
 const UNCOUNTED_GROUP = regex`${ANY_CHILD}|${FRIEND}|\bfamily|가족`;
 
@@ -74,7 +79,8 @@ function countImpliedAdults(text: string): number | null {
 }
 
 function extractStatedCount(scanner: Scanner): number | null {
-  const [total] = scanner.takeNumbers(STATED_TOTAL);
+  const pairSize = scanner.takeAll(PARENT_AND_CHILD).length > 0 ? 2 : undefined;
+  const [total = pairSize] = scanner.takeNumbers(STATED_TOTAL);
   const [otherFriendCount] = scanner.takeNumbers(OTHER_FRIEND_COUNT);
   const adultCount =
     sumCounts(scanner.takeNumbers(ADULT_COUNT)) + 2 * sumCounts(scanner.takeNumbers(COUPLE_COUNT));
@@ -93,7 +99,8 @@ function extractStatedCount(scanner: Scanner): number | null {
   if (otherFriendCount) {
     return otherFriendCount + (impliedCount ?? 1);
   }
-  return impliedCount && childCount > 0 ? impliedCount + childCount : null;
+  const knownChildCount = childCount || new Set(scanner.text.match(toGlobal(ONE_CHILD))).size;
+  return impliedCount && knownChildCount > 0 ? impliedCount + knownChildCount : null;
 }
 
 /** Reads the trip type and any stated party size. Run it before dates: `family of 4 June`. */

@@ -179,6 +179,15 @@ export const AREAS: Area[] = [
     'GB',
     'edinburgh glasgow inverness isle-of-skye fort-william oban stirling st-andrews aberdeen',
   ),
+  defineArea(
+    'England',
+    '잉글랜드',
+    'GB',
+    `london oxford cambridge bath york liverpool manchester brighton cotswolds bristol windsor
+    canterbury salisbury stratford-upon-avon birmingham chester windermere keswick durham leeds
+    newcastle-upon-tyne whitby nottingham winchester portsmouth bournemouth eastbourne st-ives
+    penzance plymouth exeter norwich`,
+  ),
   defineArea('Wales', '웨일스', 'GB', 'cardiff llandudno'),
   defineArea('Northern Ireland', '북아일랜드', 'GB', 'belfast derry'),
   defineArea(

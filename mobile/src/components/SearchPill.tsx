@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
@@ -10,9 +11,11 @@ interface SearchPillProps extends Omit<TextInputProps, 'style'> {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  /** A control at the end of the pill, such as a submit button. */
+  trailing?: ReactNode;
 }
 
-export default function SearchPill({ label, ...props }: SearchPillProps) {
+export default function SearchPill({ label, trailing, ...props }: SearchPillProps) {
   const { t } = useTranslation();
   return (
     <Row style={styles.pill}>
@@ -29,6 +32,7 @@ export default function SearchPill({ label, ...props }: SearchPillProps) {
       {props.value !== '' && (
         <IconButton icon="close" label={t('clear')} onPress={() => props.onChangeText('')} />
       )}
+      {trailing}
     </Row>
   );
 }

@@ -5,6 +5,7 @@ export { default as conditions } from './messages/conditions';
 export { default as days } from './messages/days';
 export { default as fields } from './messages/fields';
 export { default as guide } from './messages/guide';
+export { default as home } from './messages/home';
 export { default as map } from './messages/map';
 export { default as results } from './messages/results';
 export { default as preview } from './messages/preview';

@@ -26,7 +26,9 @@ const DATE_TOKEN = /<(\d*):(\d+):(\d+)>/;
 const RANGE_GAP = regex` ?(?:\(.\) ?)?(?:${RANGE_WORD}
   |에? ?(?:[@_] )?(?:출발|출국|가서|인|도착)[^<\d]{0,8}
   |[^<\d]{0,12}\b(?:return|back|home|leav|depart|end)[a-z]*[^<\d]{0,12}) ?`;
-const DATE_RANGE = regex`${DATE_TOKEN}${RANGE_GAP}(?:${DATE_TOKEN}|(?:the )?${DAY}일?)`;
+/** After a Korean word, as in `5월 10일 출발 9일`, a day with no closing word is a length. */
+const END_DAY = regex`(?:(?<![가-힣][^<\d~-]{0,8})|(?=\d+일에? ?(?:까지|귀국|도착|아웃)))(?:the )?${DAY}일?`;
+const DATE_RANGE = regex`${DATE_TOKEN}${RANGE_GAP}(?:${DATE_TOKEN}|${END_DAY})`;
 /** `3-11 Oct`, once its second date has been rewritten. */
 const DAY_BEFORE_TOKEN = regex`(?<![\d:])${DAY} ?${RANGE_WORD} ?(?:the )?(?=<(?<year>\d*):(?<month>\d+):)`;
 
@@ -94,8 +96,8 @@ function findEndDate(range: RegExpExecArray, startDate: string): string | null {
   return findNextDate(isInNextMonth ? (startMonth % 12) + 1 : startMonth, loneDay, startDate);
 }
 
-/** Reads a date or a range of dates. A date without a year is its next occurrence. */
-export function extractCalendarDates(scanner: Scanner, today: string) {
+/** Reads a date or a range of dates. A date without a year is the first from `minDate` on. */
+export function extractCalendarDates(scanner: Scanner, minDate: string) {
   const text = DATE_FORMS.reduce(
     (result, form) => rewriteDates(result, form),
     separateLengthFromMonth(scanner.text),
@@ -106,8 +108,6 @@ export function extractCalendarDates(scanner: Scanner, today: string) {
     return null;
   }
   const [, year, month = '', day = ''] = match;
-  const nextNewYear = `${Number(today.slice(0, 4)) + 1}-01-01`;
-  const minDate = /내년|next year/.test(scanner.text) ? nextNewYear : today;
   const startDate = year ? createDate(year, month, day) : findNextDate(month, day, minDate);
   if (!startDate) {
     return null;

@@ -20,6 +20,7 @@ const REFUSED_PERIOD = regex`\b(?:not|avoid|avoiding|except) (?:in |during |the 
 /** These look like lengths, but say when. */
 const WEEK_OF_MONTH = /\d ?(?:주 ?차|째 ?주)/;
 
+const NEXT_YEAR = /내년|next year/;
 const MONTH_OFFSETS: PatternTable<number> = [
   [2, /다다음 ?달|month after next/],
   [1, /(?:다음|담) ?달|내달|next month/],
@@ -47,7 +48,7 @@ const WEEKDAYS = [
 /** `in 2 weeks` alone is a length, as in `Italy in 2 weeks`. */
 const createDelayPattern = (
   unit: RegExp,
-) => regex`(?<![\d.])(\d{1,2}) ?${unit} ?(?:뒤|후|from now|from today)(?! ?[@_] ?\d)
+) => regex`(?<![\d.])(\d{1,2}) ?${unit} ?(?:뒤|후|from now|from today)
   |\b(?:leav|depart|start|go|fly)(?:e|ing)? in (\d{1,2}) ${unit}`;
 const DAY_DELAY = createDelayPattern(/일|days?/);
 const WEEK_DELAY = createDelayPattern(/주일?|weeks?/);
@@ -84,16 +85,24 @@ function extractRelativeDate(scanner: Scanner, today: string): string | null {
   return addDays(today, Math.max(0, 7 * weekOffset + weekdayIndex - getWeekdayIndex(today)));
 }
 
+/** The start of the future year that `text` names, or else `today`. */
+function getMinDate(text: string, today: string): string {
+  const thisYear = Number(today.slice(0, 4));
+  const year = NEXT_YEAR.test(text) ? thisYear + 1 : Number(/\b20\d\d\b/.exec(text));
+  return year > thisYear ? `${year}-01-01` : today;
+}
+
 /** Reads when the trip is. `nights` is set only by a range of dates. */
 export function extractTiming(scanner: Scanner, fullText: string, today: string) {
   scanner.takeAll(REFUSED_PERIOD);
   scanner.takeAll(WEEK_OF_MONTH);
   resolveRelativeMonths(scanner, today);
-  const dates = extractCalendarDates(scanner, today);
+  const minDate = getMinDate(scanner.text, today);
+  const dates = extractCalendarDates(scanner, minDate);
   const relativeDate = extractRelativeDate(scanner, today);
   const statedMonth = scanner.takeAll(MONTH)[0]?.slice(1).find(Boolean);
   const startDate = dates?.startDate ?? (statedMonth ? null : relativeDate);
-  const undatedMonth = statedMonth ? parseMonth(statedMonth) : findHolidayMonth(fullText, today);
+  const undatedMonth = statedMonth ? parseMonth(statedMonth) : findHolidayMonth(fullText, minDate);
   return {
     // A trip cannot start in the past, but the month still says which routes suit.
     startDate: startDate && startDate >= today ? startDate : null,

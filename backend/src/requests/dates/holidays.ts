@@ -1,23 +1,26 @@
-import { getMonth } from '@duru/core/time/dates';
+import { findKoreanHoliday } from '@duru/core/estimate/korean-holidays';
+import { addDays, getMonth } from '@duru/core/time/dates';
 import { gregorianEaster } from 'date-easter';
-import KoreanLunarCalendar from 'korean-lunar-calendar';
 
-import { findTableValue, type PatternTable } from '../text/patterns';
+import { findTableValue, regex, type PatternTable } from '../text/patterns';
 
-function getLunarDate(year: number, month: number, day: number): string {
-  const calendar = new KoreanLunarCalendar();
-  calendar.setLunarDate(year, month, day, false);
-  const solar = calendar.getSolarCalendar();
-  return new Date(Date.UTC(solar.year, solar.month - 1, solar.day)).toISOString().slice(0, 10);
-}
+/** A lunar leap year is the longest wait for any of these holidays. */
+const MAX_WAIT_DAYS = 385;
 
-const MOVABLE_HOLIDAYS: PatternTable<(year: number) => string> = [
+const isKoreanHoliday = (name: string) => (date: string) => findKoreanHoliday(date)?.name === name;
+
+const MOVABLE_HOLIDAYS: PatternTable<(date: string) => boolean> = [
   [
-    year => getLunarDate(year, 1, 1),
-    /설날|설 ?(?:연휴|명절)|(?<![가-힣])(?:구정|설(?:에|때)?(?![가-힣]))|seoll?al|(?:lunar|korean|chinese) new year/,
+    isKoreanHoliday('Seollal'),
+    regex`설날|설 ?(?:연휴|명절)|(?<![가-힣])(?:구정|설(?:에|때)?(?![가-힣]))
+      |seoll?al|(?:lunar|korean|chinese) new year`,
   ],
-  [year => getLunarDate(year, 8, 15), /추석|한가위|chuseok|korean thanksgiving/],
-  [year => gregorianEaster(year).toString(), /부활절|이스터|\beaster\b|holy week/],
+  [isKoreanHoliday('Chuseok'), /추석|한가위|chuseok|korean thanksgiving/],
+  [isKoreanHoliday("Buddha's Birthday"), /부처님|석가 ?탄신|buddha'?s birthday/],
+  [
+    date => gregorianEaster(Number(date.slice(0, 4))).toString() === date,
+    /부활절|이스터|\beaster\b|holy week/,
+  ],
 ];
 
 const FIXED_HOLIDAY_MONTHS: PatternTable<number> = [
@@ -39,13 +42,14 @@ const FIXED_HOLIDAY_MONTHS: PatternTable<number> = [
   [11, /수능|thanksgiving/],
 ];
 
-/** The month in which the holiday or yearly event that `text` names next falls. */
-export function findHolidayMonth(text: string, today: string): number | null {
-  const getDate = findTableValue(MOVABLE_HOLIDAYS, text);
-  if (!getDate) {
+/** The month, on or after `minDate`, of the holiday or yearly event that `text` names. */
+export function findHolidayMonth(text: string, minDate: string): number | null {
+  const isHoliday = findTableValue(MOVABLE_HOLIDAYS, text);
+  if (!isHoliday) {
     return findTableValue(FIXED_HOLIDAY_MONTHS, text);
   }
-  const year = Number(today.slice(0, 4));
-  const isNextYear = /내년|next year/.test(text) || getDate(year) < today;
-  return getMonth(getDate(isNextYear ? year + 1 : year));
+  const date = Array.from({ length: MAX_WAIT_DAYS }, (_, index) => addDays(minDate, index)).find(
+    isHoliday,
+  );
+  return date ? getMonth(date) : null;
 }

@@ -2,12 +2,13 @@ import { regex } from '../text/patterns';
 import { isWithin, type Mention } from './mentions';
 
 const ENGLISH_FILLER = regex`(?: (?:to|go|going|visit|visiting|see|include|including|need|for|in|of
-  |the|more|any|back|stops?|interested|interest|keen on|through|via|do))*`;
+  |the|more|any|back|stops?|interested|interest|keen on|through|via|do
+  |so|too|that|really|very|a fan|bother with|crowds|crowded|touristy|expensive))*`;
 const VISITED_BEFORE = regex`(?:already|'ve|have) (?:been|seen|done|did|visited|saw|went)|been to`;
 const EXCLUDED_BEFORE = regex`\b(?:no|not|nor|neither|without|except|exclud(?:e|ing)|excl\.?|minus
   |skip(?:ping)?|avoid(?:ing)?|omit|drop|(?:leave|leaving|cut) out|other than|(?:apart|away) from
   |outside|besides|beyond|instead of|rather than|(?:any|every)(?:where|thing)(?: in [a-z]+)? but
-  |(?:don'?t|do not) (?:want|need|like|care|include|go)|hate|(?:tired|sick) of|${VISITED_BEFORE})
+  |(?:don'?t|do not) (?:want|need|like|care|include|go)|hate|(?:tired|sick|enough|bored) of|${VISITED_BEFORE})
   ${ENGLISH_FILLER}:? $`;
 const NEGATED_BEFORE = regex`(?:\bnever|\bnot|n'?t) (?:want to |to )?
   (?:skip|leave out|drop|exclude|been|seen|visited)${ENGLISH_FILLER} $`;
@@ -18,6 +19,7 @@ const EXCLUDED_AFTER = regex`^ ?${KOREAN_FILLER}
   (?:빼|뺀|뺄|제외|말고|스킵|생략|안 ?[가갈간들넣]|가지 ?[않말]|(?:가기 )?싫|별로|필요 ?없|관심 ?없|없이|없는
     |대신|이?외에?(?![가-힣])|아닌|피[해하]|가 ?봤|가 ?봐서|다녀[왔와]|갔다 ?[왔와]|갔었|x(?![a-z]| ?\d))
   |^[은는] ?(?:[가-힣]+ ){0,3}?(?:[가-힣]+(?:서|니까?) (?:빼|제외|스킵|패스))|^[은는] ?패스
+  |^ (?:last (?:year|time)|already)\b
   |^[ ,(]*(?:is |are )?(?:excluded|not (?:needed|necessary|included)|already (?:done|seen|visited))
   |^[a-z ,']{0,25}\b(?:leave (?:it|them|that) out|(?:skip|exclude|avoid) (?:it|them|that|those))\b`;
 const NEGATED_AFTER = regex`^ ?${KOREAN_FILLER}
@@ -26,6 +28,8 @@ const NEGATED_AFTER = regex`^ ?${KOREAN_FILLER}
 
 const CONJUNCTION_GAP = /^,? ?(?:and|or|nor|[/&·+]|이?랑|하고|이?나|[와과]|및) ?(?:the )?$/;
 const PLAIN_GAP = /^,? ?$/;
+/** In `no Milan, Rome is a must`, Rome starts a new clause. */
+const NEW_CLAUSE_AFTER = /^ (?:is|would|instead|only|first|yes|definitely|for sure|a must)\b/;
 
 /**
  * Extends an exclusion from `mentions[index]` along its list, in the direction of `step`.
@@ -47,7 +51,10 @@ function listExcludedRun(mentions: readonly Mention[], index: number, step: 1 | 
     (CONJUNCTION_GAP.test(gap) &&
       !isWithin(mention.destination, next.destination) &&
       (isSameKind || isInWiderDestination)) ||
-    (PLAIN_GAP.test(gap) && isSameKind && isInWiderDestination);
+    (PLAIN_GAP.test(gap) &&
+      isSameKind &&
+      isInWiderDestination &&
+      !NEW_CLAUSE_AFTER.test(next.after));
   return [mention, ...(continues ? listExcludedRun(mentions, index + step, step) : [])];
 }
 

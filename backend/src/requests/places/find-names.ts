@@ -8,6 +8,7 @@ import { isHangul, isNameJoint, isWordEnd, isWordStart } from './word-boundaries
 interface Span {
   /** The text of the span, without spaces and punctuation. */
   key: string;
+  wordCount: number;
   start: number;
   end: number;
 }
@@ -27,22 +28,22 @@ const MIN_JOINED_LENGTH = { latin: 4, hangul: 2 };
 function listSpans(text: string, start: number): Span[] {
   const spans: Span[] = [];
   let key = '';
+  let wordCount = 1;
   for (let index = start; index < text.length && key.length < MAX_KEY_LENGTH; index++) {
     const character = text.charAt(index);
     if (/[a-z0-9가-힣]/.test(character)) {
       key += character;
-      spans.push({ key, start, end: index + 1 });
+      spans.push({ key, wordCount, start, end: index + 1 });
     } else if (key === '' || !" -.'&".includes(character)) {
       break;
+    } else if (character === ' ') {
+      wordCount++;
     }
   }
   return spans.reverse();
 }
 
-function countWords(text: string, { start, end }: Span): number {
-  return text.slice(start, end).split(' ').length;
-}
-
+/** Vienna is the only one-syllable name that is common enough, as in `프라하빈부다페스트`. */
 function canJoin({ key }: Span): boolean {
   return (
     key === '빈' || key.length >= MIN_JOINED_LENGTH[isHangul(key.charAt(0)) ? 'hangul' : 'latin']
@@ -53,7 +54,7 @@ function isFollowedByName(text: string, span: Span, gazetteer: Gazetteer): boole
   return [0, 1, 2]
     .filter(gapLength => isNameJoint(text.slice(span.end, span.end + gapLength)))
     .flatMap(gapLength => listSpans(text, span.end + gapLength))
-    .some(next => canJoin(span) && canJoin(next) && gazetteer.findExact(next.key));
+    .some(next => canJoin(span) && canJoin(next) && gazetteer.findExact(next.key, next.wordCount));
 }
 
 function matchExactName(
@@ -63,19 +64,20 @@ function matchExactName(
   gazetteer: Gazetteer,
 ): NameMatch[] {
   for (const span of spans) {
-    const destination = gazetteer.findExact(span.key);
+    const destination = gazetteer.findExact(span.key, span.wordCount);
     if (!destination) {
       continue;
     }
+    const isHangulWord = isHangul(span.key.charAt(0)) && span.wordCount === 1;
     const isDistinctive =
-      isHangul(span.key.charAt(0)) &&
-      countWords(text, span) === 1 &&
+      isHangulWord &&
       (span.key.length >= MIN_DISTINCTIVE_SYLLABLES ||
         ['country', 'europe'].includes(destination.kind));
-    if (
-      isDistinctive ||
-      (isAtBoundary && (isWordEnd(text, span.end) || isFollowedByName(text, span, gazetteer)))
-    ) {
+    const canEnd =
+      isWordEnd(text, span.end) ||
+      (isHangulWord && destination.isTopCity && span.key.length > 1) ||
+      isFollowedByName(text, span, gazetteer);
+    if (isDistinctive || (isAtBoundary && canEnd)) {
       return [{ ...span, destination }];
     }
   }
@@ -85,9 +87,9 @@ function matchExactName(
 /** An abbreviation gives one match for each of its countries. */
 function matchInexactName(text: string, spans: Span[], gazetteer: Gazetteer): NameMatch[] {
   const words = spans
-    .filter(span => isWordEnd(text, span.end) && countWords(text, span) <= MAX_TYPO_WORD_COUNT)
+    .filter(span => span.wordCount <= MAX_TYPO_WORD_COUNT && isWordEnd(text, span.end))
     .filter(span => !/\d/.test(span.key));
-  for (const span of words.filter(word => countWords(text, word) === 1)) {
+  for (const span of words.filter(word => word.wordCount === 1)) {
     const countries = expandAbbreviation(span.key).flatMap(name => gazetteer.findExact(name) ?? []);
     if (countries.length > 0) {
       return countries.map(destination => ({ ...span, destination }));
@@ -95,7 +97,7 @@ function matchInexactName(text: string, spans: Span[], gazetteer: Gazetteer): Na
   }
   // Shortest first, so that a typo's allowance is not spent on a particle or the next word.
   for (const span of words.toReversed()) {
-    const destination = gazetteer.findMisspelt(span.key);
+    const destination = gazetteer.findMisspelt(span.key, span.wordCount);
     if (destination) {
       return [{ ...span, destination }];
     }

@@ -22,6 +22,7 @@ export interface Destination {
   id: string;
   countries: readonly string[];
   cityIds: readonly string[];
+  isTopCity?: boolean;
 }
 
 type GeographyTables = Pick<CatalogueTables, 'cities' | 'countries'>;
@@ -32,9 +33,13 @@ interface NamedDestination extends Destination {
   typoTargets: string[];
 }
 
+/** Their names are read as cities. */
+const CITY_STATES = ['MC', 'SM'];
 const MAX_TYPO_TIER = 2;
 const MIN_LENGTH_FOR_ONE_TYPO = { latin: 5, hangul: 3 };
-const MIN_LENGTH_FOR_TWO_TYPOS = { latin: 8, hangul: 5 };
+const MIN_LENGTH_FOR_TWO_TYPOS = { latin: 9, hangul: 5 };
+/** Koreans space long foreign names freely, but `to go` is not Togo and `tour in` is not Turin. */
+const MULTI_WORD_NAME = /[ -]|[가-힣]{4}|유럽/;
 /** `Intl` codes for unions and placeholders, and for territories named like ordinary words. */
 const IGNORED_REGION_CODES = splitList('EU, EZ, UN, QO, XA, XB, ZZ, RE, JE, IM');
 
@@ -66,21 +71,23 @@ function nameDestination(
     cityIds: [],
     ...destination,
     names,
-    typoTargets: typoTargets ?? names,
+    typoTargets: typoTargets ?? names.filter(name => !name.includes(' ')),
   };
 }
 
 /** Where two destinations share a name, the earlier one has it. */
 function listDestinations({ cities, countries }: GeographyTables): NamedDestination[] {
   return [
-    nameDestination({ kind: 'europe' }, [EUROPE_WORDINGS]),
-    ...countries.map(({ code, name, nameKo, aliases }) =>
-      nameDestination(
-        { kind: 'country', id: code, countries: [code] },
-        [name, nameKo, COUNTRY_WORDINGS[code], ...aliases.filter(alias => !isAreaName(alias))],
-        [name, nameKo, ...aliases.filter(alias => !isAreaName(alias))],
+    nameDestination({ kind: 'europe' }, [EUROPE_WORDINGS], ['europe']),
+    ...countries
+      .filter(({ code }) => !CITY_STATES.includes(code))
+      .map(({ code, name, nameKo, aliases }) =>
+        nameDestination(
+          { kind: 'country', id: code, countries: [code] },
+          [name, nameKo, COUNTRY_WORDINGS[code], ...aliases.filter(alias => !isAreaName(alias))],
+          [name, nameKo, ...aliases.filter(alias => !isAreaName(alias))],
+        ),
       ),
-    ),
     ...REGIONS.map(({ name, nameKo, countries: codes }) =>
       nameDestination({ kind: 'region', id: name, countries: codes }, [
         name,
@@ -98,7 +105,7 @@ function listDestinations({ cities, countries }: GeographyTables): NamedDestinat
     ),
     ...cities.map(({ id, name, nameKo, aliases, country, tier }) =>
       nameDestination(
-        { kind: 'city', id, countries: [country], cityIds: [id] },
+        { kind: 'city', id, countries: [country], cityIds: [id], isTopCity: tier === 1 },
         [name, nameKo, ...aliases, CITY_WORDINGS[id]],
         tier <= MAX_TYPO_TIER ? [name, nameKo] : [],
       ),
@@ -127,12 +134,16 @@ function getTypoLimit(word: string, name: string): number {
 /** Every name by which a request can refer to a destination. */
 export class Gazetteer {
   private readonly destinationsByKey = new Map<string, Destination>();
+  private readonly multiWordKeys = new Set<string>();
   private readonly typoTargetsByInitial;
 
   constructor(tables: GeographyTables) {
     const typoKeys = new Set<string>();
     for (const { names, typoTargets, ...destination } of listDestinations(tables).reverse()) {
       names.forEach(name => this.destinationsByKey.set(toNameKey(name), destination));
+      names
+        .filter(name => MULTI_WORD_NAME.test(name))
+        .forEach(name => this.multiWordKeys.add(toNameKey(name)));
       typoTargets.forEach(name => typoKeys.add(toNameKey(name)));
     }
     const targets = [...typoKeys]
@@ -142,13 +153,16 @@ export class Gazetteer {
     this.typoTargetsByInitial = groupBy(targets, target => target.phoneticKey.charAt(0));
   }
 
-  findExact(key: string): Destination | undefined {
-    return this.destinationsByKey.get(key);
+  findExact(key: string, wordCount = 1): Destination | undefined {
+    return wordCount === 1 || this.multiWordKeys.has(key)
+      ? this.destinationsByKey.get(key)
+      : undefined;
   }
 
   /** The destination whose name is closest to `key`. A typo never changes the first letter. */
-  findMisspelt(key: string): Destination | undefined {
-    if (NAME_LOOKALIKES.has(key)) {
+  findMisspelt(key: string, wordCount: number): Destination | undefined {
+    // `박 스페인` is one jamo from 북스페인, but it ends in a correct name.
+    if (NAME_LOOKALIKES.has(key) || this.findExact(key.slice(1))) {
       return undefined;
     }
     const phoneticKey = toPhoneticKey(key);
@@ -163,6 +177,6 @@ export class Gazetteer {
         closest = { key: target.key, typoCount };
       }
     }
-    return this.findExact(closest.key);
+    return this.findExact(closest.key, wordCount);
   }
 }

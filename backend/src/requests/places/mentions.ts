@@ -19,6 +19,7 @@ const ENGLISH_NAME_BEFORE = regex`(?:^|[^a-z ]|${LOCATIVE_BEFORE}
     |honeymoon|trip|summer|spring|autumn|winter|${MONTH_NAME})) ?$`;
 const ENGLISH_NAME_AFTER = regex`^ ?(?:$|[^a-z ]
   |(?:and|or|then|plus|to|for|in|out|with|on|over|during|from|by|at|this|next|only|please|but|as
+    |would|is|too|first|last|before|after|around|about|just|old town
     |early|mid|late|solo|alone|honeymoon|carnival|one|two|three|four|five|six|seven|ten|a week
     |${MONTH_NAME})\b)`;
 

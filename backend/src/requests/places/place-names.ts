@@ -47,7 +47,6 @@ export const REGION_WORDINGS: Record<string, string> = {
   Iberia: 'iberian, 이베리아',
   Benelux: 'low countries',
   Alps: 'alpine',
-  Mediterranean: 'the med',
   Adriatic: '아드리아',
   'British Isles': '영국 제도',
 };
@@ -87,12 +86,14 @@ export const AREA_WORDINGS: Record<string, string> = {
 export const CITY_WORDINGS: Record<string, string> = {
   amsterdam: '암스',
   barcelona: '바르샤, 바셀, 바르셀, barca',
-  budapest: '부다페, 부다',
+  budapest: '부다페',
   'cesky-krumlov': 'krumlov, cesky',
   dubrovnik: '두브',
+  frankfurt: '프랑크',
   interlaken: 'jungfraujoch',
   paris: 'disneyland paris, 파리 디즈니랜드, 디즈니랜드 파리',
   'santiago-de-compostela': 'camino de santiago',
+  venice: 'burano, murano, 부라노, 무라노',
 };
 
 /** Sights and events that give the city when a request names no other destination. */

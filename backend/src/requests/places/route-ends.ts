@@ -9,7 +9,7 @@ const FIRST_BEFORE = regex`\b(?:into|in to|fly(?:ing)? (?:to|in)|first(?: stop| 
 const FIRST_AFTER = regex`^ ?(?:(?:으?로 ?)?인(?![가-힣](?<![해하으]))|first\b(?! (?:time|trip|visit|week|class))|먼저
   |(?:에서|부터|으?로|에)? ?(?:시작|입국|들어가|들어갔))`;
 const LAST_BEFORE = regex`\b(?:out(?: of| from)?|(?:home|back)(?: from| via)|last(?: stop| city)(?: is|:)?
-  |(?:leav|depart|return)(?:e|ing)? (?:from|via)
+  |(?:leav|depart|return)(?:e|ing)? (?:from|via)|depart(?:ing|ure:?)?
   |(?:end|finish)(?:s|es|ing)?(?: up)?(?: (?:in|at|with))?:?) $
   |마지막(?:은|에|엔|으로| 도시는)? $`;
 const LAST_AFTER = regex`^ ?(?:last\b(?! (?:week|year|time|minute))
@@ -32,8 +32,9 @@ function findSpan(cities: readonly Mention[]): [Mention?, Mention?] {
     const next = cities[index + 1];
     return (
       next?.start === end + after.length &&
-      (/^ ?(?:to|→) ?$/.test(after) ||
-        (/^(?:에서|부터) ?$/.test(after) && next.after.startsWith('까지')) ||
+      (/^ to $|→ ?$/.test(after) ||
+        (/^(?:에서|부터) ?(?:(?:출발|시작)[가-힣]* ?)?$/.test(after) &&
+          next.after.startsWith('까지')) ||
         (/^ ?in\b/.test(after) && /^ ?out\b/.test(next.after)))
     );
   };

@@ -4,10 +4,13 @@ import { splitList } from './patterns';
 
 const KEYWORDS = splitList(`honeymoon, backpacking, backpack, family, friends, parents, people,
   adults, nights, night, weeks, fortnight, budget, christmas, summer, winter, autumn, january,
-  february, april, august, september, october, november, december`);
+  february, april, august, september, october, november, december, eastern, western, northern,
+  southern, central`);
 /** Real words that are one typo away from a keyword. */
 const KEYWORD_LOOKALIKES = new Set(
-  splitList('friend, parent, patents, adult, weeds, winner, winker, simmer, nighty, fiends'),
+  splitList(
+    'easter, friend, parent, patents, adult, weeds, winner, winker, simmer, nighty, fiends',
+  ),
 );
 
 /** Jamo that Korean spellings of foreign names use interchangeably, the canonical one first. */

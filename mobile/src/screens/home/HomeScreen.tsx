@@ -1,24 +1,65 @@
+import { sortTrips } from '@duru/core/trip/countdown';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
-import Card from '../../components/Card';
-import Screen from '../../components/Screen';
-import Text from '../../components/Text';
-import { useAppNavigation } from '../../navigation/routes';
-import { useTrips } from '../../store/trip-hooks';
+import EmptyState from '../../components/EmptyState';
+import FocusedStatusBar from '../../components/FocusedStatusBar';
+import ListGap from '../../components/ListGap';
+import { useBottomInset } from '../../navigation/bottom-inset';
+import { useTrip, useTrips } from '../../store/trip-hooks';
+import { colors, spacing } from '../../theme/tokens';
+import HomeHeader from './HomeHeader';
+import TripCard from './TripCard';
+import TripOptionsSheet from './TripOptionsSheet';
+import { useLocalDate } from './use-local-date';
+
+/** A trip that is added at the top must come into view. */
+const SCROLL_ANCHORING = { disabled: true };
 
 export default function HomeScreen() {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const { t } = useTranslation('home');
+  const trips = useTrips();
+  const today = useLocalDate();
+  const sortedTrips = useMemo(() => sortTrips(trips, today), [trips, today]);
+  const [optionsTripId, setOptionsTripId] = useState<string>();
+  const optionsTrip = useTrip(optionsTripId);
+  const paddingBottom = useBottomInset() + spacing.lg;
+
   return (
-    <Screen title={t('tab.Home')} hasBackButton={false}>
-      {useTrips().map(trip => (
-        <Card
-          key={trip.id}
-          testID={`trip-card-${trip.id}`}
-          onPress={() => navigation.navigate('Trip', { tripId: trip.id })}>
-          <Text variant="heading">{trip.title}</Text>
-        </Card>
-      ))}
-    </Screen>
+    <SafeAreaView edges={['top']} style={styles.screen}>
+      <FocusedStatusBar isOverDark />
+      <View style={styles.list}>
+        <FlashList
+          data={sortedTrips}
+          keyExtractor={trip => trip.id}
+          getItemType={(_, index) => (index === 0 ? 'featured' : 'compact')}
+          renderItem={({ item, index }) => (
+            <TripCard
+              trip={item}
+              today={today}
+              isFeatured={index === 0}
+              onOpenOptions={setOptionsTripId}
+            />
+          )}
+          ListHeaderComponent={HomeHeader}
+          ListEmptyComponent={<EmptyState icon="airplane-outline" title={t('noTrips')} />}
+          ItemSeparatorComponent={ListGap}
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom }}
+        />
+      </View>
+      {optionsTrip && (
+        <TripOptionsSheet trip={optionsTrip} onClose={() => setOptionsTripId(undefined)} />
+      )}
+    </SafeAreaView>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.shell },
+  list: { flex: 1, backgroundColor: colors.surface },
+});

@@ -1,5 +1,3 @@
-import { getEndDate } from '@duru/core/trip/days';
-import { countNights } from '@duru/core/trip/stop';
 import type { Trip } from '@duru/core/trip/trip';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,25 +5,22 @@ import { useTranslation } from 'react-i18next';
 import BackButton from '../../components/BackButton';
 import IconButton from '../../components/IconButton';
 import TitlePill from '../../components/TitlePill';
-import { useLocale } from '../../i18n/use-locale';
 import TripToolsSheet from './TripToolsSheet';
+import { useTripDatesLabel } from './use-trip-dates-label';
 
 interface TripHeaderProps {
   trip: Trip;
 }
 
 export default function TripHeader({ trip }: TripHeaderProps) {
-  const { t } = useTranslation(['trip', 'common']);
-  const { formatDateRange } = useLocale();
+  const { t } = useTranslation('trip');
+  const datesLabel = useTripDatesLabel(trip);
   const [areToolsOpen, setAreToolsOpen] = useState(false);
-  const endDate = getEndDate(trip);
-  const dates = trip.startDate && endDate ? formatDateRange(trip.startDate, endDate) : t('noDates');
-  const nights = t('common:nights', { count: countNights(trip.stops) });
 
   return (
     <>
       <BackButton variant="floating" />
-      <TitlePill title={trip.title} subtitle={`${dates} · ${nights}`} />
+      <TitlePill title={trip.title} subtitle={datesLabel} />
       <IconButton
         variant="floating"
         icon="grid-outline"

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Column from '../../components/Column';
+import Text from '../../components/Text';
+import { useAppNavigation } from '../../navigation/routes';
+import { colors, radii, spacing } from '../../theme/tokens';
+import EntryTile from './EntryTile';
+import HeroMap from './HeroMap';
+import RequestComposer from './RequestComposer';
+
+export default function HomeHeader() {
+  const { t } = useTranslation(['home', 'start']);
+  const navigation = useAppNavigation();
+  return (
+    <View style={styles.shell}>
+      <View style={styles.overscroll} />
+      <HeroMap />
+      <Column gap="xl" style={styles.hero}>
+        <Text variant="subtitle" color="onShellMuted">
+          {t('start:name')}
+        </Text>
+        <Text variant="hero" color="onShell" role="heading" maxFontSizeMultiplier={1.3}>
+          {t('headline')}
+        </Text>
+        <RequestComposer />
+      </Column>
+      <Column gap="xxl" style={styles.sheet}>
+        <View style={styles.entries}>
+          <EntryTile
+            icon="map-outline"
+            title={t('studio')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Studio' })}
+          />
+          <EntryTile
+            icon="compass-outline"
+            title={t('browse')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Browse' })}
+          />
+        </View>
+        <Text variant="subtitle" role="heading">
+          {t('myTrips')}
+        </Text>
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shell: { backgroundColor: colors.shell },
+  // Covers the white list when iOS lets it be pulled down.
+  overscroll: {
+    position: 'absolute',
+    bottom: '100%',
+    width: '100%',
+    height: '100%',
+    backgroundColor: colors.shell,
+  },
+  hero: { padding: spacing.lg, paddingTop: spacing.xl },
+  sheet: {
+    padding: spacing.lg,
+    paddingBottom: spacing.md,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  entries: { flexDirection: 'row', gap: spacing.sm },
+});
