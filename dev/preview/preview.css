@@ -37,3 +37,9 @@ input,
 textarea {
   outline: none;
 }
+
+/* A phone keeps a covered screen laid out. With no height, its drawer would lose its position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -16,7 +16,12 @@ function fitsInOneDay({ durationMin, changes }: Journey): boolean {
   return durationMin <= MAX_ONE_WAY_MIN && changes <= MAX_CHANGES;
 }
 
-/** Ranks by popularity and travel time. Without `month`, only year-round services count. */
+/** Favours a town that is popular, close, and small enough to be seen in a day. */
+function computeScore({ popularity, usualNights }: City, durationMin: number): number {
+  return popularity / Math.max(1, usualNights) / 2 ** (durationMin / SCORE_HALF_LIFE_MIN);
+}
+
+/** Best first. Without `month`, only year-round services count. */
 export function findDayTrips(
   baseCityId: string,
   cities: readonly City[],
@@ -31,7 +36,7 @@ export function findDayTrips(
         return [];
       }
       const { mode, durationMin, changes } = journey;
-      const score = city.popularity / 2 ** (durationMin / SCORE_HALF_LIFE_MIN);
+      const score = computeScore(city, durationMin);
       return [{ score, dayTrip: { cityId: city.id, mode, durationMin, changes } }];
     })
     .sort((first, second) => second.score - first.score)

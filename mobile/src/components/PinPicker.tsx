@@ -14,6 +14,16 @@ import MapView from './map/MapView';
 import Row from './Row';
 import TitlePill from './TitlePill';
 
+/** About 2 km, which shows a city's main landmarks. */
+const CENTRE_RADIUS_DEGREES = 0.02;
+
+function listCentreCorners({ lat, lon }: Coordinates): Coordinates[] {
+  return [-CENTRE_RADIUS_DEGREES, CENTRE_RADIUS_DEGREES].map(offset => ({
+    lat: lat + offset,
+    lon: lon + offset,
+  }));
+}
+
 interface PinPickerProps {
   initialPin: Coordinates | null;
   cityId: string;
@@ -33,7 +43,7 @@ export default function PinPicker({ initialPin, cityId, onConfirm, onDismiss }: 
       markers: pin
         ? [{ id: 'pin', kind: 'numbered', badge: '•', label: t('pin.here'), ...pin }]
         : [],
-      focus: [initialPin ?? getCity(cityId)],
+      focus: initialPin ? [initialPin] : listCentreCorners(getCity(cityId)),
       cityId,
       canLocateUser: true,
       insets: { top: top + sizes.searchPill, bottom: bottom + sizes.field },

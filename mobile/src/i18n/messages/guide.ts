@@ -132,7 +132,7 @@ export default defineMessages({
     openAllDay: '24시간',
     openMonths: '{{first}}부터 {{last}}까지만 열어요',
     closed: '휴무',
-    closedOn: '{{weekdays}} 휴무',
+    closedOn: '{{weekdays}}요일 휴무',
     closedOnDay: '{{day}}일차는 쉬는 날이에요.',
     showOnMap: '지도에서 보기',
     positionChecked: '{{source}}에서 확인한 위치예요',

@@ -24,7 +24,6 @@ import { showToast } from '../../store/toast-store';
 import { useEditTrip } from '../../store/trip-hooks';
 import { createBookingFormSchema, createNewBookingValues, toBookingValues } from './booking-form';
 import { createAddBookingEdit, createUpdateBookingEdit, isSamePrice } from './booking-form-edits';
-import { BOOKING_ICONS } from './booking-icons';
 import { changeType } from './booking-timing';
 import DetailFields from './DetailFields';
 import TimingFields from './TimingFields';
@@ -82,7 +81,6 @@ function BookingForm({ trip, bookingId, ...defaults }: RootParams['EditBooking']
         {bookingTypeSchema.options.map(type => (
           <Chip
             key={type}
-            icon={BOOKING_ICONS[type]}
             label={t(`type.${type}`)}
             isSelected={type === timing.type}
             onPress={() => setTiming(changeType(trip, timing, type))}

@@ -23,9 +23,9 @@ export default function DayActions({ tripId, tripDay }: DayActionsProps) {
       {segments.map(({ stop }) => (
         <Button
           key={stop.id}
-          variant={stop === tripDay.stop ? 'primary' : 'secondary'}
+          variant="secondary"
           isCompact
-          icon="add"
+          icon="book-outline"
           label={t('openGuide', { city: getCityName(stop.cityId) })}
           style={styles.button}
           onPress={() => navigation.navigate('CityGuide', { cityId: stop.cityId, tripId, day })}

@@ -9,6 +9,7 @@ import { useAnimatedRef } from 'react-native-reanimated';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
 import DrawerScrollView from '../../components/drawer/DrawerScrollView';
+import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
@@ -36,7 +37,7 @@ export default function DaySchedule({ tripId, tripDay, rows, ...timelineProps }:
   const navigation = useAppNavigation();
   const editTrip = useEditTrip(tripId);
   const scrollRef = useAnimatedRef<ScrollView>();
-  const { day, date } = tripDay;
+  const { day, date, stop } = tripDay;
 
   const reorderItem = (itemId: string, droppedRows: DayRow[]) => {
     const edit = createDropEdit(tripDay, rows, itemId, droppedRows);
@@ -66,6 +67,12 @@ export default function DaySchedule({ tripId, tripDay, rows, ...timelineProps }:
               onPress={() => navigation.navigate('DayPreview', { tripId, day })}
             />
           )}
+          <IconButton
+            variant="filled"
+            icon="add"
+            label={t('addPlace')}
+            onPress={() => navigation.navigate('CityGuide', { cityId: stop.cityId, tripId, day })}
+          />
         </Row>
         <SortableTimeline
           key={day}
