@@ -34,8 +34,8 @@ const CAMERA_BOUNDS = computeBounds(
   ].map(projectCoordinates),
 );
 const DEFAULT_FOCUS = [
-  { lat: 56, lon: -9 },
-  { lat: 38, lon: 22 },
+  { lat: 52.5, lon: -3.5 },
+  { lat: 41, lon: 18 },
 ];
 
 function clampValue(value: number, minimum: number, maximum: number): number {

@@ -12,7 +12,8 @@ import {
 export interface Canvas extends Size {
   zoom: number;
   worldSize: number;
-  /** In world points. */
+  /** `center` and `bounds` are in world points. */
+  center: Point;
   bounds: Box;
 }
 
@@ -22,7 +23,7 @@ const CLIP_MARGIN = 12;
 export function createCanvas(camera: Camera, { width, height }: Size): Canvas {
   const worldSize = getWorldSize(camera.zoom);
   const bounds = createBox(camera, width / worldSize, height / worldSize);
-  return { width, height, zoom: camera.zoom, worldSize, bounds };
+  return { width, height, zoom: camera.zoom, worldSize, center: camera, bounds };
 }
 
 export function projectToCanvas({ bounds, worldSize }: Canvas, { x, y }: Point): Point {

@@ -1,4 +1,5 @@
 import type { PlaceKind } from '../catalogue/place';
+import { groupBy } from '../collections';
 import { buildLinePath, type Canvas } from './canvas';
 import { CITY_SCALE_ZOOM } from './land-shapes';
 import type { CityBackdrop } from './map-content';
@@ -9,10 +10,10 @@ const GREEN_KINDS: readonly PlaceKind[] = ['park', 'garden', 'nature', 'mountain
 const RING_RADII_METRES = [500, 1000, 2000, 5000];
 const RING_SEGMENT_COUNT = 96;
 /** Nested translucent discs shade the surroundings of each landmark. */
-const HALO_DIAMETERS_METRES = [900, 560, 280];
+const HALO_DIAMETERS_METRES = [620, 400, 200];
 const HALO_OPACITY = 0.3;
 const GRID_CELLS_PER_TILE = 4;
-const STATION_MIN_ZOOM = 12;
+const STATION_MIN_ZOOM = 13;
 
 /** Circles around the centre, which give a town without transit its scale. Each starts due north. */
 export function listDistanceRings({ center, transitLines }: CityBackdrop) {
@@ -54,19 +55,22 @@ function buildHaloShapes(canvas: Canvas, { center, landmarks }: CityBackdrop): M
 }
 
 function buildNetworkShapes(canvas: Canvas, { transitLines }: CityBackdrop): MapShape[] {
-  const lines = transitLines.map(line => ({
-    ...line,
-    points: line.points.map(projectCoordinates),
-  }));
-  const stations = canvas.zoom >= STATION_MIN_ZOOM ? lines.flatMap(line => line.points) : [];
-  return [
-    ...lines.map(({ color, points }): MapShape => ({
+  const isStreetScale = canvas.zoom >= STATION_MIN_ZOOM;
+  // One path for each colour, so that branches don't look brighter where they share track.
+  const lineShapes = [...groupBy(transitLines, line => line.color)].map(
+    ([color, lines]): MapShape => ({
       role: 'network',
-      path: buildLinePath(canvas, points),
-      strokeWidth: 2,
+      path: lines.map(line => buildLinePath(canvas, line.points.map(projectCoordinates))).join(''),
+      strokeWidth: isStreetScale ? 2.5 : 1.5,
       color,
-      opacity: 0.38,
-    })),
+      opacity: isStreetScale ? 0.4 : 0.3,
+    }),
+  );
+  const stations = isStreetScale
+    ? transitLines.flatMap(line => line.points.map(projectCoordinates))
+    : [];
+  return [
+    ...lineShapes,
     createDotShape(canvas, 'station', stations, 5),
     createDotShape(canvas, 'land', stations, 2.5),
   ];

@@ -23,6 +23,8 @@ export interface SymbolLayout {
 
 /** This many markers of the highest priority need only enough room to be tapped. */
 const PROMINENT_MARKER_COUNT = 40;
+/** This many are also avoided by the labels that are placed before them. */
+const PROTECTED_MARKER_COUNT = 16;
 const TAP_CLEARANCE = 15;
 const ORDINARY_CLEARANCE = 52;
 const CLUSTER_CLEARANCE = 26;
@@ -57,9 +59,11 @@ export function layOutSymbols(
       (second.priority ?? 0) - (first.priority ?? 0),
   );
   const clusterableMarkers = sortedMarkers.filter(marker => !isPin(marker));
-  lines.forEach(line => placer.addLine(traceLine(line)));
+  lines.forEach(line => placer.avoidLine(traceLine(line)));
+  clusterableMarkers.slice(0, PROTECTED_MARKER_COUNT).forEach(marker => placer.avoidMarker(marker));
   placer.placePins(sortedMarkers.filter(isPin), pinRadius);
   placeNamedMarkers(clusterableMarkers.slice(0, PROMINENT_MARKER_COUNT), TAP_CLEARANCE);
+  const prominentCount = placer.symbols.length;
   placeAnnotations('area');
   placeNamedMarkers(clusterableMarkers.slice(PROMINENT_MARKER_COUNT), ORDINARY_CLEARANCE);
 
@@ -73,5 +77,8 @@ export function layOutSymbols(
   }
   placeAnnotations('landmark');
   placeAnnotations('station');
+  for (const symbol of placer.symbols.slice(prominentCount)) {
+    symbol.isMinor = true;
+  }
   return { symbols: placer.symbols, dots };
 }

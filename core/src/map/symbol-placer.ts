@@ -57,7 +57,8 @@ export class SymbolPlacer {
   private readonly collisions: CollisionIndex;
   /** Markers without their labels, for keeping tap targets apart. */
   private readonly targets = new CollisionIndex();
-  private readonly lines = new CollisionIndex();
+  /** What a marker's label covers only as a last resort. */
+  private readonly softObstacles = new CollisionIndex();
 
   /** Nothing is placed across the edge of `bounds`, which is in world points. */
   constructor(zoom: number, bounds?: Box) {
@@ -73,7 +74,7 @@ export class SymbolPlacer {
   }
 
   /** Labels keep off the line through `points` where they can. */
-  addLine(points: readonly Point[]): void {
+  avoidLine(points: readonly Point[]): void {
     for (const [from, to] of listAdjacentPairs(points)) {
       const length = Math.hypot(to.x - from.x, to.y - from.y) * this.worldSize;
       const sampleCount = Math.min(
@@ -84,9 +85,14 @@ export class SymbolPlacer {
         const progress = index / sampleCount;
         const x = from.x + (to.x - from.x) * progress;
         const y = from.y + (to.y - from.y) * progress;
-        this.lines.addBox(this.getBox({ x, y }, 1));
+        this.softObstacles.addBox(this.getBox({ x, y }, 1));
       }
     }
+  }
+
+  /** Labels leave room for `marker`, which is placed later, where they can. */
+  avoidMarker(marker: MapMarker): void {
+    this.softObstacles.addBox(this.getBox(projectCoordinates(marker), SYMBOL_RADII[marker.kind]));
   }
 
   /** Pins always show. One that would cover another moves aside, and a name is labelled once. */
@@ -178,7 +184,7 @@ export class SymbolPlacer {
     return symbol.label !== null;
   }
 
-  /** Takes the best free side, and one that no line crosses if there is one. */
+  /** Takes the best free side, and one without a soft obstacle if there is one. */
   private labelSymbol(symbol: MapSymbol, prefersLeft = false): void {
     const center = this.scalePoint(symbol.point);
     const isFreeIn = (index: CollisionIndex) => (label: PlacedLabel) =>
@@ -187,7 +193,7 @@ export class SymbolPlacer {
       isFreeIn(this.collisions),
     );
     const fallbackLabel = symbol.markers.length > 0 ? freeLabels[0] : undefined;
-    symbol.label = freeLabels.find(isFreeIn(this.lines)) ?? fallbackLabel ?? null;
+    symbol.label = freeLabels.find(isFreeIn(this.softObstacles)) ?? fallbackLabel ?? null;
     if (symbol.label) {
       this.collisions.addBox(getLabelBox(center, symbol.label));
     }

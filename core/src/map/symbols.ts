@@ -1,8 +1,8 @@
 import type { Annotation } from './annotations';
 import { projectToOffset, type Camera } from './camera';
-import type { PlacedLabel } from './labels';
+import { getLabelBox, type PlacedLabel } from './labels';
 import type { MapMarker } from './map-content';
-import type { Point } from './projection';
+import { containsPoint, type Point } from './projection';
 
 /** A marker, cluster or annotation that has been given room on the map. */
 export interface MapSymbol {
@@ -18,11 +18,26 @@ export interface MapSymbol {
   /** A pin's number or a cluster's count. */
   badge?: string;
   isSelected?: boolean;
+  /** Labelled more lightly than pins and the markers of the highest priority. */
+  isMinor?: boolean;
   /** One for a marker, several for a cluster and none for an annotation. */
   markers: readonly MapMarker[];
 }
 
 const TAP_RADIUS = 28;
+
+/** A tap on a label counts as this near, so only a tap right on another marker beats it. */
+const LABEL_TAP_DISTANCE = 12;
+
+function measureTapDistance({ point, label }: MapSymbol, camera: Camera, tapOffset: Point): number {
+  const offset = projectToOffset(camera, point);
+  if (!offset) {
+    return Infinity;
+  }
+  const distance = Math.hypot(offset.x - tapOffset.x, offset.y - tapOffset.y);
+  const isOnLabel = label && containsPoint(getLabelBox(offset, label), tapOffset);
+  return isOnLabel ? Math.min(distance, LABEL_TAP_DISTANCE) : distance;
+}
 
 /** The marker or cluster nearest to `tapOffset`, if one is within reach of a thumb. */
 export function findTappedSymbol(
@@ -32,9 +47,8 @@ export function findTappedSymbol(
 ): MapSymbol | undefined {
   let nearestSymbol: MapSymbol | undefined;
   let nearestDistance = TAP_RADIUS;
-  for (const symbol of symbols) {
-    const offset = symbol.markers.length > 0 ? projectToOffset(camera, symbol.point) : null;
-    const distance = offset ? Math.hypot(offset.x - tapOffset.x, offset.y - tapOffset.y) : Infinity;
+  for (const symbol of symbols.filter(({ markers }) => markers.length > 0)) {
+    const distance = measureTapDistance(symbol, camera, tapOffset);
     if (distance < nearestDistance) {
       nearestSymbol = symbol;
       nearestDistance = distance;

@@ -14,7 +14,7 @@ export default function EdgeFade({ edge, height }: EdgeFadeProps) {
   const gradientId = useId();
   const [start, end] = edge === 'top' ? [0, 1] : [1, 0];
   return (
-    <View style={[styles.fade, { [edge]: 0, height }]}>
+    <View testID={`map-fade-${edge}`} style={[styles.fade, { [edge]: 0, height }]}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1={0} x2={0} y1={start} y2={end}>

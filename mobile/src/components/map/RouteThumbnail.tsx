@@ -9,7 +9,7 @@ import { useLayoutSize } from './use-layout-size';
 import { useRouteMapContent } from './use-route-map-content';
 
 /** Wide enough for a coast or border to show around even a short route. */
-const LABELLED_OPTIONS = { padding: 26, pinRadius: 10, maxZoom: 6.4 };
+const LABELLED_OPTIONS = { padding: 20, pinRadius: 10, maxZoom: 6.4 };
 const PLAIN_OPTIONS = { padding: 14, pinRadius: 4, maxZoom: 4.4 };
 
 interface RouteThumbnailProps {

@@ -12,7 +12,11 @@ interface SymbolLabelProps extends Point {
   symbol: MapSymbol;
 }
 
-export default function SymbolLabel({ symbol: { label, markers }, x, y }: SymbolLabelProps) {
+export default function SymbolLabel({
+  symbol: { label, markers, isMinor },
+  x,
+  y,
+}: SymbolLabelProps) {
   if (!label) {
     return null;
   }
@@ -24,7 +28,13 @@ export default function SymbolLabel({ symbol: { label, markers }, x, y }: Symbol
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.label, styles[label.anchor], markers.length === 0 && styles.muted, position]}>
+      style={[
+        styles.label,
+        styles[label.anchor],
+        isMinor && styles.minor,
+        markers.length === 0 && styles.muted,
+        position,
+      ]}>
       {label.text}
     </Text>
   );
@@ -40,7 +50,8 @@ const styles = StyleSheet.create({
     textShadowRadius: 3,
     pointerEvents: 'none',
   },
-  muted: { fontFamily: fonts.regular, color: mapColors.annotation, textShadowRadius: 0 },
+  minor: { fontFamily: fonts.regular },
+  muted: { color: mapColors.annotation, textShadowRadius: 0 },
   start: { textAlign: 'left' },
   middle: { textAlign: 'center' },
   end: { textAlign: 'right' },

@@ -19,6 +19,7 @@ const MOVE_DURATION_MS = 350;
 /** A longer move would be a blur, so the camera cuts to its end. */
 const MAX_ANIMATED_ZOOM_CHANGE = 3;
 const MAX_ANIMATED_DISTANCE = 900;
+const MAX_CLUSTER_ZOOM_CHANGE = 2;
 const USER_POSITION_ZOOM = 14;
 
 /** Follows `focus` or `flight`, and offers the moves that buttons and clusters make. */
@@ -69,7 +70,7 @@ export function useMapCamera({ focus, cityId, flight }: MapContent, viewport: Vi
     setCamera,
     zoomBy: (zoomChange: number) => moveCamera({ ...camera, zoom: camera.zoom + zoomChange }),
     zoomToCluster: (members: readonly Coordinates[]) => {
-      const maxZoom = camera.zoom + MAX_ANIMATED_ZOOM_CHANGE;
+      const maxZoom = camera.zoom + MAX_CLUSTER_ZOOM_CHANGE;
       const fitted = fitCamera(members, getFitSize(viewport), maxZoom);
       moveCamera({ ...fitted, zoom: Math.max(fitted.zoom, camera.zoom + 1), pitch: camera.pitch });
     },

@@ -1,10 +1,6 @@
-import { getCityIdOfPlace } from '@duru/core/catalogue/place';
 import { getElement } from '@duru/core/collections';
-import { hasCoordinates } from '@duru/core/geo/distance';
 import { planFlights } from '@duru/core/map/flight';
 import { createRouteContent } from '@duru/core/map/map-content';
-import { getItemTitle } from '@duru/core/trip/schedule-item';
-import type { Trip } from '@duru/core/trip/trip';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,25 +15,23 @@ import { useLayoutSize } from '../../components/map/use-layout-size';
 import { useLocale } from '../../i18n/use-locale';
 import { colors, sizes, spacing } from '../../theme/tokens';
 import PlaybackCard from './PlaybackCard';
+import type { PreviewPlace } from './preview-places';
 import { usePlayback } from './use-playback';
 
 interface DayFlyoverProps {
-  trip: Trip;
-  /** It must have at least one item with coordinates. */
+  /** At least one. */
+  places: readonly PreviewPlace[];
   day: number;
 }
 
-export default function DayFlyover({ trip, day }: DayFlyoverProps) {
+export default function DayFlyover({ places, day }: DayFlyoverProps) {
   const { t } = useTranslation('preview');
-  const { language, getCityName } = useLocale();
+  const { getCityName } = useLocale();
   const safeArea = useSafeAreaInsets();
   const { size: footerSize, handleLayout } = useLayoutSize();
 
-  const { items, flights, route } = useMemo(() => {
-    const dayItems = trip.schedule.filter(item => item.day === day).filter(hasCoordinates);
-    const stops = dayItems.map(item => ({ ...item, label: getItemTitle(item, language) }));
-    return { items: dayItems, flights: planFlights(stops), route: createRouteContent(stops) };
-  }, [day, language, trip.schedule]);
+  const flights = useMemo(() => planFlights(places), [places]);
+  const route = useMemo(() => createRouteContent(places), [places]);
   const playback = usePlayback(flights);
   const markers = useMemo(
     () =>
@@ -45,10 +39,7 @@ export default function DayFlyover({ trip, day }: DayFlyoverProps) {
     [playback.index, route],
   );
 
-  const { placeId, stopId } = getElement(items, playback.index);
-  const cityId = placeId
-    ? getCityIdOfPlace(placeId)
-    : trip.stops.find(stop => stop.id === stopId)?.cityId;
+  const { cityId } = getElement(places, playback.index);
   const headerTop = safeArea.top + spacing.md;
 
   return (
@@ -64,15 +55,12 @@ export default function DayFlyover({ trip, day }: DayFlyoverProps) {
       />
       <Row style={[styles.overlay, { paddingTop: headerTop }]}>
         <BackButton variant="floating" />
-        <TitlePill
-          title={t('title')}
-          subtitle={[t('day', { day }), cityId && getCityName(cityId)].filter(Boolean).join(' · ')}
-        />
+        <TitlePill title={t('title')} subtitle={`${t('day', { day })} · ${getCityName(cityId)}`} />
       </Row>
       <View
         style={[styles.overlay, { paddingBottom: safeArea.bottom + spacing.lg }]}
         onLayout={handleLayout}>
-        <PlaybackCard items={items} playback={playback} />
+        <PlaybackCard places={places} playback={playback} />
       </View>
     </View>
   );

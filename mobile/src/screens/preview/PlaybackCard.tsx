@@ -1,6 +1,5 @@
 import { getElement } from '@duru/core/collections';
-import { computeDistanceKm, type Coordinates } from '@duru/core/geo/distance';
-import { getItemTitle, type ScheduleItem } from '@duru/core/trip/schedule-item';
+import { computeDistanceKm } from '@duru/core/geo/distance';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,26 +9,27 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import { colors, radii, shadows, sizes, spacing } from '../../theme/tokens';
+import type { PreviewPlace } from './preview-places';
 import type { Playback } from './use-playback';
 
 /** Larger text would leave no room for the map. */
 const MAX_FONT_SCALE = 1.4;
 
 interface PlaybackCardProps {
-  items: readonly (ScheduleItem & Coordinates)[];
+  places: readonly PreviewPlace[];
   playback: Playback;
 }
 
-export default function PlaybackCard({ items, playback }: PlaybackCardProps) {
+export default function PlaybackCard({ places, playback }: PlaybackCardProps) {
   const { t } = useTranslation('preview');
-  const { language, formatDistance, formatDuration } = useLocale();
+  const { formatDistance, formatDuration } = useLocale();
   const { index, isPlaying, isAtEnd, play, stepTo } = playback;
-  const item = getElement(items, index);
-  const previousItem = items[index - 1];
+  const place = getElement(places, index);
+  const previousPlace = places[index - 1];
   const details = [
-    t('position', { number: index + 1, total: items.length }),
-    item.startTime,
-    item.durationMin && formatDuration(item.durationMin),
+    t('position', { number: index + 1, total: places.length }),
+    place.time,
+    place.durationMin && formatDuration(place.durationMin),
   ];
   const playButton = isAtEnd
     ? ({ icon: 'refresh', label: t('replay') } as const)
@@ -38,8 +38,11 @@ export default function PlaybackCard({ items, playback }: PlaybackCardProps) {
   return (
     <Column style={styles.card}>
       <Row gap="xs">
-        {items.map(({ id }, itemIndex) => (
-          <View key={id} style={[styles.segment, itemIndex <= index && styles.reachedSegment]} />
+        {places.map((_, placeIndex) => (
+          <View
+            key={placeIndex}
+            style={[styles.segment, placeIndex <= index && styles.reachedSegment]}
+          />
         ))}
       </Row>
       <View aria-live="polite">
@@ -51,13 +54,13 @@ export default function PlaybackCard({ items, playback }: PlaybackCardProps) {
           role="heading"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {getItemTitle(item, language)}
+          {place.label}
         </Text>
         <Text numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {previousItem
+          {previousPlace
             ? t('distance', {
-                distance: formatDistance(computeDistanceKm(previousItem, item)),
-                name: getItemTitle(previousItem, language),
+                distance: formatDistance(computeDistanceKm(previousPlace, place)),
+                name: previousPlace.label,
               })
             : t('firstPlace')}
         </Text>

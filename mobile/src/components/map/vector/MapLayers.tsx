@@ -1,5 +1,5 @@
 import { projectToOffset, type Camera } from '@duru/core/map/camera';
-import { createCanvas } from '@duru/core/map/canvas';
+import { createCanvas, type Canvas } from '@duru/core/map/canvas';
 import type { CityBackdrop } from '@duru/core/map/map-content';
 import {
   containsPoint,
@@ -19,6 +19,7 @@ import type { MapRendererProps } from '../map-types';
 import { getAccessibleName } from '../symbol-appearance';
 import SymbolView from '../SymbolView';
 import UserPositionDot, { USER_DOT_RADIUS } from '../UserPositionDot';
+import type { Viewport } from '../viewport';
 import Billboard, { BILLBOARD_RADIUS } from './Billboard';
 import GroundImage from './GroundImage';
 import GroundPlane from './GroundPlane';
@@ -44,6 +45,18 @@ function getPlaneOrigin({ x, y, zoom }: Camera): Point {
   return { x: Math.round(x / spacing) * spacing, y: Math.round(y / spacing) * spacing };
 }
 
+/** A tilted camera sees far ahead and little behind, where the ground would pass the eye. */
+function createGroundCanvas(camera: Camera, { width, center }: Viewport): Canvas {
+  const size = { width: width + 2 * OVERSCAN, height: 2 * (center.y + OVERSCAN) };
+  if (camera.pitch === 0) {
+    return createCanvas(camera, size);
+  }
+  return createCanvas(
+    { ...camera, y: camera.y - size.height / 2 / getWorldSize(camera.zoom) },
+    { width: size.width * TILTED_MAGNIFICATION, height: size.height * TILTED_MAGNIFICATION },
+  );
+}
+
 /** The ground and its symbols, drawn around `camera` and moved by `liveCamera`. */
 export default memo(function MapLayers({
   viewport,
@@ -59,14 +72,7 @@ export default memo(function MapLayers({
   const { t } = useTranslation('map');
   const isTilted = camera.pitch > 0;
   const magnification = isTilted ? TILTED_MAGNIFICATION : 1;
-  const canvas = useMemo(
-    () =>
-      createCanvas(camera, {
-        width: (viewport.width + 2 * OVERSCAN) * magnification,
-        height: (viewport.center.y + OVERSCAN) * 2 * magnification,
-      }),
-    [camera, magnification, viewport],
-  );
+  const canvas = useMemo(() => createGroundCanvas(camera, viewport), [camera, viewport]);
   const origin = getPlaneOrigin(camera);
   const visibleBox = createBox({ x: 0, y: 0 }, viewport.width, viewport.visibleHeight);
 
@@ -119,7 +125,7 @@ export default memo(function MapLayers({
           origin={origin}
           drawnZoom={camera.zoom}>
           <GroundImage
-            {...projectToPlane(camera)}
+            {...projectToPlane(canvas.center)}
             canvas={canvas}
             magnification={magnification}
             backdrop={backdrop}
