@@ -1,3 +1,4 @@
+-- Up Migration
 -- Networks imported from GTFS feeds. A row replaces the city's bundled network.
 CREATE TABLE transit_networks (
   city_id text PRIMARY KEY,

@@ -13,6 +13,7 @@ import { PlansModule } from './plans/plans.module';
 import { RatesModule } from './rates/rates.module';
 import { SchedulingModule } from './scheduling/scheduling.module';
 import { StudioModule } from './studio/studio.module';
+import { TicketsModule } from './tickets/tickets.module';
 import { TransitModule } from './transit/transit.module';
 import { RequestsModule } from './requests/requests.module';
 import { TripsModule } from './trips/trips.module';
@@ -35,6 +36,7 @@ import { EntitlementsModule } from './entitlements/entitlements.module';
     RequestsModule,
     SchedulingModule,
     StudioModule,
+    TicketsModule,
     TransitModule,
     TripsModule,
   ],

@@ -5,19 +5,29 @@ import type { FastifyReply } from 'fastify';
 
 import { CacheableJson } from '../http/cacheable-json';
 import { Route } from '../http/route.decorator';
+import { TransitService } from '../transit/transit.service';
 import { Catalogue } from './catalogue';
 
 @Controller()
 export class CatalogueController {
-  private readonly citiesResponse: CacheableJson;
+  private citiesCache: { key: string; response: CacheableJson } | undefined;
 
-  constructor(private readonly catalogue: Catalogue) {
-    this.citiesResponse = new CacheableJson({ cities: catalogue.tables.cities });
-  }
+  constructor(
+    private readonly catalogue: Catalogue,
+    private readonly transit: TransitService,
+  ) {}
 
   @Route(listCities)
-  listCities(@Res() reply: FastifyReply): void {
-    this.citiesResponse.send(reply);
+  async listCities(@Res() reply: FastifyReply): Promise<void> {
+    const importedCityIds = await this.transit.listImportedCityIds();
+    const key = importedCityIds.join();
+    if (this.citiesCache?.key !== key) {
+      const cities = this.catalogue.tables.cities.map(city =>
+        importedCityIds.includes(city.id) ? { ...city, hasTransit: true } : city,
+      );
+      this.citiesCache = { key, response: new CacheableJson({ cities }) };
+    }
+    this.citiesCache.response.send(reply);
   }
 
   @Route(listPlaces)

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 
+import { TransitModule } from '../transit/transit.module';
 import { CatalogueController } from './catalogue.controller';
 
-@Module({ controllers: [CatalogueController] })
+@Module({ imports: [TransitModule], controllers: [CatalogueController] })
 export class CatalogueModule {}

@@ -1,9 +1,10 @@
 import type { City } from '@duru/core/catalogue/city';
 import type { Country } from '@duru/core/catalogue/country';
 import { getCityIdOfPlace, type Place } from '@duru/core/catalogue/place';
+import type { Ticket } from '@duru/core/catalogue/ticket';
 import { groupBy } from '@duru/core/collections';
 
-import type { Lodging, Ticket } from './guide-rows';
+import type { Lodging } from './guide-rows';
 import type { Connection, CuratedRoute, Operator } from './travel-rows';
 
 export interface CatalogueTables {

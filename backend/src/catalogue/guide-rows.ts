@@ -5,6 +5,12 @@ import {
   placeKindSchema,
   type Place,
 } from '@duru/core/catalogue/place';
+import {
+  ticketKindSchema,
+  ticketValidationSchema,
+  ticketValiditySchema,
+  type Ticket,
+} from '@duru/core/catalogue/ticket';
 import { z } from 'zod';
 
 import {
@@ -65,22 +71,27 @@ export function createLodgingRow(cityIdCell: z.ZodString) {
 }
 export type Lodging = z.infer<ReturnType<typeof createLodgingRow>>;
 
-export function createTicketRow(cityIdCell: z.ZodString, currency: string) {
+const validityCell = textCell
+  .regex(/^([1-9]\d*(min|h|d)|week)$/)
+  .transform(text =>
+    ticketValiditySchema.parse({ unit: text.replace(/\d+/, ''), count: parseInt(text, 10) || 1 }),
+  );
+
+export function createTicketRow(cityIdCell: z.ZodString, currency: string): z.ZodType<Ticket> {
   return z
     .object({
       cityId: cityIdCell,
-      kind: z.enum(['single', 'bundle', 'pass', 'cap', 'city_card', 'guest_card', 'airport']),
+      kind: ticketKindSchema,
       name: textCell,
       nameKo: textCell,
       price: numberCell,
-      validity: createOptionalCell(textCell.regex(/^(\d+(min|h|d)|week)$/)),
+      validity: createOptionalCell(validityCell),
       rides: createOptionalCell(integerCell.min(1)),
-      validation: createOptionalCell(z.enum(['stamp', 'tap', 'none'])),
+      validation: createOptionalCell(ticketValidationSchema),
       note: createOptionalCell(textCell),
       noteKo: createOptionalCell(koreanCell),
       priceYear: yearCell,
       source: textCell,
     })
-    .transform(ticket => ({ ...ticket, currency }));
+    .transform(ticket => ({ ...ticket, currency, isChecked: ticket.source !== 'model' }));
 }
-export type Ticket = z.infer<ReturnType<typeof createTicketRow>>;

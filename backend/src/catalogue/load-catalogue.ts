@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { readdirSync } from 'node:fs';
 
+import type { Ticket } from '@duru/core/catalogue/ticket';
 import { groupBy } from '@duru/core/collections';
 import { getFormatter } from '@duru/core/format/formatter';
 
@@ -8,7 +9,7 @@ import { resolveBackendPath } from '../paths';
 import { Catalogue } from './catalogue';
 import { createReferenceCell } from './cells';
 import { countryRow, createCityRow } from './geography-rows';
-import { createLodgingRow, createPlaceRow, createTicketRow, type Ticket } from './guide-rows';
+import { createLodgingRow, createPlaceRow, createTicketRow } from './guide-rows';
 import { readTable, readTables } from './read-table';
 import { createConnectionRow, createCuratedRouteRow, operatorRow } from './travel-rows';
 

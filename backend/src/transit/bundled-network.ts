@@ -18,7 +18,12 @@ import { resolveBackendPath } from '../paths';
 import type { Pattern, TransitNetwork } from './network';
 import { estimateOffsetsMin } from './travel-times';
 
-const stationRow = z.object({ name: textCell, lat: latitudeCell, lon: longitudeCell });
+const stationRow = z.object({
+  name: textCell,
+  lat: latitudeCell,
+  lon: longitudeCell,
+  landmass: textCell.optional(),
+});
 
 function createLineRow(stationNames: string[]) {
   const stationCell = createReferenceCell('station', stationNames).transform(name =>

@@ -1,9 +1,8 @@
-import type { Station } from '@duru/core/api/transit';
 import { getElement, sumBy } from '@duru/core/collections';
 import { computeDistanceKm, type Coordinates } from '@duru/core/geo/distance';
 import KDBush from 'kdbush';
 
-import { isCircular, type Pattern, type TransitNetwork } from './network';
+import { isCircular, type NetworkStation, type Pattern, type TransitNetwork } from './network';
 import { estimateWaitMin, estimateWalkMin } from './travel-times';
 
 export const MAX_TRANSFER_KM = 0.5;
@@ -11,7 +10,7 @@ const KM_PER_DEGREE = 111;
 
 export interface StationNode {
   index: number;
-  station: Station;
+  station: NetworkStation;
   boardings: Boarding[];
   /** Includes the station itself. */
   transfers: Footpath[];
@@ -43,14 +42,19 @@ export interface TransitGraph {
   spatialIndex: KDBush;
 }
 
+/** Nearest first. `point` is taken to lie on the landmass of its nearest station. */
 export function listFootpaths(graph: TransitGraph, point: Coordinates, maxKm: number): Footpath[] {
   const latSpan = maxKm / KM_PER_DEGREE;
   const lonSpan = latSpan / Math.cos((point.lat * Math.PI) / 180);
-  return graph.spatialIndex
+  const neighbours = graph.spatialIndex
     .range(point.lon - lonSpan, point.lat - latSpan, point.lon + lonSpan, point.lat + latSpan)
     .map(index => getElement(graph.nodes, index))
     .map(node => ({ node, distanceKm: computeDistanceKm(point, node.station) }))
     .filter(({ distanceKm }) => distanceKm <= maxKm)
+    .sort((first, second) => first.distanceKm - second.distanceKm);
+  const landmass = neighbours[0]?.node.station.landmass;
+  return neighbours
+    .filter(({ node }) => node.station.landmass === landmass)
     .map(({ node, distanceKm }) => ({ node, walkMin: estimateWalkMin(distanceKm) }));
 }
 

@@ -1,5 +1,10 @@
 import type { Station, TransitMap, TransitMode } from '@duru/core/api/transit';
 
+export interface NetworkStation extends Station {
+  /** Names an island or shore that cannot be reached on foot from the rest of the city. */
+  landmass?: string;
+}
+
 /** One sequence of stations that a line serves, in one direction. */
 export interface Pattern {
   line: string;
@@ -18,7 +23,7 @@ export interface Pattern {
 
 /** Plain JSON, so it can be stored in PostgreSQL or posted to a worker thread. */
 export interface TransitNetwork {
-  stations: Station[];
+  stations: NetworkStation[];
   patterns: Pattern[];
 }
 
@@ -39,5 +44,8 @@ export function toTransitMap({ stations, patterns }: TransitNetwork): TransitMap
       });
     }
   }
-  return { stations, lines: [...branches.values()] };
+  return {
+    stations: stations.map(({ name, lat, lon }) => ({ name, lat, lon })),
+    lines: [...branches.values()],
+  };
 }

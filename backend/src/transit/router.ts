@@ -2,7 +2,7 @@ import type { Directions } from '@duru/core/api/transit';
 import { sumBy } from '@duru/core/collections';
 import { computeDistanceKm, type Coordinates } from '@duru/core/geo/distance';
 
-import { getGraph, listFootpaths, type Footpath } from './graph';
+import { getGraph, listFootpaths, type Footpath, type TransitGraph } from './graph';
 import type { TransitNetwork } from './network';
 import { searchRides, type RideLabel, type RideLabels } from './search';
 import { listSteps, roundToMetres } from './steps';
@@ -20,29 +20,45 @@ interface Journey {
   lastRide: RideLabel | null;
 }
 
+/** A journey's start or end, with the stations within walking distance of it. */
+interface Terminal {
+  point: Coordinates;
+  footpaths: Footpath[];
+  landmass: string | undefined;
+}
+
+function createTerminal(graph: TransitGraph, point: Coordinates): Terminal {
+  const footpaths = listFootpaths(graph, point, MAX_ACCESS_KM);
+  return { point, footpaths, landmass: footpaths[0]?.node.station.landmass };
+}
+
 function createUnroutedJourney(straightKm: number): Journey {
   return { kind: 'straight', durationMin: estimateUnroutedMin(straightKm), lastRide: null };
 }
 
-function chooseJourney(rides: RideLabels, exits: readonly Footpath[], straightKm: number): Journey {
-  let lastRide: RideLabel | null = null;
+function findTransitJourney(rides: RideLabels, to: Terminal): Journey | null {
+  let journey: Journey | null = null;
   let lowestCost = Infinity;
-  let transitMin = Infinity;
-  for (const exit of exits) {
-    const ride = rides[exit.node.index];
-    if (ride && ride.cost + exit.walkMin < lowestCost) {
-      lastRide = ride;
-      lowestCost = ride.cost + exit.walkMin;
-      transitMin = ride.elapsedMin + exit.walkMin;
+  for (const { node, walkMin } of to.footpaths) {
+    const ride = rides[node.index];
+    if (ride && ride.cost + walkMin < lowestCost) {
+      lowestCost = ride.cost + walkMin;
+      journey = { kind: 'transit', durationMin: ride.elapsedMin + walkMin, lastRide: ride };
     }
   }
-  const walkMin = estimateWalkMin(straightKm);
-  if (transitMin + WALK_TOLERANCE_MIN < walkMin) {
-    return { kind: 'transit', durationMin: transitMin, lastRide };
+  return journey;
+}
+
+function chooseJourney(rides: RideLabels, from: Terminal, to: Terminal): Journey {
+  const straightKm = computeDistanceKm(from.point, to.point);
+  const walkMin = from.landmass === to.landmass ? estimateWalkMin(straightKm) : Infinity;
+  const transit = findTransitJourney(rides, to);
+  if (!transit && walkMin > MAX_WALK_MIN) {
+    return createUnroutedJourney(straightKm);
   }
-  return walkMin <= MAX_WALK_MIN
-    ? { kind: 'walk', durationMin: walkMin, lastRide: null }
-    : createUnroutedJourney(straightKm);
+  return transit && transit.durationMin + WALK_TOLERANCE_MIN < walkMin
+    ? transit
+    : { kind: 'walk', durationMin: walkMin, lastRide: null };
 }
 
 function findJourney(
@@ -51,13 +67,13 @@ function findJourney(
   to: Coordinates,
   departureMin: number,
 ): Journey {
-  const straightKm = computeDistanceKm(from, to);
   if (!network) {
-    return createUnroutedJourney(straightKm);
+    return createUnroutedJourney(computeDistanceKm(from, to));
   }
   const graph = getGraph(network);
-  const rides = searchRides(graph, listFootpaths(graph, from, MAX_ACCESS_KM), departureMin);
-  return chooseJourney(rides, listFootpaths(graph, to, MAX_ACCESS_KM), straightKm);
+  const origin = createTerminal(graph, from);
+  const rides = searchRides(graph, origin.footpaths, departureMin);
+  return chooseJourney(rides, origin, createTerminal(graph, to));
 }
 
 /** `network` is null for a city without one. `departureMin` is minutes after local midnight. */
@@ -86,14 +102,9 @@ export function computeTravelTimeMatrix(
     return points.map(from => points.map(to => estimateUnroutedMin(computeDistanceKm(from, to))));
   }
   const graph = getGraph(network);
-  const endpoints = points.map(point => ({
-    point,
-    footpaths: listFootpaths(graph, point, MAX_ACCESS_KM),
-  }));
-  return endpoints.map(from => {
+  const terminals = points.map(point => createTerminal(graph, point));
+  return terminals.map(from => {
     const rides = searchRides(graph, from.footpaths, departureMin);
-    return endpoints.map(
-      to => chooseJourney(rides, to.footpaths, computeDistanceKm(from.point, to.point)).durationMin,
-    );
+    return terminals.map(to => chooseJourney(rides, from, to).durationMin);
   });
 }

@@ -20,6 +20,10 @@ export class TransitService {
     private readonly catalogue: Catalogue,
   ) {}
 
+  listImportedCityIds(): Promise<string[]> {
+    return this.repository.listCityIds();
+  }
+
   /** The imported network, else the bundled one, else null. Pass it to the router's functions. */
   async findNetwork(cityId: string): Promise<TransitNetwork | null> {
     const city = this.catalogue.getCity(cityId);

@@ -1,3 +1,4 @@
+import type { Directions } from '../api/transit';
 import { getCityIdOfPlace } from '../catalogue/place';
 import { computeDistanceKm, hasCoordinates, type Coordinates } from '../geo/distance';
 import { addDays } from '../time/dates';
@@ -30,6 +31,8 @@ export interface Waypoint extends Coordinates {
 export interface Hop {
   from: Waypoint;
   to: Waypoint;
+  /** Added by the app once the server has answered. */
+  directions?: Directions;
 }
 
 export interface DayRow {

@@ -13,4 +13,5 @@ export { default as route } from './messages/route';
 export { default as search } from './messages/search';
 export { default as start } from './messages/start';
 export { default as studio } from './messages/studio';
+export { default as transit } from './messages/transit';
 export { default as trip } from './messages/trip';

@@ -1,9 +1,10 @@
 import { getElement } from '@duru/core/collections';
-import { buildDayRows, type DayRow } from '@duru/core/trip/day-rows';
+import type { DayRow } from '@duru/core/trip/day-rows';
 import { listTripDays } from '@duru/core/trip/days';
 import { useCallback, useMemo, useRef, useState } from 'react';
 
 import { useAppNavigation } from '../../navigation/routes';
+import { useDayRows } from '../transit/use-day-rows';
 import { usePanelMapContent, type TripPanelProps } from '../trip/trip-panel';
 import DaySchedule from './DaySchedule';
 import DayStrip, { type DaySelection, type DayStripHandle } from './DayStrip';
@@ -19,13 +20,10 @@ export default function DaysPanel({ trip, day, onDayChange }: TripPanelProps) {
   const [showsUnscheduled, setShowsUnscheduled] = useState(false);
   const [openItemId, setOpenItemId] = useState<string | null>(null);
 
-  const { id: tripId, startDate, stops, schedule, bookings } = trip;
+  const { id: tripId, startDate, stops, schedule } = trip;
   const days = useMemo(() => listTripDays({ startDate, stops }), [startDate, stops]);
   const tripDay = getElement(days, day - 1);
-  const rows = useMemo(
-    () => buildDayRows({ schedule, bookings }, tripDay),
-    [bookings, schedule, tripDay],
-  );
+  const rows = useDayRows(trip, tripDay);
   const unscheduledItems = useMemo(() => schedule.filter(item => item.day === null), [schedule]);
   const openItem = schedule.find(item => item.id === openItemId);
 

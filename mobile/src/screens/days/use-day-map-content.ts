@@ -3,9 +3,11 @@ import type { DayRow } from '@duru/core/trip/day-rows';
 import { getItemTitle } from '@duru/core/trip/schedule-item';
 import { useMemo } from 'react';
 
-import type { MapContent, MapLine, MapMarker } from '../../components/map/map-types';
+import type { MapContent, MapMarker } from '../../components/map/map-types';
 import { useLocale } from '../../i18n/use-locale';
 import { getCity } from '../../lib/cities';
+import { listHopLines } from '../transit/hop-lines';
+import { useOpenHopPath } from '../transit/open-hop-store';
 
 function listMarkers(rows: readonly DayRow[], language: Language): MapMarker[] {
   // A lodging can appear in several rows, and gets one marker.
@@ -25,12 +27,6 @@ function listMarkers(rows: readonly DayRow[], language: Language): MapMarker[] {
   return [...markersByRecordId.values()];
 }
 
-function listLines(rows: readonly DayRow[]): MapLine[] {
-  return rows.flatMap(({ key, hop }) =>
-    hop ? [{ id: key, kind: 'route' as const, points: [hop.from, hop.to] }] : [],
-  );
-}
-
 /** Two cities do not fit one street-level view, so the one with most pins wins; a tie, the later. */
 function chooseFocusCityId(rows: readonly DayRow[], stopCityId: string): string {
   const cityIds = rows.flatMap(row => (row.pinNumber && row.waypoint ? [row.waypoint.cityId] : []));
@@ -45,6 +41,7 @@ export function useDayMapContent(
   onRowPress?: (row: DayRow) => void,
 ): MapContent {
   const { language } = useLocale();
+  const openHopPath = useOpenHopPath(rows);
   return useMemo(() => {
     const cityId = chooseFocusCityId(rows, stopCityId);
     const waypoints = rows.flatMap(({ waypoint }) =>
@@ -52,8 +49,8 @@ export function useDayMapContent(
     );
     return {
       markers: listMarkers(rows, language),
-      lines: listLines(rows),
-      focus: waypoints.length > 0 ? waypoints : [getCity(stopCityId)],
+      lines: rows.flatMap(listHopLines),
+      focus: openHopPath ?? (waypoints.length > 0 ? waypoints : [getCity(stopCityId)]),
       cityId,
       canLocateUser: true,
       onMarkerPress: markerId => {
@@ -63,5 +60,5 @@ export function useDayMapContent(
         }
       },
     };
-  }, [language, onRowPress, rows, stopCityId]);
+  }, [language, onRowPress, openHopPath, rows, stopCityId]);
 }
