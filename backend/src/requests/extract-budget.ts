@@ -28,15 +28,22 @@ const DIGITS = /\d+(?:\.\d+)?/;
 const KOREAN_NUMERAL = regex`(?:${DIGITS} ?[십백천만억]+(?: (?=\d+[십백천만]))?)+(?:[일이삼사오육칠팔구][십백천만]+)*
   |(?<![가-힣](?<!예산|인당))(?:[일이삼사오육칠팔구]?[십백천])+ ?만`;
 const BUDGET_CUE = /예산[은이]?|경비[는가]?|비용|인당|\bbudget(?: of| is)?|\bunder|\bmax|\bup to/;
-const AMOUNT = regex`(?<cue>${BUDGET_CUE}:? ?(?:약 |총 |about |around )?)?
-  (?:(?<prefix>${CURRENCY}) ?)?(?:${DIGITS} ?[-~] ?(?=\d{3}))?
-  (?<numeral>${KOREAN_NUMERAL}|${DIGITS})
-  (?: (?<multiplier>k|thousand|grand|m|mil|million)\b)?(?: ?(?<suffix>${CURRENCY})(?!\d{3}))?`;
-/** Matches only amounts with a currency, a multiplier or a word such as 예산. */
-const MONEY = regex`(?<![\d.])(?=${BUDGET_CUE}\D{0,9}\d{3}
-  |(?:${BUDGET_CUE}:? ?)?(?:(?![가-힣])${CURRENCY} ?\d
-    |(?:${DIGITS} ?[-~] ?(?=\d{3}))?(?:${KOREAN_NUMERAL}|${DIGITS} ?(?:${CURRENCY}(?!\d{3})|(?:k|thousand|grand|m|mil|million)\b))))
-  ${AMOUNT}`;
+const MULTIPLIER = /(?:k|thousand|grand|m|mil|million)\b/;
+/** A range counts as its upper bound. */
+const LOWER_BOUND = regex`${DIGITS} ?[-~] ?(?=\d{3})`;
+/** In `for 2 $3000`, the sign belongs to the second number. */
+const CURRENCY_SUFFIX = regex`${CURRENCY}(?!\d{3})`;
+/** A number is money only with a word such as 예산, a currency or a multiplier. */
+const MONEY_SIGNAL = regex`${BUDGET_CUE}\D{0,9}\d{3}
+  |(?![가-힣])${CURRENCY} ?\d
+  |${LOWER_BOUND}?${KOREAN_NUMERAL}
+  |${LOWER_BOUND}?${DIGITS} ?(?:${CURRENCY_SUFFIX}|${MULTIPLIER})`;
+const MONEY = regex`(?<![\d.])(?=${MONEY_SIGNAL})
+  (?:${BUDGET_CUE}:? ?(?:약 |총 |about |around )?)?
+  (?:(?<prefix>${CURRENCY}) ?)?
+  ${LOWER_BOUND}?(?<numeral>${KOREAN_NUMERAL}|${DIGITS})
+  (?: (?<multiplier>${MULTIPLIER}))?
+  (?: ?(?<suffix>${CURRENCY_SUFFIX}))?`;
 
 const PER_PERSON =
   /인당|1 ?(?:명|사람) ?당|1인(?= ?(?:예산|기준)? ?\d+ ?[백천만])|각자|두당|\b(?:per (?:person|head)|pp|a head|a person)\b/;

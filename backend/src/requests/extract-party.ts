@@ -38,9 +38,10 @@ const AGE_LIST = /\d+(?:(?:, ?| and | & )\d{1,2}\b(?! ?(?:days|nights|weeks|adul
 const AGE = regex`\baged?s? ${AGE_LIST}|${AGE_LIST}[ -](?:years?|yrs?)[ -]olds?|\bin (?:our|my|their) \d+ s\b
   |\d+ ?(?:살|세|대|학년|주년)|\d+ ?개월(?= ?(?:된 )?${CHILD_KO})|\d+[ -]months?[ -]old`;
 
-/** A number that no unit follows. */
-const BARE_COUNT =
-  /(\d{1,2})(?![\d.~/-]| ?(?:[박일주월달개]|(?:full |whole |more )?(?:nights?|days?|weeks?|wks?|months?|cities|countries|[nd]|to|or)\b))/;
+const OTHER_UNIT = regex`[박일주월달개]
+  |(?:full |whole |more )?(?:nights?|days?|weeks?|wks?|months?|cities|countries|[nd])\b`;
+/** A number that has no other unit and starts no date or range. */
+const BARE_COUNT = regex`(\d{1,2})(?![.~/-]?\d|[ -]?${OTHER_UNIT}| (?:to|or) \d)`;
 const createRolePattern = (english: RegExp, korean: RegExp) =>
   regex`(?<![\d.])(\d{1,2}) (?:(?:young|little|small|teenage|other|best|close|college|of my) )*${english}
     |${korean}들? ?(?:(\d{1,2}) ?[명인]|${BARE_COUNT})`;

@@ -147,6 +147,7 @@ describe('party and budget', () => {
   it.each([
     ['신행', 'honeymoon', 2],
     ['family of 4 June 10 days', 'family', 4],
+    ['family of 5 to Spain', 'family', 5],
     ['성인2 소아1', 'family', 3],
     ['with my wife and two kids', 'family', 4],
     ['친구 3명이랑', 'friends', 4],

@@ -10,7 +10,7 @@ const TRAVEL_WORD = regex`\b(?:trips?|travel[a-z]*|itinerar[a-z]+|routes?|vacati
 const OTHER_TOPIC = regex`\b(?:weather|forecast|recipes?|cook|roast|translate|password|log ?in|account
   |refund|cancel|stocks?|bitcoin|exchange rate|capital of|population|president|who (?:is|won|was)
   |what time|score|news|joke|poem|essay|homework|python|javascript|diet|workout|lose weight
-  |write|resume|jobs?|salary|mortgage|citizenship|meaning|history of)\b
+  |write|resume|jobs?|salary|mortgage|citizenship|meaning|history of|oven|dinner ideas)\b
   |날씨|레시피|만드는 ?법|번역|비밀번호|로그인|계정|탈퇴|환불|주식|주가|코인|환율|수도[가는]|인구|대통령|몇 ?시
   |시차|뉴스|숙제|다이어트|경기 ?결과|메뉴|여권|코딩|취업|이민|연봉|자소서|무슨 ?뜻|써 ?줘`;
 

@@ -50,7 +50,6 @@ export type RootParams = {
   EditRoute: { tripId: string };
   RouteResults: { text: string; reopenedMatch?: MatchResult };
   EditTripDetails: { tripId: string };
-  RouteResults: { text: string };
   Packs: { requiredKind?: PackKind } | undefined;
 };
 

@@ -3,7 +3,7 @@ import { isWithin, type Mention } from './mentions';
 
 const ENGLISH_FILLER = regex`(?: (?:to|go|going|visit|visiting|see|include|including|need|for|in|of
   |the|more|any|back|stops?|interested|interest|keen on|through|via|do
-  |so|too|that|really|very|a fan|bother with|crowds|crowded|touristy|expensive))*`;
+  |so|too|that|really|very|a fan|bother with|crowds))*`;
 const VISITED_BEFORE = regex`(?:already|'ve|have) (?:been|seen|done|did|visited|saw|went)|been to`;
 const EXCLUDED_BEFORE = regex`\b(?:no|not|nor|neither|without|except|exclud(?:e|ing)|excl\.?|minus
   |skip(?:ping)?|avoid(?:ing)?|omit|drop|(?:leave|leaving|cut) out|other than|(?:apart|away) from

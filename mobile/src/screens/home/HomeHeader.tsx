@@ -5,6 +5,7 @@ import Column from '../../components/Column';
 import Text from '../../components/Text';
 import { useAppNavigation } from '../../navigation/routes';
 import { colors, radii, spacing } from '../../theme/tokens';
+import LastResultsRow from '../results/LastResultsRow';
 import EntryTile from './EntryTile';
 import HeroMap from './HeroMap';
 import RequestComposer from './RequestComposer';
@@ -25,7 +26,7 @@ export default function HomeHeader() {
         </Text>
         <RequestComposer />
       </Column>
-      <Column gap="xxl" style={styles.sheet}>
+      <Column gap="lg" style={styles.sheet}>
         <View style={styles.entries}>
           <EntryTile
             icon="map-outline"
@@ -38,6 +39,7 @@ export default function HomeHeader() {
             onPress={() => navigation.navigate('Tabs', { screen: 'Browse' })}
           />
         </View>
+        <LastResultsRow />
         <Text variant="subtitle" role="heading">
           {t('myTrips')}
         </Text>
