@@ -39,7 +39,7 @@ const AGE = regex`\baged?s? ${AGE_LIST}|${AGE_LIST}[ -](?:years?|yrs?)[ -]olds?|
   |\d+ ?(?:살|세|대|학년|주년)|\d+ ?개월(?= ?(?:된 )?${CHILD_KO})|\d+[ -]months?[ -]old`;
 
 const OTHER_UNIT = regex`[박일주월달개]
-  |(?:full |whole |more )?(?:nights?|days?|weeks?|wks?|months?|cities|countries|[nd])\b`;
+  |(?:full |whole |more |ish )?(?:nights?|days?|weeks?|wks?|months?|cities|countries|[nd])\b`;
 /** A number that has no other unit and starts no date or range. */
 const BARE_COUNT = regex`(\d{1,2})(?![.~/-]?\d|[ -]?${OTHER_UNIT}| (?:to|or) \d)`;
 const createRolePattern = (english: RegExp, korean: RegExp) =>
