@@ -3,6 +3,7 @@ import { computeDistanceKm, type Coordinates } from '@duru/core/geo/distance';
 import { parseClockTime } from '@duru/core/time/clock-time';
 
 import type { DayFrame } from '../days/day-frame';
+import { SETTINGS_BY_KIND } from '../places/place-traits';
 import { listStartWindows, type ItemLabel, type LabelledActivity } from './activity';
 
 function createInterval(openTime: string, closeTime: string) {
@@ -17,7 +18,7 @@ export const LUNCH = {
   titlePattern: /lunch|brunch|점심|브런치/i,
   starts: createInterval('11:45', '13:30'),
   period: createInterval('11:00', '16:00'),
-  score: 500,
+  score: 1000,
 } as const;
 
 const DINNER = {
@@ -27,7 +28,7 @@ const DINNER = {
   titlePattern: /dinner|저녁( ?식사|$)|디너/i,
   starts: createInterval('18:00', '19:45'),
   period: createInterval('16:00', '24:00'),
-  score: 350,
+  score: 600,
 } as const;
 
 export const MEALS = [LUNCH, DINNER];
@@ -73,6 +74,7 @@ export function listMealBreaks(frames: DayFrame[], places: readonly Place[]): La
     point: { lat: point.lat, lon: point.lon },
     durationMin: MEAL_BREAK_MIN,
     score: meal.score,
+    detourCreditMin: 0,
     isRequired: false,
     isFiller: true,
     category: meal.category,
@@ -90,10 +92,12 @@ export function listMealBreaks(frames: DayFrame[], places: readonly Place[]): La
       const titleKo = `${frame.city.nameKo}에서 ${meal.nameKo}`;
       return createBreak(meal, frame.base, { title, titleKo, placeId: null }, frame);
     }),
-    ...landmarks.map(place => {
-      const title = `${meal.name} near ${place.name}`;
-      const titleKo = `${place.nameKo} 근처에서 ${meal.nameKo}`;
-      return createBreak(meal, place, { title, titleKo, placeId: null });
-    }),
+    ...landmarks
+      .filter(place => meal === LUNCH || SETTINGS_BY_KIND.get(place.kind) !== 'daylight')
+      .map(place => {
+        const title = `${meal.name} near ${place.name}`;
+        const titleKo = `${place.nameKo} 근처에서 ${meal.nameKo}`;
+        return createBreak(meal, place, { title, titleKo, placeId: null });
+      }),
   ]);
 }

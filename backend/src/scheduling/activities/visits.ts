@@ -27,7 +27,8 @@ import { getMealInterval, LUNCH, MEALS, type Meal } from './meals';
 
 /** Added for a place that the user chose, so that it outranks similar places from the guide. */
 const OWN_ITEM_BONUS = 80;
-const RESTAURANT_SCORE_PER_IMPORTANCE = 11;
+/** A guide's restaurant beats a nameless meal break by a detour of this much per importance level. */
+const RESTAURANT_DETOUR_MIN = 7;
 /** A visit this long spans midday, so lunch is eaten there. */
 const ALL_DAY_VISIT_MIN = 300;
 
@@ -67,7 +68,8 @@ function createActivities(
   if (place && MEAL_KINDS.has(place.kind)) {
     return MEALS.map(meal => ({
       ...option,
-      score: bonus + meal.score + RESTAURANT_SCORE_PER_IMPORTANCE * place.importance,
+      score: bonus + meal.score,
+      detourCreditMin: RESTAURANT_DETOUR_MIN * place.importance,
       isFiller: false,
       category: meal.category,
       loadMin: 0,
@@ -80,6 +82,7 @@ function createActivities(
       ...option,
       item: includesLunch && !('id' in item) ? labelWithLunch(item) : item,
       score: bonus + (place ? scorePlace(place, context) : 0) + (includesLunch ? LUNCH.score : 0),
+      detourCreditMin: 0,
       isFiller: false,
       category: includesLunch ? LUNCH.category : getActivityCategory(place),
       loadMin: getLoadMin(context, durationMin),
@@ -124,7 +127,8 @@ export function listVisits(
       point: { lat: place.lat, lon: place.lon },
       durationMin: item?.durationMin ?? place.durationMin,
       isRequired: context.includePlaceIds.includes(place.id),
-      allowedFrames: frames,
+      // A bar opens too late to be worth waiting for on a day trip.
+      allowedFrames: frames.filter(frame => place.kind !== 'bar' || frame.dayTripMin === null),
     };
   });
   return [...frames.flatMap(frame => listKeptOptions(context, frame)), ...placeOptions].flatMap(

@@ -8,7 +8,7 @@ import type { CityTask, TaskDay } from './city-task';
 import { roundUpToStep } from './time-step';
 
 /** In points, where an hour at a place of importance 3 scores 90. */
-const WEIGHTS = { travel: 1.7, wait: 0.002, load: 0.15 };
+const WEIGHTS = { travel: 1.7, wait: 0.002, load: 0.2, neighbour: 1.2, neighbourTime: 10 };
 const LESS_WALKING_TRAVEL_FACTOR = 2;
 const MIN_SUPPLY_RATIO = 0.4;
 const MAX_SUPPLY_RATIO = 2.2;
@@ -25,16 +25,25 @@ function createTravelMatrix({ network, days, activities }: CityTask) {
     ...activities.map(({ point }) => point),
   ];
   const pointsByKey = new Map(points.map(point => [getKey(point), point]));
-  const keys = [...pointsByKey.keys()];
+  const locations = new Map([...pointsByKey.keys()].map((key, index) => [key, index]));
   const rows = computeTravelTimeMatrix(network, [...pointsByKey.values()]).map(row =>
     Int32Array.from(row, roundUpToStep),
   );
-  const getLocation = (point: Coordinates) => keys.indexOf(getKey(point));
+  const getLocation = (point: Coordinates) => locations.get(getKey(point)) ?? 0;
   const getMinutes = (from: Coordinates, to: Coordinates) =>
     getElement(rows, getLocation(from))[getLocation(to)] ?? 0;
   return { rows, getLocation, getMinutes };
 }
 type TravelMatrix = ReturnType<typeof createTravelMatrix>;
+
+/** The round trip to the median sight. Charging for it would keep a remote lodging's days empty. */
+function getCommuteMin({ activities }: CityTask, { base }: TaskDay, matrix: TravelMatrix): number {
+  const minutes = activities
+    .filter(({ loadMin }) => loadMin > 0)
+    .map(({ point }) => matrix.getMinutes(base, point))
+    .sort((first, second) => first - second);
+  return 2 * (minutes[Math.floor(minutes.length / 2)] ?? 0);
+}
 
 /**
  * The user's own times may conflict. To stay feasible, the tour joins such an appointment late, and
@@ -48,6 +57,7 @@ function buildTour(task: CityTask, day: TaskDay, matrix: TravelMatrix) {
     endTime: day.hours.close,
     quotas: Object.values(DAILY_QUOTAS),
     maxLoad: day.maxLoadMin,
+    travelAllowance: getCommuteMin(task, day, matrix),
   };
   const appointmentVisits: UngroupedVisit[] = [];
   let previous = { point: day.base, endTime: -Infinity };
@@ -87,11 +97,12 @@ function getTravelWeight({ activities, days, hasLessWalking }: CityTask): number
 /** The problem's visits are the task's activities, in order, followed by its appointments. */
 export function buildProblem(task: CityTask): Problem {
   const matrix = createTravelMatrix(task);
+  const travel = getTravelWeight(task);
   const keys = task.activities.map(({ key }) => key);
   const activityVisits = task.activities.map((activity): Visit => ({
     location: matrix.getLocation(activity.point),
     duration: roundUpToStep(activity.durationMin),
-    score: activity.score,
+    score: activity.score + travel * activity.detourCreditMin,
     windowsByTour: activity.windowsByDay,
     isRequired: activity.isRequired,
     category: getCategoryIndex(activity.category),
@@ -106,6 +117,6 @@ export function buildProblem(task: CityTask): Problem {
     travelTimes: matrix.rows,
     visits: [...activityVisits, ...appointmentVisits],
     tours: days.map(day => day.tour),
-    weights: { ...WEIGHTS, travel: getTravelWeight(task) },
+    weights: { ...WEIGHTS, travel },
   };
 }

@@ -14,6 +14,8 @@ export interface Activity {
   point: Coordinates;
   durationMin: number;
   score: number;
+  /** Adds to `score` the cost of this much travel, which varies from task to task. */
+  detourCreditMin: number;
   isRequired: boolean;
   /** A day that would hold nothing but fillers is left empty. */
   isFiller: boolean;

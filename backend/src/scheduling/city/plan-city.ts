@@ -9,7 +9,7 @@ import type { CityTask, DayPlan } from './city-task';
 import { roundDownToStep } from './time-step';
 
 /** The search starts by trading whole sights, and ends by trading minutes of travel. */
-const TEMPERATURES = { startTemperature: 50, endTemperature: 6 };
+const TEMPERATURES = { startTemperature: 120, endTemperature: 10 };
 const MAX_DAY_TRIP_WAIT_MIN = 45;
 const REFRESHMENTS = new Set<ActivityCategory>(['dinner', 'drink', 'snack']);
 

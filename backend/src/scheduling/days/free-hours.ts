@@ -6,6 +6,7 @@ import { isTransportBooking, type Booking } from '@duru/core/trip/booking';
 import { listBookingEntries } from '@duru/core/trip/day-timeline';
 import type { Stop } from '@duru/core/trip/stop';
 
+import { findItemPlace, getItemDurationMin } from '../items/item-roles';
 import type { PlanningContext } from '../planning-context';
 import { isDepartureSegment, listSegmentItems, type DatedSegment } from './segments';
 
@@ -38,15 +39,20 @@ function estimateTransfer(context: PlanningContext, from: Stop, to: Stop, date: 
   const month = date ? getMonth(date) : null;
   const journey = context.intercityRouter.findJourney(from.cityId, to.cityId, { month });
   const journeyMin = journey?.durationMin ?? 0;
-  const hasMorningPlans =
-    listSegmentItems(context.trip, { stop: from, dayOffset: from.nights }).length > 0;
+  const lastItems = listSegmentItems(context.trip, { stop: from, dayOffset: from.nights });
+  const fixedEndsMin = lastItems.flatMap(item =>
+    item.startTime && !item.isAutoTimed
+      ? parseClockTime(item.startTime) +
+        getItemDurationMin(item, findItemPlace(context.catalogue, item))
+      : [],
+  );
   // After a single night, the morning is half of the time that the town gets.
   const needsMorning = from.nights === 1 && journeyMin <= MAX_AFTERNOON_JOURNEY_MIN;
   let departureMin = Math.max(MORNING_DEPARTURE_MIN, context.dayStartMin);
   if (journey?.connections.some(connection => connection.overnight)) {
     departureMin = NIGHT_DEPARTURE_MIN;
-  } else if (hasMorningPlans || needsMorning) {
-    departureMin = AFTERNOON_DEPARTURE_MIN;
+  } else if (lastItems.length > 0 || needsMorning) {
+    departureMin = Math.max(AFTERNOON_DEPARTURE_MIN, ...fixedEndsMin);
   }
   return { departureMin, arrivalMin: departureMin + journeyMin + 2 * GROUND_MARGIN_MIN };
 }

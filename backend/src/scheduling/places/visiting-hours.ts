@@ -5,11 +5,19 @@ import {
 } from '@duru/core/catalogue/opening-hours';
 import type { Place } from '@duru/core/catalogue/place';
 import { sumBy } from '@duru/core/collections';
+import { parseClockTime } from '@duru/core/time/clock-time';
 import { getMonth } from '@duru/core/time/dates';
 import { isMonthInRange } from '@duru/core/time/month-range';
 
 import type { DayFrame } from '../days/day-frame';
-import { DEFAULT_TYPICAL_HOURS, SETTINGS_BY_KIND, TYPICAL_HOURS_BY_KIND } from './place-traits';
+import {
+  CATEGORIES_BY_KIND,
+  DEFAULT_TYPICAL_HOURS,
+  SETTINGS_BY_KIND,
+  TYPICAL_HOURS_BY_KIND,
+} from './place-traits';
+
+const SNACK_HOURS = { open: 0, close: parseClockTime('18:00') };
 
 export function clipIntervals(
   intervals: readonly OpeningInterval[],
@@ -32,7 +40,7 @@ function listUsualIntervals(hours: string): OpeningInterval[] {
   return openDays[Math.floor(openDays.length / 2)] ?? [];
 }
 
-/** When `place` is both open and, if it is unlit, in daylight. */
+/** When `place` is open and worth visiting: unlit places by day, and cafés before dinner. */
 export function listVisitingIntervals(place: Place, frame: DayFrame): OpeningInterval[] {
   if (!isMonthInRange(getMonth(frame.referenceDate), place.openMonths)) {
     return [];
@@ -41,6 +49,9 @@ export function listVisitingIntervals(place: Place, frame: DayFrame): OpeningInt
   const intervals = frame.date
     ? (getOpeningIntervals({ hours, openMonths: null }, frame.date) ?? [])
     : listUsualIntervals(hours);
+  if (CATEGORIES_BY_KIND.get(place.kind) === 'snack') {
+    return clipIntervals(intervals, SNACK_HOURS);
+  }
   const needsDaylight = SETTINGS_BY_KIND.get(place.kind) === 'daylight';
   return needsDaylight ? clipIntervals(intervals, frame.daylight) : intervals;
 }

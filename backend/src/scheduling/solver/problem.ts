@@ -30,16 +30,21 @@ export interface Tour {
   /** The maximum number of visits in each category. */
   quotas: number[];
   maxLoad: number;
+  /** Travel up to this total has no cost. */
+  travelAllowance: number;
 }
 
-/** What the objective subtracts from the score of each tour. */
-export interface CostWeights {
-  /** Per unit of travel time. */
+/** What the objective counts in each tour, besides the scores of its visits. */
+export interface ObjectiveWeights {
+  /** The cost of a unit of travel time. */
   travel: number;
   /** Multiplies each wait squared, so one long gap costs more than several short ones. */
   wait: number;
   /** Multiplies load² / `maxLoad`, which spreads the load over the tours. */
   load: number;
+  /** Rewards consecutive visits at most `neighbourTime` apart, per unit of their smaller load. */
+  neighbour: number;
+  neighbourTime: number;
 }
 
 export interface Problem {
@@ -47,7 +52,7 @@ export interface Problem {
   travelTimes: Int32Array[];
   visits: Visit[];
   tours: Tour[];
-  weights: CostWeights;
+  weights: ObjectiveWeights;
 }
 
 export interface TimedVisit {

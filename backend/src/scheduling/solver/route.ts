@@ -1,7 +1,7 @@
 import { getElement } from '@duru/core/collections';
 
 import { Candidate } from './candidate';
-import type { CostWeights, Problem, TimedVisit, Tour } from './problem';
+import type { ObjectiveWeights, Problem, TimedVisit, Tour } from './problem';
 import { findEarliestStart, findLatestStart, UNREACHABLE_TIME } from './time-windows';
 
 /** Makes two required meals take a slot each, rather than share one. */
@@ -20,8 +20,9 @@ export class Route {
   travelTime = 0;
 
   private load = 0;
+  private cost = 0;
   private readonly tour: Tour;
-  private readonly weights: CostWeights;
+  private readonly weights: ObjectiveWeights;
   private readonly locationCount: number;
   private readonly remainingQuotas: Int32Array;
   /** Gap `i` leads from `locations[i]` to `locations[i + 1]`. */
@@ -105,8 +106,8 @@ export class Route {
     if (bestTime === Infinity) {
       return false;
     }
-    const loadCost = this.getLoadCost(this.load + load) - this.getLoadCost(this.load);
-    const gain = candidate.score - this.weights.travel * bestDetour - loadCost;
+    const addedCost = this.getCost(this.travelTime + bestDetour, this.load + load) - this.cost;
+    const gain = candidate.score - addedCost;
     candidate.priority = (gain * gain) / Math.max(1, bestTime);
     return gain > 0;
   }
@@ -122,8 +123,9 @@ export class Route {
     return this.travelTimes[origin * this.locationCount + destination] ?? 0;
   }
 
-  private getLoadCost(load: number): number {
-    return (this.weights.load * load * load) / Math.max(1, this.tour.maxLoad);
+  private getCost(travelTime: number, load: number): number {
+    const travelCost = this.weights.travel * Math.max(0, travelTime - this.tour.travelAllowance);
+    return travelCost + (this.weights.load * load * load) / Math.max(1, this.tour.maxLoad);
   }
 
   private hasCapacity({ category, load }: Candidate): boolean {
@@ -156,6 +158,7 @@ export class Route {
     let time = this.tour.startTime;
     let gap = 0;
     let value = 0;
+    let previousLoad = 0;
     this.travelTime = 0;
     this.load = 0;
     for (const visit of this.visits) {
@@ -165,6 +168,13 @@ export class Route {
       const start = findEarliestStart(visit.windows, time + travelTime);
       const wait = start - time - travelTime;
       value += visit.score - this.weights.wait * wait * wait;
+      if (travelTime <= this.weights.neighbourTime) {
+        value += this.weights.neighbour * Math.min(previousLoad, visit.load);
+      } else {
+        previousLoad = 0;
+      }
+      // A visit without load, such as a meal, does not separate the neighbours on either side.
+      previousLoad = visit.load || previousLoad;
       this.travelTime += travelTime;
       this.load += visit.load;
       location = visit.location;
@@ -177,8 +187,8 @@ export class Route {
     this.travelTime += returnTime;
     // Real travel times can break the triangle inequality, so even a removal can cause lateness.
     const isLate = gap > 0 && time + returnTime > this.tour.endTime;
-    const cost = this.weights.travel * this.travelTime + this.getLoadCost(this.load);
-    this.value = isLate ? -Infinity : value - cost;
+    this.cost = this.getCost(this.travelTime, this.load);
+    this.value = isLate ? -Infinity : value - this.cost;
   }
 
   private propagateBackward(): void {

@@ -29,9 +29,10 @@ function createProblem(visits: Partial<Visit>[], tours: Partial<Tour>[] = [{}]):
       endTime: 100,
       quotas: [9, 1],
       maxLoad: 100,
+      travelAllowance: 0,
       ...tour,
     })),
-    weights: { travel: 0, wait: 0, load: 0 },
+    weights: { travel: 0, wait: 0, load: 0, neighbour: 0, neighbourTime: 0 },
   };
 }
 
@@ -95,6 +96,13 @@ describe('solveProblem', () => {
   it('stays within the maximum load', () => {
     const problem = createProblem([{ load: 60, score: 11 }, { load: 60 }]);
     expect(listVisitIndexes(problem)).toEqual([[0]]);
+  });
+
+  it('puts neighbours in the same tour when that is rewarded', () => {
+    const visits = [0, 2, 0, 2].map(location => ({ location, duration: 10, load: 50 }));
+    const problem = createProblem(visits, [{}, {}]);
+    problem.weights.neighbour = 1;
+    expect(listVisitIndexes(problem)).toContainEqual([1, 3]);
   });
 
   it('spreads the load over the tours when load has a cost', () => {
