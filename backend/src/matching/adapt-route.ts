@@ -24,20 +24,19 @@ export interface Seed {
 interface Insertion {
   candidate: Candidate;
   position: number;
-  detour: number;
   gain: number;
 }
 
 /** What a night is worth when it lengthens another stay instead. */
 const SPARE_NIGHT_VALUE = 0.2;
 /** Only the most appealing candidates are tried as additions, which bounds the search time. */
-const MAX_ADDITION_CANDIDATES = 90;
+const MAX_ADDITION_CANDIDATES = 70;
 /** An order this much longer than the shortest on the map looks like a zigzag, even if faster. */
 const MAX_DISTANCE_RATIO = 1.08;
 
-function computeDetour(search: Search, stop: Candidate, before?: Candidate, after?: Candidate) {
-  const { getLegCost } = search;
-  return getLegCost(before, stop) + getLegCost(after, stop) - getLegCost(before, after);
+/** The cost of each gap where a stop could go: before each stop, and after the last. */
+export function listGapCosts({ getLegCost }: Search, route: Candidate[]): number[] {
+  return [undefined, ...route].map((before, gap) => getLegCost(before, route[gap]));
 }
 
 function computeGain(search: Search, candidate: Candidate, detour: number): number {
@@ -47,27 +46,37 @@ function computeGain(search: Search, candidate: Candidate, detour: number): numb
   );
 }
 
-/** Finds the position in `route` where `candidate` adds the least travel. */
-export function planInsertion(search: Search, route: Candidate[], candidate: Candidate): Insertion {
-  const lastPosition = route.length - (search.last ? 1 : 0);
-  let [position, detour] = [0, Infinity];
-  for (let gap = search.first ? 1 : 0; gap <= lastPosition; gap++) {
-    const gapDetour = computeDetour(search, candidate, route[gap - 1], route[gap]);
-    if (gapDetour < detour) {
-      position = gap;
-      detour = gapDetour;
+/** For each of `candidates`, the position in `route` where it adds the least travel. */
+export function planInsertions(
+  search: Search,
+  route: Candidate[],
+  candidates: Candidate[],
+): Insertion[] {
+  const gapCosts = listGapCosts(search, route);
+  const firstGap = search.first ? 1 : 0;
+  const lastGap = route.length - (search.last ? 1 : 0);
+  return candidates.map(candidate => {
+    let position = firstGap;
+    let minDetour = Infinity;
+    let inboundCost = search.getLegCost(search.first, candidate);
+    for (let gap = firstGap; gap <= lastGap; gap++) {
+      const outboundCost = search.getLegCost(route[gap], candidate);
+      const detour = inboundCost + outboundCost - (gapCosts[gap] ?? 0);
+      if (detour < minDetour) {
+        position = gap;
+        minDetour = detour;
+      }
+      inboundCost = outboundCost;
     }
-  }
-  return { candidate, position, detour, gain: computeGain(search, candidate, detour) };
+    return { candidate, position, gain: computeGain(search, candidate, minDetour) };
+  });
 }
 
 function findBestInsertion(search: Search, route: Candidate[], candidates: Candidate[]) {
-  return candidates
-    .map(candidate => planInsertion(search, route, candidate))
-    .reduce<Insertion | undefined>(
-      (best, insertion) => (best && best.gain >= insertion.gain ? best : insertion),
-      undefined,
-    );
+  return planInsertions(search, route, candidates).reduce<Insertion | undefined>(
+    (best, insertion) => (best && best.gain >= insertion.gain ? best : insertion),
+    undefined,
+  );
 }
 
 /** The shortest stay that does not feel rushed, on average. */
@@ -99,10 +108,13 @@ function isRequired(search: Search, route: Candidate[], stop: Candidate): boolea
 }
 
 function dropStops(search: Search, route: Candidate[], { anchor }: Seed): void {
+  const { getLegCost } = search;
   while (sumBy(route, getBriskNights) > search.nights || route.length > LIMITS.stopsPerTrip) {
     const [weakest] = route
       .map((stop, position) => {
-        const detour = computeDetour(search, stop, route[position - 1], route[position + 1]);
+        const [before, after] = [route[position - 1], route[position + 1]];
+        const detour =
+          getLegCost(before, stop) + getLegCost(stop, after) - getLegCost(before, after);
         return {
           stop,
           position,

@@ -2,7 +2,7 @@ import type { PlanSource } from '@duru/core/api/suggestions';
 import { listAdjacentPairs, sumBy } from '@duru/core/collections';
 import type { RouteStop } from '@duru/core/trip/stop';
 
-import type { Seed } from './adapt-route';
+import { listGapCosts, type Seed } from './adapt-route';
 import type { Candidate } from './candidates';
 import { allocateNights, computeStayValue, convertToStops, type Stay } from './nights';
 import type { Search } from './search';
@@ -35,9 +35,7 @@ export function computeOverlap(first: readonly Candidate[], second: readonly Can
 }
 
 function computeNetValue(search: Search, route: Candidate[], stays: Stay[]): number {
-  const travelCost =
-    search.getLegCost(undefined, route[0]) +
-    sumBy([...route.keys()], index => search.getLegCost(route[index], route[index + 1]));
+  const travelCost = sumBy(listGapCosts(search, route), cost => cost);
   const chainCount = listAdjacentPairs(stays).filter(pair =>
     pair.every(stay => stay.nights === 1),
   ).length;

@@ -4,13 +4,21 @@ import { LIMITS } from '@duru/core/limits';
 import { countNights } from '@duru/core/trip/stop';
 
 import type { PlanBlock } from '../plans/plan-block';
-import { adaptRoute, coverRequirements, orderRoute, planInsertion, type Seed } from './adapt-route';
+import {
+  adaptRoute,
+  coverRequirements,
+  orderRoute,
+  planInsertions,
+  type Seed,
+} from './adapt-route';
 import { createProposal, type Proposal } from './proposal';
 import { retrievePlans } from './retrieve-plans';
 import type { Search } from './search';
 
 const EMPTY_SEED: Seed = { route: [] };
 const ANCHOR_COUNT = 10;
+/** Longer routes are slower to adapt and differ less, so they get fewer seeds. */
+const FULL_SEARCH_NIGHTS = 14;
 const STAY_FACTORS = [0.85, 1.25, 1.6];
 /** Each pair avoids the stops whose rank leaves that remainder with that divisor. */
 const AVOIDANCE_PATTERNS = [
@@ -21,7 +29,7 @@ const AVOIDANCE_PATTERNS = [
   [3, 2],
 ] as const;
 
-const MIN_NEARBY_TOWN_COUNT = 8;
+const MIN_NEARBY_TOWN_COUNT = 5;
 /** In the unit of appeal: a three-night stay reaches towns about two hours away. */
 const MAX_LEG_COST_PER_NIGHT = 0.1;
 
@@ -57,10 +65,8 @@ export function proposeLiteralRoute(search: Search): Proposal | null {
 }
 
 function listAnchorSeeds(search: Search): Seed[] {
-  const namedStops = listNamedStops(search);
-  return search.candidates
-    .filter(candidate => !candidate.isNamed)
-    .map(candidate => planInsertion(search, namedStops, candidate))
+  const additions = search.candidates.filter(candidate => !candidate.isNamed);
+  return planInsertions(search, listNamedStops(search), additions)
     .sort((first, second) => second.gain - first.gain)
     .slice(0, ANCHOR_COUNT)
     .map(({ candidate }) => ({ route: [candidate], anchor: candidate }));
@@ -89,11 +95,15 @@ export function proposeRoutes(
       .filter(
         ({ stops }) => stops.length <= LIMITS.stopsPerTrip && countNights(stops) === search.nights,
       );
+  const limitSeeds = (seeds: Seed[]) =>
+    seeds.slice(0, Math.ceil((seeds.length * FULL_SEARCH_NIGHTS) / search.nights));
   const proposals = adaptSeeds([
-    ...planSourceSchema.options.flatMap(source => retrievePlans(search, blocks, source, cityCount)),
+    ...planSourceSchema.options.flatMap(source =>
+      limitSeeds(retrievePlans(search, blocks, source, cityCount)),
+    ),
     EMPTY_SEED,
     ...STAY_FACTORS.map(stayFactor => ({ route: [], stayFactor })),
-    ...listAnchorSeeds(search),
+    ...limitSeeds(listAnchorSeeds(search)),
   ]).sort((first, second) => second.score - first.score);
   return [...proposals, ...adaptSeeds(proposals.slice(0, 1).flatMap(listContrastSeeds))];
 }

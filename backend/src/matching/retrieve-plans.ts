@@ -7,96 +7,125 @@ import type { Candidate } from './candidates';
 import type { Search } from './search';
 
 /** Each source has its own quota, so that a flood of saved plans cannot displace the curated ones. */
-const SEED_COUNTS: Record<PlanSource, number> = { curated: 24, 'plan-data': 12 };
+const SEED_COUNTS: Record<PlanSource, number> = { curated: 22, 'plan-data': 10 };
 const COVERAGE_WEIGHT = 0.6;
-const SEASON_BONUS = 0.08;
-const TRIP_TYPE_BONUS = 0.08;
-
-interface CityEntry {
-  candidate: Candidate;
-  /** The index of the first required group that holds the city, as a bit; 0 for none. */
-  groupBit: number;
-}
+/** For the request's season, and again for its trip type. */
+const SAME_KIND_BONUS = 0.08;
 
 interface Hit {
   score: number;
   seed: Seed;
 }
 
-function indexCandidates(search: Search, cityCount: number): (CityEntry | undefined)[] {
-  const entries = new Array<CityEntry | undefined>(cityCount).fill(undefined);
-  for (const candidate of search.candidates) {
-    const groupIndex = search.groups.findIndex(group => group.includes(candidate));
-    entries[candidate.cityIndex] = { candidate, groupBit: groupIndex < 0 ? 0 : 1 << groupIndex };
+/** Lays a search out by city index, so that the scan reads only typed arrays. */
+function createCityTables({ candidates, groups, nights }: Search, cityCount: number) {
+  const tables = {
+    requestedNights: nights,
+    groupWeight: COVERAGE_WEIGHT / Math.max(1, groups.length),
+    appeals: new Float64Array(cityCount),
+    usualNights: new Uint8Array(cityCount),
+    groupBits: new Int32Array(cityCount),
+  };
+  for (const { cityIndex, appeal, usualNights } of candidates) {
+    tables.appeals[cityIndex] = appeal;
+    tables.usualNights[cityIndex] = usualNights;
   }
-  return entries;
-}
-
-function createSeed(block: PlanBlock, planIndex: number, entries: (CityEntry | undefined)[]): Seed {
-  const stops = Array.from(
-    { length: block.countStops(planIndex) },
-    (_stop, stopIndex) => entries[block.getCityIndex(planIndex, stopIndex)]?.candidate,
-  );
-  const route = [...new Set(stops.filter(stop => stop !== undefined))];
-  return { route, plan: { source: block.source, usableShare: route.length / stops.length } };
-}
-
-/** Drops the worst hit once there are more than `maxCount`, and returns the score to beat. */
-function trimHits(hits: Map<number, Hit>, maxCount: number): number {
-  if (hits.size <= maxCount) {
-    return 0;
+  for (const [groupIndex, group] of groups.entries()) {
+    for (const { cityIndex } of group) {
+      tables.groupBits[cityIndex] = 1 << groupIndex;
+    }
   }
-  const [worstKey, worstHit] = [...hits].reduce((worst, entry) =>
-    entry[1].score < worst[1].score ? entry : worst,
-  );
-  hits.delete(worstKey);
-  return worstHit.score;
+  return tables;
 }
 
-/** Scans every plan of `source`, and returns the usable stops of the closest, no two the same. */
+/** The appeal of a plan's average night, plus its coverage of the required groups. */
+function scoreStops(
+  block: PlanBlock,
+  planIndex: number,
+  tables: ReturnType<typeof createCityTables>,
+) {
+  const { cityIndexes, nights } = block;
+  const { appeals, usualNights, groupBits } = tables;
+  const endOffset = block.getOffset(planIndex + 1);
+  let planNights = 0;
+  let totalAppeal = 0;
+  let coveredBits = 0;
+  let coveredCount = 0;
+  for (let offset = block.getOffset(planIndex); offset < endOffset; offset++) {
+    const cityIndex = cityIndexes[offset] ?? 0;
+    const stopNights = nights[offset] ?? 0;
+    planNights += stopNights;
+    totalAppeal += (appeals[cityIndex] ?? 0) * Math.min(stopNights, usualNights[cityIndex] ?? 0);
+    coveredBits |= groupBits[cityIndex] ?? 0;
+  }
+  for (; coveredBits > 0; coveredBits >>= 1) {
+    coveredCount += coveredBits & 1;
+  }
+  return (
+    totalAppeal / Math.max(planNights, tables.requestedNights) + coveredCount * tables.groupWeight
+  );
+}
+
+function createSeed(block: PlanBlock, planIndex: number, candidates: Map<number, Candidate>): Seed {
+  const stopCount = block.countStops(planIndex);
+  const route: Candidate[] = [];
+  for (let stopIndex = 0; stopIndex < stopCount; stopIndex++) {
+    const stop = candidates.get(block.getCityIndex(planIndex, stopIndex));
+    if (stop && !route.includes(stop)) {
+      route.push(stop);
+    }
+  }
+  return { route, plan: { source: block.source, usableShare: route.length / stopCount } };
+}
+
+/** Returns the best `maxCount` of `hits` and `hit`, best first, no two with the same cities. */
+function addHit(hits: Hit[], hit: Hit, maxCount: number): Hit[] {
+  const { route } = hit.seed;
+  const duplicate = hits.find(
+    ({ seed }) =>
+      seed.route.length === route.length && seed.route.every(stop => route.includes(stop)),
+  );
+  if (duplicate && duplicate.score >= hit.score) {
+    return hits;
+  }
+  return [...hits.filter(other => other !== duplicate), hit]
+    .sort((first, second) => second.score - first.score)
+    .slice(0, maxCount);
+}
+
+/** Scans every plan of `source`, and returns the usable stops of the closest. */
 export function retrievePlans(
   search: Search,
   blocks: readonly PlanBlock[],
   source: PlanSource,
   cityCount: number,
 ): Seed[] {
-  const entries = indexCandidates(search, cityCount);
+  const tables = createCityTables(search, cityCount);
+  const candidates = new Map(search.candidates.map(candidate => [candidate.cityIndex, candidate]));
   const season = search.months[0] && getSeason(search.months[0]);
   const tripType = search.conditions.tripType ?? undefined;
-  const groupWeight = COVERAGE_WEIGHT / Math.max(1, search.groups.length);
-  const hits = new Map<number, Hit>();
+  const maxCount = SEED_COUNTS[source];
+  // Copies of a popular plan score the same, and only the first is worth decoding.
+  const seenScores = new Set<number>();
+  let hits: Hit[] = [];
   let minScore = 0;
 
-  for (const block of blocks.filter(candidateBlock => candidateBlock.source === source)) {
+  for (const block of blocks.filter(other => other.source === source)) {
     for (let planIndex = 0; planIndex < block.planCount; planIndex++) {
-      let planNights = 0;
-      let totalAppeal = 0;
-      let coverage = 0;
-      let coveredBits = 0;
-      let citySetHash = 0;
-      const stopCount = block.countStops(planIndex);
-      for (let stopIndex = 0; stopIndex < stopCount; stopIndex++) {
-        const cityIndex = block.getCityIndex(planIndex, stopIndex);
-        const nights = block.getNights(planIndex, stopIndex);
-        const entry = entries[cityIndex];
-        planNights += nights;
-        if (entry) {
-          totalAppeal += entry.candidate.appeal * Math.min(nights, entry.candidate.usualNights);
-          coverage += entry.groupBit & ~coveredBits ? groupWeight : 0;
-          coveredBits |= entry.groupBit;
-          citySetHash += (cityIndex + cityCount) * (cityIndex + 1) * (cityIndex + 1);
-        }
+      const stopScore = scoreStops(block, planIndex, tables);
+      if (stopScore === 0 || stopScore + 2 * SAME_KIND_BONUS <= minScore) {
+        continue;
       }
       const score =
-        totalAppeal / Math.max(planNights, search.nights) +
-        coverage +
-        (block.getSeason(planIndex) === season ? SEASON_BONUS : 0) +
-        (block.getTripType(planIndex) === tripType ? TRIP_TYPE_BONUS : 0);
-      if (totalAppeal > 0 && score > minScore && score > (hits.get(citySetHash)?.score ?? 0)) {
-        hits.set(citySetHash, { score, seed: createSeed(block, planIndex, entries) });
-        minScore = Math.max(minScore, trimHits(hits, SEED_COUNTS[source]));
+        stopScore +
+        (block.getSeason(planIndex) === season ? SAME_KIND_BONUS : 0) +
+        (block.getTripType(planIndex) === tripType ? SAME_KIND_BONUS : 0);
+      if (score > minScore && !seenScores.has(score)) {
+        seenScores.add(score);
+        hits = addHit(hits, { score, seed: createSeed(block, planIndex, candidates) }, maxCount);
+        minScore = hits[maxCount - 1]?.score ?? 0;
       }
     }
   }
-  return [...hits.values()].map(hit => hit.seed);
+  return hits.map(hit => hit.seed);
 }

@@ -8,14 +8,15 @@ import type { PlanBlock } from './plan-block';
 const NEXT_STOP_COUNT = 5;
 /** The weight of a plan's city by its distance in stops, either way, from the route's last city. */
 const PROXIMITY_WEIGHTS = [0, 0.5, 0.25, 0.1];
+const FOLLOWER_WEIGHT = 1;
 /** The prior counts as this many plans, so it only decides where plans are few. */
-const PRIOR_PLAN_COUNT = 12;
+const PRIOR_PLAN_COUNT = 10;
 /** Keeps the nearest suburbs from dominating the prior. */
 const BASE_TRAVEL_COST = 90;
 
 function countFollowers(blocks: readonly PlanBlock[], graph: CityGraph, lastIndex?: number) {
   const tally = new CityTally(graph);
-  const proximities = new Float64Array(graph.cities.length);
+  const evidence = new Float64Array(graph.cities.length);
   for (const block of blocks) {
     for (let planIndex = 0; planIndex < block.planCount; planIndex++) {
       const position = lastIndex === undefined ? -1 : block.findStopIndex(planIndex, lastIndex);
@@ -25,23 +26,26 @@ function countFollowers(blocks: readonly PlanBlock[], graph: CityGraph, lastInde
       let hasFollower = false;
       for (let stopIndex = 0; stopIndex < block.countStops(planIndex); stopIndex++) {
         const cityIndex = block.getCityIndex(planIndex, stopIndex);
-        const weight = PROXIMITY_WEIGHTS[Math.abs(stopIndex - position)] ?? 0;
-        proximities[cityIndex] = (proximities[cityIndex] ?? 0) + weight;
+        let weight = PROXIMITY_WEIGHTS[Math.abs(stopIndex - position)] ?? 0;
         if (!hasFollower && stopIndex > position && cityIndex !== lastIndex) {
           hasFollower = true;
           tally.addPlan(block.source);
           tally.addCity(cityIndex);
+          weight = FOLLOWER_WEIGHT;
         }
+        // Curated routes were written to cover every town, so they overstate the obscure ones.
+        const trust = block.source === 'curated' ? graph.getCity(cityIndex).popularity / 100 : 1;
+        evidence[cityIndex] = (evidence[cityIndex] ?? 0) + weight * trust;
       }
     }
   }
-  return { tally, proximities };
+  return { tally, evidence };
 }
 
 /** A gravity model: popular cities attract, and travel repels. */
 function computePrior(graph: CityGraph, route: readonly number[], cityIndex: number): number {
   const travelCost = graph.getTravelCost(route.at(-1) ?? cityIndex, cityIndex, true);
-  return graph.getCity(cityIndex).popularity ** 1.5 / (BASE_TRAVEL_COST + travelCost) ** 3;
+  return graph.getCity(cityIndex).popularity ** 1.5 / (BASE_TRAVEL_COST + travelCost) ** 2;
 }
 
 /** 1 for a city straight ahead, falling towards 0.5 for one that means going back. */
@@ -62,15 +66,15 @@ export function suggestNextStops(
   graph: CityGraph,
   route: readonly number[],
 ): Pick<Suggestions, 'next' | 'nextBasis'> {
-  const { tally, proximities } = countFollowers(blocks, graph, route.at(-1));
+  const { tally, evidence } = countFollowers(blocks, graph, route.at(-1));
   const candidates = [...graph.cities.keys()]
     .filter(cityIndex => !route.includes(cityIndex))
     .map(cityIndex => ({ cityIndex, prior: computePrior(graph, route, cityIndex) }));
   const priorScale = PRIOR_PLAN_COUNT / sumBy(candidates, candidate => candidate.prior);
   const bestIndexes = candidates
     .map(({ cityIndex, prior }) => {
-      const evidence = tally.getCount(cityIndex) + (proximities[cityIndex] ?? 0);
-      const score = (evidence + prior * priorScale) * computeDirectness(graph, route, cityIndex);
+      const blendedCount = (evidence[cityIndex] ?? 0) + prior * priorScale;
+      const score = blendedCount * computeDirectness(graph, route, cityIndex);
       return { cityIndex, score };
     })
     .sort((first, second) => second.score - first.score)

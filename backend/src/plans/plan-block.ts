@@ -12,8 +12,8 @@ const TRIP_TYPES = [null, ...tripTypeSchema.options];
 export class PlanBlock {
   readonly planCount: number;
   private readonly stopOffsets: Uint32Array;
-  private readonly cityIndexes: Uint16Array;
-  private readonly nights: Uint8Array;
+  readonly cityIndexes: Uint16Array;
+  readonly nights: Uint8Array;
   private readonly seasons: Uint8Array;
   private readonly tripTypes: Uint8Array;
 
@@ -44,10 +44,6 @@ export class PlanBlock {
     return this.cityIndexes[this.getOffset(planIndex) + stopIndex] ?? 0;
   }
 
-  getNights(planIndex: number, stopIndex: number): number {
-    return this.nights[this.getOffset(planIndex) + stopIndex] ?? 0;
-  }
-
   /** The index of the plan's first stop in the city, or -1. */
   findStopIndex(planIndex: number, cityIndex: number): number {
     const stopCount = this.countStops(planIndex);
@@ -67,7 +63,8 @@ export class PlanBlock {
     return TRIP_TYPES[this.tripTypes[planIndex] ?? 0] ?? null;
   }
 
-  private getOffset(planIndex: number): number {
+  /** Where the plan's stops begin in `cityIndexes` and `nights`. */
+  getOffset(planIndex: number): number {
     return this.stopOffsets[planIndex] ?? 0;
   }
 }

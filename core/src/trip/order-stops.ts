@@ -34,7 +34,10 @@ function createProblem<Stop>(
 /** Reverses (2-opt) or moves (Or-opt) the positions `first` to `last`, if that shortens `path`. */
 function improveSegment(path: number[], first: number, last: number, problem: PathProblem) {
   const { start, end, getCost } = problem;
-  const [before, head, tail, after] = [path[first - 1], path[first], path[last], path[last + 1]];
+  const before = first > 0 ? path[first - 1] : undefined;
+  const head = path[first];
+  const tail = path[last];
+  const after = path[last + 1];
   const linkCost = getCost(before, head) + getCost(tail, after) - MIN_SAVING;
   const length = last - first + 1;
   if (getCost(before, tail) + getCost(head, after) < linkCost) {
