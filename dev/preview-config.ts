@@ -1,34 +1,12 @@
 import path from 'node:path';
 
-import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import type { InlineConfig, Plugin } from 'vite';
+import type { InlineConfig } from 'vite';
+
+import { createWorkletsPlugin } from './worklets-plugin';
 
 // React Native libraries ship their browser code as `.web.*` files.
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
-
-const WORKLET_SOURCES =
-  /[\\/](mobile[\\/]src|react-native-(reanimated|worklets|gesture-handler|sortables)|@gorhom[\\/]bottom-sheet)[\\/].*\.[jt]sx?$/;
-
-/** Does for the browser what the worklets Babel plugin does under Metro. */
-function createWorkletsPlugin(): Plugin {
-  return {
-    name: 'worklets',
-    transform: {
-      filter: { id: WORKLET_SOURCES, code: /worklet|react-native-reanimated|Gesture/ },
-      async handler(code, id) {
-        const result = await transformAsync(code, {
-          filename: id,
-          babelrc: false,
-          configFile: false,
-          parserOpts: { plugins: ['jsx'] },
-          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
-        });
-        return { code: result?.code ?? code, map: null };
-      },
-    },
-  };
-}
 
 /** Runs the real app in a browser, and forwards its API calls to `apiUrl`. */
 export function createPreviewConfig(
