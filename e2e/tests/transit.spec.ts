@@ -83,3 +83,13 @@ test('a city without a network shows a labelled straight line', async ({ page, u
 
   await expect(page.getByText('730 m in a straight line')).toBeVisible();
 });
+
+test("the guide shows a city's fares without a pack", async ({ page, user }) => {
+  await openDay(page, user, { items: PARIS_ITEMS.slice(0, 1) });
+
+  await page.getByRole('button', { name: 'Paris guide' }).click();
+  await page.getByRole('tab', { name: 'Around' }).click();
+
+  await expect(page.getByText('Pass · Monday to Sunday · 2026 fare, checked')).toBeVisible();
+  await captureScreen(page, 'getting-around');
+});

@@ -1,5 +1,6 @@
 import { listPlaces } from '@duru/core/api/catalogue';
 import { listDayTrips } from '@duru/core/api/day-trips';
+import { listTickets } from '@duru/core/api/tickets';
 import type { Place } from '@duru/core/catalogue/place';
 import { listTripDays } from '@duru/core/trip/days';
 import { useCallback, useRef, useState } from 'react';
@@ -44,6 +45,7 @@ export default function CityGuideScreen({ route, navigation }: ScreenProps<'City
   );
   // Loaded before its tab is opened, so that the whole guide can be read offline.
   useCachedQuery(listDayTrips, request);
+  useCachedQuery(listTickets, request);
 
   const openDetail = useCallback((place: Place, cardFrame: LayoutRectangle) => {
     Keyboard.dismiss();

@@ -8,6 +8,7 @@ import QueryView from '../../components/QueryView';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
+import GettingAround from '../transit/GettingAround';
 import DayTripCard from './DayTripCard';
 
 interface CityOverviewProps {
@@ -23,6 +24,7 @@ export default function CityOverview({ city, onCityPress }: CityOverviewProps) {
   return (
     <DrawerScrollView>
       <Text variant="lead">{language === 'ko' ? city.summaryKo : city.summary}</Text>
+      <GettingAround cityId={city.id} />
       <Section title={t('dayTrips')}>
         <QueryView query={query}>
           {({ dayTrips }) =>
