@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode, type Ref } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -36,6 +36,8 @@ export default function MapScreen({
   const headerBottom = headerTop + sizes.searchPill + spacing.md;
   const bottomInset = useBottomInset();
   const [isDrawerLow, setIsDrawerLow] = useState(initialDrawerPosition === 'low');
+  // The drawer answers a tap first; the map, which is slower to draw, follows.
+  const deferredMapContent = useDeferredValue(mapContent);
 
   const heights = useMemo(
     () => ({
@@ -53,7 +55,7 @@ export default function MapScreen({
   return (
     <View style={styles.screen}>
       <FocusedStatusBar isOverDark />
-      <MapView {...mapContent} insets={mapInsets} />
+      <MapView {...deferredMapContent} insets={mapInsets} />
       <Row style={[styles.header, { top: headerTop }]}>{header}</Row>
       <Drawer
         ref={drawerRef}

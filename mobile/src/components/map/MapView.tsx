@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { mapColors } from '../../theme/tokens';
@@ -8,7 +8,7 @@ import { useLayoutSize } from './use-layout-size';
 import { createViewport } from './viewport';
 
 /** The map that screens use. It fills its parent. */
-export default function MapView({ insets: { top, bottom }, ...content }: MapProps) {
+function MapView({ insets: { top, bottom }, ...content }: MapProps) {
   const { size, handleLayout } = useLayoutSize();
   const viewport = useMemo(
     () => size && createViewport(size, { top, bottom }),
@@ -20,6 +20,8 @@ export default function MapView({ insets: { top, bottom }, ...content }: MapProp
     </View>
   );
 }
+
+export default memo(MapView);
 
 const styles = StyleSheet.create({
   map: { position: 'absolute', inset: 0, overflow: 'hidden', backgroundColor: mapColors.water },

@@ -2,11 +2,8 @@ import { isTransportBooking } from '@duru/core/trip/booking';
 import { getBookingGroup, isOutsideTrip } from '@duru/core/trip/booking-rules';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import DateTimeField from '../../components/DateTimeField';
 import Notice from '../../components/Notice';
-import Row from '../../components/Row';
 import type { BookingFormValues } from './booking-form';
 import {
   changeStartDate,
@@ -15,6 +12,7 @@ import {
   toTimingFields,
 } from './booking-timing';
 import BookingTimes from './BookingTimes';
+import DateTimeRow from './DateTimeRow';
 import type { TripRoute } from './zone-cities';
 import ZoneCityField from './ZoneCityField';
 
@@ -49,26 +47,14 @@ export default function TimingFields({ trip, control }: TimingFieldsProps) {
         value={startCity}
         onChange={city => updateTiming({ startCity: city })}
       />
-      <Row wraps style={styles.row}>
-        <View style={styles.date}>
-          <DateTimeField
-            mode="date"
-            label={t('form.date', start)}
-            value={timing.startDate}
-            initialValue={timing.startDate}
-            onChange={date => field.onChange(changeStartDate(timing, date))}
-          />
-        </View>
-        <View style={styles.time}>
-          <DateTimeField
-            mode="time"
-            label={t('form.time', start)}
-            value={timing.startTime}
-            initialValue={timing.startTime}
-            onChange={startTime => updateTiming({ startTime })}
-          />
-        </View>
-      </Row>
+      <DateTimeRow
+        {...start}
+        date={timing.startDate}
+        time={timing.startTime}
+        initialValues={timing}
+        onDateChange={date => field.onChange(changeStartDate(timing, date))}
+        onTimeChange={startTime => updateTiming({ startTime })}
+      />
       {isTransport && (
         <ZoneCityField
           trip={trip}
@@ -77,30 +63,18 @@ export default function TimingFields({ trip, control }: TimingFieldsProps) {
           onChange={city => updateTiming({ endCity: city })}
         />
       )}
-      <Row wraps style={styles.row}>
-        <View style={styles.date}>
-          <DateTimeField
-            mode="date"
-            label={t('form.date', end)}
-            value={timing.endDate}
-            initialValue={timing.startDate}
-            onChange={endDate => updateTiming({ endDate })}
-            onClear={clearEnd}
-          />
-        </View>
-        <View style={styles.time}>
-          <DateTimeField
-            mode="time"
-            label={t('form.time', end)}
-            value={timing.endTime}
-            initialValue={timing.startTime}
-            error={fieldState.invalid && endProblem ? t(`form.${endProblem}`) : undefined}
-            onChange={endTime =>
-              updateTiming({ endTime, endDate: timing.endDate ?? timing.startDate })
-            }
-          />
-        </View>
-      </Row>
+      <DateTimeRow
+        {...end}
+        date={timing.endDate}
+        time={timing.endTime}
+        initialValues={timing}
+        error={fieldState.invalid && endProblem ? t(`form.${endProblem}`) : undefined}
+        onDateChange={endDate => updateTiming({ endDate })}
+        onTimeChange={endTime =>
+          updateTiming({ endTime, endDate: timing.endDate ?? timing.startDate })
+        }
+        onClear={clearEnd}
+      />
       {timingFields.endAt && !endProblem && <BookingTimes booking={timingFields} />}
       {isOutsideTrip(timingFields, trip) && (
         <Notice tone="warning" icon="warning-outline" message={t('outsideTrip')} />
@@ -108,9 +82,3 @@ export default function TimingFields({ trip, control }: TimingFieldsProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  date: { flexGrow: 1, flexBasis: 210 },
-  time: { flexGrow: 1, flexBasis: 110 },
-});

@@ -1,7 +1,7 @@
 import type { DayRow } from '@duru/core/trip/day-rows';
 import type { TripDay } from '@duru/core/trip/days';
 import { createDropEdit } from '@duru/core/trip/item-moves';
-import type { RefObject } from 'react';
+import { useDeferredValue, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
@@ -18,9 +18,13 @@ import { useAppNavigation } from '../../navigation/routes';
 import { showToast } from '../../store/toast-store';
 import { useEditTrip } from '../../store/trip-hooks';
 import DayActions from './DayActions';
-import type { DaySelection, DayStripHandle } from './DayStrip';
+import DayRowView from './DayRowView';
+import type { DayStripHandle } from './DayStrip';
+import type { DaySelection } from './DayTab';
 import { describeDayCities } from './describe-day';
 import SortableTimeline from './SortableTimeline';
+
+const FIRST_FRAME_ROW_COUNT = 6;
 
 interface DayScheduleProps {
   tripId: string;
@@ -38,6 +42,9 @@ export default function DaySchedule({ tripId, tripDay, rows, ...timelineProps }:
   const editTrip = useEditTrip(tripId);
   const scrollRef = useAnimatedRef<ScrollView>();
   const { day, date, stop } = tripDay;
+
+  // The drag grid is slow to mount, so a newly selected day first shows a few plain rows.
+  const isSortable = useDeferredValue<number | null>(day, null) === day;
 
   const reorderItem = (itemId: string, droppedRows: DayRow[]) => {
     const edit = createDropEdit(tripDay, rows, itemId, droppedRows);
@@ -74,13 +81,16 @@ export default function DaySchedule({ tripId, tripDay, rows, ...timelineProps }:
             onPress={() => navigation.navigate('CityGuide', { cityId: stop.cityId, tripId, day })}
           />
         </Row>
-        <SortableTimeline
-          key={day}
-          rows={rows}
-          scrollRef={scrollRef}
-          onReorder={reorderItem}
-          {...timelineProps}
-        />
+        {isSortable ? (
+          <SortableTimeline
+            rows={rows}
+            scrollRef={scrollRef}
+            onReorder={reorderItem}
+            {...timelineProps}
+          />
+        ) : (
+          rows.slice(0, FIRST_FRAME_ROW_COUNT).map(row => <DayRowView key={row.key} row={row} />)
+        )}
       </View>
       {!rows.some(row => row.entry.kind === 'item') && (
         <Notice icon="map-outline" message={t('emptyDay')} />

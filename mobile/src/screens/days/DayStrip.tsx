@@ -4,20 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 // React Native's own list does not scroll sideways inside the drawer on Android.
 import { FlatList } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 
-import Icon from '../../components/Icon';
-import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import { spacing } from '../../theme/tokens';
-import DayTab from './DayTab';
+import DayTab, { MAX_TAB_FONT_SCALE, type DaySelection } from './DayTab';
 
 const DAY_TAB_WIDTH = 68;
 const UNSCHEDULED_TAB_WIDTH = 48;
 const TAB_GAP = 6;
-const MAX_FONT_SCALE = 1.4;
-
-/** A day number, or the list of items that have no day. */
-export type DaySelection = number | 'unscheduled';
 
 /** Makes the tabs drop targets. Coordinates are relative to the window. */
 export interface DayStripHandle {
@@ -44,7 +39,7 @@ export default function DayStrip({
 }: DayStripProps) {
   const { t } = useTranslation(['days', 'common']);
   const { formatDate, getCityName } = useLocale();
-  const tabWidth = DAY_TAB_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const tabWidth = DAY_TAB_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TAB_FONT_SCALE);
   const tabPitch = tabWidth + TAB_GAP;
   const stripRef = useRef<View>(null);
   const listRef = useRef<FlatList<TripDay>>(null);
@@ -77,34 +72,31 @@ export default function DayStrip({
   }));
 
   // Keeps the previous day in view too, so that an item can be dropped on either neighbour.
-  useEffect(() => {
+  const scrollToSelection = () => {
     if (selection !== 'unscheduled') {
       listRef.current?.scrollToOffset({ offset: Math.max(0, selection - 2) * tabPitch });
     }
-  }, [selection, tabPitch]);
+  };
+  useEffect(scrollToSelection, [selection, tabPitch]);
 
+  const selectTab = useLatestCallback(onSelect);
   const getTabProps = (tab: DaySelection) => ({
+    tab,
     isSelected: tab === selection,
-    onPress: () => onSelect(tab),
+    onSelect: selectTab,
     ...(dropFrame && ({ dropState: tab === hoveredTab ? 'hovered' : 'available' } as const)),
   });
 
-  const renderDay = ({ item: { day, date, stop } }: { item: TripDay }) => {
-    const title = t('common:dayNumber', { day });
-    const detail = date ? formatDate(date) : getCityName(stop.cityId);
-    return (
-      <View style={{ width: tabPitch }}>
-        <DayTab label={`${title}, ${detail}`} width={tabWidth} {...getTabProps(day)}>
-          <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {title}
-          </Text>
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {detail}
-          </Text>
-        </DayTab>
-      </View>
-    );
-  };
+  const renderDay = ({ item: { day, date, stop } }: { item: TripDay }) => (
+    <View style={{ width: tabPitch }}>
+      <DayTab
+        title={t('common:dayNumber', { day })}
+        detail={date ? formatDate(date) : getCityName(stop.cityId)}
+        width={tabWidth}
+        {...getTabProps(day)}
+      />
+    </View>
+  );
 
   return (
     <View ref={stripRef} collapsable={false} role="radiogroup" style={styles.strip}>
@@ -118,22 +110,17 @@ export default function DayStrip({
         initialNumToRender={6}
         windowSize={3}
         showsHorizontalScrollIndicator={false}
+        onContentSizeChange={scrollToSelection}
         onScroll={({ nativeEvent }) => {
           scrollOffset.current = nativeEvent.contentOffset.x;
         }}
       />
       <DayTab
-        label={t('unscheduledCount', { count: unscheduledCount })}
+        title={t('unscheduled')}
+        detail={String(unscheduledCount)}
         width={UNSCHEDULED_TAB_WIDTH}
-        {...getTabProps('unscheduled')}>
-        <Icon name="file-tray-outline" size={18} />
-        <Text
-          variant="label"
-          color={unscheduledCount > 0 ? 'accent' : 'secondary'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {unscheduledCount}
-        </Text>
-      </DayTab>
+        {...getTabProps('unscheduled')}
+      />
     </View>
   );
 }

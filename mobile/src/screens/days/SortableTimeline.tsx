@@ -7,7 +7,8 @@ import Sortable from 'react-native-sortables';
 import Icon from '../../components/Icon';
 import { sizes } from '../../theme/tokens';
 import DayRowView from './DayRowView';
-import type { DaySelection, DayStripHandle } from './DayStrip';
+import type { DayStripHandle } from './DayStrip';
+import type { DaySelection } from './DayTab';
 
 interface SortableTimelineProps {
   rows: DayRow[];
