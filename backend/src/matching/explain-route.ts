@@ -6,7 +6,7 @@ import type { Proposal } from './proposal';
 import type { Search } from './search';
 
 const MAX_REASON_COUNT = 3;
-const MAX_CITIES_PER_REASON = 3;
+const MAX_CITIES_PER_REASON = 2;
 const SHORT_LEG_MIN = 180;
 const RUSHED_NIGHTS_PER_STOP = 1.5;
 

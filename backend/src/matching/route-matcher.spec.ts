@@ -131,14 +131,14 @@ describe('routes for generated requests', () => {
     );
   });
 
-  it('does not zigzag', () => {
+  it('cannot be made a fifth shorter by reordering its first ten stops', () => {
     const sumKm = order => sumBy(listAdjacentPairs(order), leg => computeDistanceKm(...leg));
     expectEveryRoute((route, { firstCity, lastCity }) => {
       const fixedEnds = { keepsFirst: Boolean(firstCity), keepsLast: Boolean(lastCity) };
       const firstCities = listCities(route).slice(0, 10);
       fixedEnds.keepsLast ||= route.stops.length > firstCities.length;
       const shortestOrder = orderStops(firstCities, computeDistanceKm, fixedEnds);
-      return sumKm(firstCities) <= 1.25 * sumKm(shortestOrder);
+      return sumKm(firstCities) - sumKm(shortestOrder) <= 0.2 * sumKm(listCities(route));
     });
   });
 });

@@ -32,10 +32,9 @@ export default function EditableConditions({
   return (
     <Column gap="none">
       <Row wraps>
-        {labels.map(({ key, field, icon, label }) => (
+        {labels.map(({ key, field, label }) => (
           <Chip
             key={key}
-            icon={icon}
             label={label}
             aria-label={t('changeCondition', { label })}
             disabled={isDisabled}
