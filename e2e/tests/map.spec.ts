@@ -78,7 +78,9 @@ test.describe('gestures', () => {
       { x: 240, y: 300 - step * 8 },
     ]);
 
-    await expect(page.getByTestId('map-fade-top')).toBeVisible();
+    const getHorizonHeight = async () =>
+      (await page.getByTestId('map-fade-top').boundingBox()).height;
+    await expect.poll(getHorizonHeight).toBeGreaterThan(150);
     await captureScreen(page, 'map-tilted');
   });
 });

@@ -1,7 +1,7 @@
 import type { Point } from './projection';
 
 /** Outlines are quantised to this many steps across the world: about 100 m in Europe. */
-export const OUTLINE_GRID_SIZE = 2 ** 18;
+const OUTLINE_GRID_SIZE = 2 ** 18;
 
 export type OutlineLayers<Outline> = Record<'land' | 'lakes' | 'borders', Outline[]>;
 

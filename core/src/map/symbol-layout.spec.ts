@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { fitCamera, projectToOffset } from './camera';
 import { createRouteContent } from './map-content';
-import { layOutSymbols } from './symbol-layout';
+import { layOutSymbols, replacePins } from './symbol-layout';
 import { findTappedSymbol } from './symbols';
 
 const PARIS = { label: 'Paris', lat: 48.857, lon: 2.352 };
@@ -57,6 +57,15 @@ describe('layOutSymbols', () => {
 
     expect(layOutSymbols(markers, 5).symbols[0].label.text).toBe(`${'가'.repeat(11)}…`);
   });
+});
+
+test('replacePins turns a marker into a pin and keeps the others', () => {
+  const [first, second] = createPlaces(2);
+  const layout = layOutSymbols([first, second], 17);
+
+  const { symbols } = replacePins(layout, [{ ...first, isSelected: true }, second], 17, []);
+
+  expect(symbols).toMatchObject([{ id: first.id, isSelected: true }, { id: second.id }]);
 });
 
 describe('findTappedSymbol', () => {

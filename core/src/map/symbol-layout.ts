@@ -82,3 +82,19 @@ export function layOutSymbols(
   }
   return { symbols: placer.symbols, dots };
 }
+
+/** A quick approximation of the layout of `markers`: its pins, over the rest of `layout`. */
+export function replacePins(
+  layout: SymbolLayout,
+  markers: readonly MapMarker[],
+  zoom: number,
+  lines: readonly MapLine[],
+): SymbolLayout {
+  const pins = layOutSymbols(markers.filter(isPin), zoom, { lines }).symbols;
+  const otherSymbols = layout.symbols.filter(
+    symbol =>
+      !symbol.markers.some(isPin) &&
+      !pins.some(pin => pin.id === symbol.id || pin.name === symbol.name),
+  );
+  return { ...layout, symbols: [...pins, ...otherSymbols] };
+}

@@ -2,7 +2,7 @@ import type { Camera } from '@duru/core/map/camera';
 import { computeScaleBar } from '@duru/core/map/scale-bar';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, sizes, spacing } from '../../theme/tokens';
+import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import Text from '../Text';
 
 interface ScaleBarProps {
@@ -30,6 +30,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.badge,
+    backgroundColor: colors.scrim,
     pointerEvents: 'none',
   },
   bar: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: colors.onShellMuted },

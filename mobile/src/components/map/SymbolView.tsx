@@ -2,7 +2,6 @@ import type { Point } from '@duru/core/map/projection';
 import type { MapSymbol } from '@duru/core/map/symbols';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import { getAppearanceKey } from './symbol-appearance';
 import SymbolGlyph from './SymbolGlyph';
@@ -43,13 +42,19 @@ function SymbolView({ symbol, x, y, accessibleName, onActivate }: SymbolViewProp
   );
 }
 
-// Each layout makes new symbol objects, though few of them look any different.
-export default memo(SymbolView, (previous, next) =>
-  shallow(
-    { ...previous, symbol: getAppearanceKey(previous.symbol) },
-    { ...next, symbol: getAppearanceKey(next.symbol) },
-  ),
-);
+/** Each layout makes new symbol objects, though few of them look any different. */
+function arePropsEqual(previous: SymbolViewProps, next: SymbolViewProps): boolean {
+  return (
+    previous.x === next.x &&
+    previous.y === next.y &&
+    previous.accessibleName === next.accessibleName &&
+    previous.onActivate === next.onActivate &&
+    (previous.symbol === next.symbol ||
+      getAppearanceKey(previous.symbol) === getAppearanceKey(next.symbol))
+  );
+}
+
+export default memo(SymbolView, arePropsEqual);
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },

@@ -12,7 +12,7 @@ const GRAND_TOUR = ['london', 'prague', 'budapest', 'rome', 'interlaken', 'barce
   cityId => ({ cityId }),
 );
 const FADE_HEIGHT = 80;
-const ROUTE_PADDING = 48;
+const ROUTE_PADDING = 56;
 
 /** A route all around Europe, over a dot for every city in the catalogue. */
 export default function StartMap() {

@@ -1,4 +1,4 @@
-import { projectToOffset, type Camera } from '@duru/core/map/camera';
+import { measureCameraDistance, projectToOffset, type Camera } from '@duru/core/map/camera';
 import { createCanvas, type Canvas } from '@duru/core/map/canvas';
 import type { CityBackdrop } from '@duru/core/map/map-content';
 import {
@@ -10,7 +10,7 @@ import {
 } from '@duru/core/map/projection';
 import type { SymbolLayout } from '@duru/core/map/symbol-layout';
 import type { MapSymbol } from '@duru/core/map/symbols';
-import { Fragment, memo, useMemo, type ReactNode } from 'react';
+import { Fragment, memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
@@ -27,7 +27,8 @@ import { OVERSCAN } from './use-live-camera';
 
 /** A tilted camera sees this many times further. */
 const TILTED_MAGNIFICATION = 2;
-const ORIGIN_SPACING = 4096;
+/** Native transforms are 32-bit, and lose precision far from their origin. */
+const MAX_ORIGIN_DISTANCE = 4096;
 
 interface MapLayersProps extends Pick<
   MapRendererProps,
@@ -40,9 +41,13 @@ interface MapLayersProps extends Pick<
 }
 
 /** A point near `camera` that rarely changes, so that symbols keep their positions on a pan. */
-function getPlaneOrigin({ x, y, zoom }: Camera): Point {
-  const spacing = ORIGIN_SPACING / getWorldSize(zoom);
-  return { x: Math.round(x / spacing) * spacing, y: Math.round(y / spacing) * spacing };
+function usePlaneOrigin(camera: Camera): Point {
+  const [origin, setOrigin] = useState(camera);
+  if (origin.zoom === camera.zoom && measureCameraDistance(origin, camera) < MAX_ORIGIN_DISTANCE) {
+    return origin;
+  }
+  setOrigin(camera);
+  return camera;
 }
 
 /** A tilted camera sees far ahead and little behind, where the ground would pass the eye. */
@@ -73,7 +78,7 @@ export default memo(function MapLayers({
   const isTilted = camera.pitch > 0;
   const magnification = isTilted ? TILTED_MAGNIFICATION : 1;
   const canvas = useMemo(() => createGroundCanvas(camera, viewport), [camera, viewport]);
-  const origin = getPlaneOrigin(camera);
+  const origin = usePlaneOrigin(camera);
   const visibleBox = createBox({ x: 0, y: 0 }, viewport.width, viewport.visibleHeight);
 
   const projectToPlane = ({ x, y }: Point) => ({

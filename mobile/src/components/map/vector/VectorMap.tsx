@@ -1,17 +1,14 @@
-import { listAnnotations } from '@duru/core/map/annotations';
-import { getLayoutZoom, unprojectOffset, zoomCamera, type Camera } from '@duru/core/map/camera';
+import { unprojectOffset, zoomCamera, type Camera } from '@duru/core/map/camera';
 import { getBackgroundRole } from '@duru/core/map/land-shapes';
 import { unprojectPoint, type Point } from '@duru/core/map/projection';
-import { layOutSymbols } from '@duru/core/map/symbol-layout';
 import { findTappedSymbol } from '@duru/core/map/symbols';
-import { useImperativeHandle, useMemo } from 'react';
+import { startTransition, useCallback, useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 
-import { useLocale } from '../../../i18n/use-locale';
 import { mapColors } from '../../../theme/tokens';
 import EdgeFade from '../EdgeFade';
 import type { MapRendererProps } from '../map-types';
@@ -20,9 +17,10 @@ import { useCityBackdrop } from './use-city-backdrop';
 import { useDoubleTap } from './use-double-tap';
 import { useLiveCamera } from './use-live-camera';
 import { useMapGestures } from './use-map-gestures';
+import { useSymbolLayout } from './use-symbol-layout';
 
 const DOUBLE_TAP_ZOOM_DURATION_MS = 250;
-const HORIZON_HEIGHT_PER_DEGREE = 4;
+const HORIZON_HEIGHT_PER_DEGREE = 3;
 
 /** Duru's own map. It needs no network. */
 export default function VectorMap({
@@ -35,20 +33,15 @@ export default function VectorMap({
   ...layerProps
 }: MapRendererProps) {
   const { viewport, camera, lines, areMarkersPressable } = layerProps;
-  const { language } = useLocale();
   const backdrop = useCityBackdrop(cityId);
-  const live = useLiveCamera(camera, onCameraChange);
-  const registerTap = useDoubleTap();
-
-  const layoutZoom = getLayoutZoom(camera);
-  const layout = useMemo(
-    () =>
-      layOutSymbols(markers, layoutZoom, {
-        lines,
-        annotations: listAnnotations(camera.zoom, language, backdrop),
-      }),
-    [backdrop, camera.zoom, language, layoutZoom, lines, markers],
+  // As a transition, drawing again yields to input.
+  const requestRedraw = useCallback(
+    (nextCamera: Camera) => startTransition(() => onCameraChange(nextCamera)),
+    [onCameraChange],
   );
+  const live = useLiveCamera(camera, requestRedraw);
+  const registerTap = useDoubleTap();
+  const layout = useSymbolLayout(markers, lines, camera, backdrop);
 
   const moveCamera = (target: Camera, durationMs: number) =>
     scheduleOnUI(live.animateCamera, target, durationMs, false);
@@ -92,9 +85,10 @@ export default function VectorMap({
             onActivateSymbol={activateSymbol}
           />
         </Animated.View>
-        {camera.pitch > 0 && (
-          <EdgeFade edge="top" height={camera.pitch * HORIZON_HEIGHT_PER_DEGREE} />
-        )}
+        <EdgeFade
+          edge="top"
+          height={viewport.insets.top + camera.pitch * HORIZON_HEIGHT_PER_DEGREE}
+        />
       </View>
     </GestureDetector>
   );

@@ -53,7 +53,10 @@ export function useMapGestures(
     onUpdate: ({ scaleChange, focalX, focalY }) => {
       'worklet';
       const focalOffset = { x: focalX - center.x, y: focalY - center.y };
-      setCamera(zoomCamera(camera.get(), Math.log2(scaleChange), focalOffset));
+      // The scale is 0, and then not a number, when the two fingers meet.
+      if (scaleChange > 0) {
+        setCamera(zoomCamera(camera.get(), Math.log2(scaleChange), focalOffset));
+      }
     },
     onDeactivate: redrawMap,
   });

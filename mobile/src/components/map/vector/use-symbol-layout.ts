@@ -1,0 +1,31 @@
+import { listAnnotations } from '@duru/core/map/annotations';
+import { getLayoutZoom, type Camera } from '@duru/core/map/camera';
+import type { CityBackdrop, MapLine, MapMarker } from '@duru/core/map/map-content';
+import { layOutSymbols, replacePins, type SymbolLayout } from '@duru/core/map/symbol-layout';
+import { useDeferredValue, useMemo } from 'react';
+
+import { useLocale } from '../../../i18n/use-locale';
+
+/** Changed pins show at once. Hundreds of other markers make room for them in a later render. */
+export function useSymbolLayout(
+  markers: readonly MapMarker[],
+  lines: readonly MapLine[],
+  camera: Camera,
+  backdrop: CityBackdrop | undefined,
+): SymbolLayout {
+  const { language } = useLocale();
+  const deferredMarkers = useDeferredValue(markers);
+  const deferredLines = useDeferredValue(lines);
+  const layoutZoom = getLayoutZoom(camera);
+  const deferredLayout = useMemo(
+    () =>
+      layOutSymbols(deferredMarkers, layoutZoom, {
+        lines: deferredLines,
+        annotations: listAnnotations(camera.zoom, language, backdrop),
+      }),
+    [backdrop, camera.zoom, deferredLines, deferredMarkers, language, layoutZoom],
+  );
+  return markers === deferredMarkers
+    ? deferredLayout
+    : replacePins(deferredLayout, markers, layoutZoom, lines);
+}
