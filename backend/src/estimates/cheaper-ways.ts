@@ -95,7 +95,15 @@ function listLegWays(estimate: Estimate, leg: Leg): CheaperWay[] {
   return leg.options.map(({ kind }) => {
     const choices = mergeChoices(estimate.choices, { legKinds: { [leg.id]: kind } });
     const variant = recomputeEstimate({ ...estimate, choices });
-    return { type: 'leg', legId: leg.id, kind, ...compareEstimates(estimate, variant) };
+    const { id: legId, fromCityId, toCityId } = leg;
+    return {
+      type: 'leg',
+      legId,
+      fromCityId,
+      toCityId,
+      kind,
+      ...compareEstimates(estimate, variant),
+    };
   });
 }
 
@@ -123,9 +131,6 @@ export async function findCheaperWays(
           .slice(0, 1),
       )
       .sort(compareBySaving),
-    calendar: dateWays.map(({ startDate, savingKrw }) => ({
-      startDate,
-      totalKrw: estimate.totalKrw - savingKrw,
-    })),
+    calendar: dateWays,
   };
 }

@@ -1,9 +1,8 @@
 import { getElement } from '@duru/core/collections';
 import { FLEXIBLE_DAYS, type Variation } from '@duru/core/estimate/cheaper-ways';
 import { getChosenFlight } from '@duru/core/estimate/choices';
-import { listDates } from '@duru/core/estimate/departure-dates';
 import type { Choices, Estimate } from '@duru/core/estimate/estimate';
-import { addDays } from '@duru/core/time/dates';
+import { addDays, listDates } from '@duru/core/time/dates';
 
 import type { AirportPair } from '../flights/flight-provider';
 import type { EstimatePricer } from './estimate-pricer';

@@ -1,6 +1,9 @@
+import { sumBy } from '@duru/core/collections';
 import type { Airport } from '@duru/core/estimate/options';
 
+import type { Catalogue } from '../catalogue/catalogue';
 import type { IntercityRouter } from '../legs/intercity-router';
+import { ROUTING_PROFILES } from '../legs/routing-profiles';
 import type { AirportPair } from './flight-provider';
 import type { FlightTimetable } from './flight-timetable';
 
@@ -8,7 +11,8 @@ const NEAREST_AIRPORT_COUNT = 3;
 /** Airports with non-stop flights have many airlines, so including two ensures enough offers. */
 const NON_STOP_AIRPORT_COUNT = 2;
 /** A traveller who needs a transfer anyway goes this much further for a non-stop flight. */
-const NON_STOP_PREFERENCE_MIN = 120;
+const NON_STOP_PREFERENCE_MIN = 90;
+const BORDER_PENALTY_MIN = 60;
 
 interface RankedAirport {
   airport: Airport;
@@ -20,6 +24,7 @@ export class AirportFinder {
   private readonly airportsByCityId = new Map<string, RankedAirport[]>();
 
   constructor(
+    private readonly catalogue: Catalogue,
     private readonly timetable: FlightTimetable,
     private readonly router: IntercityRouter,
   ) {}
@@ -60,7 +65,13 @@ export class AirportFinder {
     if (airport.cityId === cityId) {
       return 0;
     }
-    const transferMin = this.router.findJourney(cityId, airport.cityId)?.durationMin ?? Infinity;
-    return transferMin + (this.timetable.hasNonStopFlight(airport) ? 0 : NON_STOP_PREFERENCE_MIN);
+    const transfer = this.router.findJourney(cityId, airport.cityId);
+    const isAbroad =
+      this.catalogue.getCity(cityId).country !== this.catalogue.getCity(airport.cityId).country;
+    return (
+      (transfer ? sumBy(transfer.connections, ROUTING_PROFILES.recommended) : Infinity) +
+      (isAbroad ? BORDER_PENALTY_MIN : 0) +
+      (this.timetable.hasNonStopFlight(airport) ? 0 : NON_STOP_PREFERENCE_MIN)
+    );
   }
 }

@@ -1,12 +1,11 @@
 import { getElement } from '@duru/core/collections';
-import { listDates } from '@duru/core/estimate/departure-dates';
 import { findKoreanHoliday } from '@duru/core/estimate/korean-holidays';
-import { addDays, getMonth, getWeekdayIndex } from '@duru/core/time/dates';
+import { addDays, getMonth, getWeekdayIndex, listDates } from '@duru/core/time/dates';
 
 import type { FlightSchedule } from './flight-timetable';
 
 /** January first. -1 is the low fare, 0 the shoulder fare and 1 the peak fare. */
-const MONTH_DEMAND = [-0.3, -0.7, -0.6, -0.2, 0.1, 0.3, 1, 0.9, 0.2, 0, -1, 0];
+const MONTH_DEMAND = [-0.1, -0.6, -0.5, 0, 0.3, 0.5, 1.3, 1.2, 0.4, 0.2, -1, 0.1];
 /** Monday first. */
 const WEEKDAY_FACTORS = [0.99, 0.96, 0.96, 0.99, 1.04, 1.05, 1.01];
 

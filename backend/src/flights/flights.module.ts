@@ -12,9 +12,9 @@ import { FlightTimetable, loadFlightTimetable } from './flight-timetable';
     { provide: FlightTimetable, inject: [Catalogue], useFactory: loadFlightTimetable },
     {
       provide: AirportFinder,
-      inject: [FlightTimetable, IntercityRouter],
-      useFactory: (timetable: FlightTimetable, router: IntercityRouter) =>
-        new AirportFinder(timetable, router),
+      inject: [Catalogue, FlightTimetable, IntercityRouter],
+      useFactory: (catalogue: Catalogue, timetable: FlightTimetable, router: IntercityRouter) =>
+        new AirportFinder(catalogue, timetable, router),
     },
   ],
   exports: [FlightTimetable, AirportFinder],

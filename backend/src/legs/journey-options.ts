@@ -15,6 +15,7 @@ const MAX_DURATION_MIN = 15 * 60;
 const MAX_EXTRA_CHANGES = { train: 2, bus: 0, ferry: 1, flight: 0 } as const;
 /** The longest daytime travel to and from a night train. */
 const MAX_FEEDER_MIN = 4 * 60;
+const MAX_NIGHT_DURATION_RATIO = 2;
 
 function isReasonableAlternative(journey: Journey, recommended: Journey): boolean {
   const { mode, durationMin, changes } = journey;
@@ -25,14 +26,14 @@ function isReasonableAlternative(journey: Journey, recommended: Journey): boolea
   );
 }
 
-function isSingleNightJourney({ connections, durationMin }: Journey): boolean {
+function isReasonableNightJourney(journey: Journey, daytimeJourney: Journey): boolean {
+  const { connections, durationMin, changes } = journey;
   const [sleeper, secondSleeper] = connections.filter(connection => connection.overnight);
-  return (
-    sleeper !== undefined &&
-    secondSleeper === undefined &&
-    isNightTrain(sleeper) &&
-    durationMin - sleeper.minutes <= MAX_FEEDER_MIN
-  );
+  if (!sleeper || secondSleeper || !isNightTrain(sleeper)) {
+    return false;
+  }
+  const isDetour = durationMin > daytimeJourney.durationMin * MAX_NIGHT_DURATION_RATIO;
+  return changes === 0 || (!isDetour && durationMin - sleeper.minutes <= MAX_FEEDER_MIN);
 }
 
 /** The recommended journey, then one for each other sensible mode. Empty within one city. */
@@ -52,7 +53,8 @@ export function listJourneyOptions(
     }
   }
   const nightJourney = router.findJourney(fromCityId, toCityId, { month, profile: 'night_train' });
-  if (nightJourney && isSingleNightJourney(nightJourney)) {
+  const daytimeJourney = options.find(({ kind }) => kind === 'train') ?? recommended;
+  if (nightJourney && isReasonableNightJourney(nightJourney, daytimeJourney)) {
     options.push({ ...nightJourney, kind: 'night_train' });
   }
   return options;

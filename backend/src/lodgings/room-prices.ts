@@ -1,7 +1,6 @@
 import type { City } from '@duru/core/catalogue/city';
 import { getElement, sumBy } from '@duru/core/collections';
-import { listDates } from '@duru/core/estimate/departure-dates';
-import { getMonth, getWeekdayIndex } from '@duru/core/time/dates';
+import { getMonth, getWeekdayIndex, listDates } from '@duru/core/time/dates';
 
 import type { Lodging } from '../catalogue/guide-rows';
 

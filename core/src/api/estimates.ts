@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { calendarDaySchema, cheaperWaySchema, variationSchema } from '../estimate/cheaper-ways';
+import { cheaperWaySchema, dateWaySchema, variationSchema } from '../estimate/cheaper-ways';
 import { choicesSchema, estimateSchema } from '../estimate/estimate';
 import { dateSchema, idSchema } from '../schemas';
 import { travellersSchema } from '../trip/trip';
 import type { Endpoint } from './endpoint';
 
 const tripParams = z.object({ id: idSchema });
-export const estimateParams = tripParams.extend({ estimateId: idSchema });
+const estimateParams = tripParams.extend({ estimateId: idSchema });
 const estimateResponse = z.object({ estimate: estimateSchema });
 
 export const createEstimate = {
@@ -52,9 +52,9 @@ export const retryEstimate = {
 export const listCheaperWays = {
   method: 'GET',
   path: '/v1/trips/:id/estimates/:estimateId/cheaper-ways',
-  summary: 'List the variations that lower the total, and the total for each nearby date',
+  summary: 'List the variations that lower the total, and the saving on each nearby date',
   params: estimateParams,
-  response: z.object({ ways: z.array(cheaperWaySchema), calendar: z.array(calendarDaySchema) }),
+  response: z.object({ ways: z.array(cheaperWaySchema), calendar: z.array(dateWaySchema) }),
 } satisfies Endpoint;
 
 export const varyEstimate = {

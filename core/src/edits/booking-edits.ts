@@ -1,6 +1,11 @@
 import { LIMITS } from '../limits';
 import { getLocalDate, toZonedTime } from '../time/zoned-time';
-import { BOOKING_DEFAULTS, compareBookings, type Booking } from '../trip/booking';
+import {
+  BOOKING_DEFAULTS,
+  compareBookings,
+  hasBookingFromSource,
+  type Booking,
+} from '../trip/booking';
 import type { TripContent } from '../trip/trip';
 import type { EditPayload } from './edit';
 import { assertCanAddEntity, replaceEntity, requireEntity } from './entity-list';
@@ -19,10 +24,7 @@ function normalizeTimes(booking: Booking): Booking {
 
 export function addBooking(trip: TripContent, edit: EditPayload<'addBooking'>): TripContent {
   const { id, sourceKey } = edit.booking;
-  const isAlreadyAdded = trip.bookings.some(
-    booking => sourceKey && booking.sourceKey === sourceKey && booking.status !== 'cancelled',
-  );
-  if (isAlreadyAdded) {
+  if (sourceKey && hasBookingFromSource(trip.bookings, sourceKey)) {
     return trip;
   }
   assertCanAddEntity(trip.bookings, id, LIMITS.bookingsPerTrip);

@@ -27,17 +27,26 @@ const savingSchema = z.object({
   extraMinutes: z.int(),
 });
 
+export const dateWaySchema = savingSchema.extend({
+  type: z.literal('date'),
+  startDate: dateSchema,
+});
+export type DateWay = z.infer<typeof dateWaySchema>;
+
 export const cheaperWaySchema = z.discriminatedUnion('type', [
   savingSchema.extend({ type: z.literal('direction'), firstStopId: slugSchema }),
-  savingSchema.extend({ type: z.literal('date'), startDate: dateSchema }),
+  dateWaySchema,
   savingSchema.extend({
     type: z.literal('airports'),
     arrival: airportSchema,
     departure: airportSchema,
   }),
-  savingSchema.extend({ type: z.literal('leg'), legId: slugSchema, kind: legOptionKindSchema }),
+  savingSchema.extend({
+    type: z.literal('leg'),
+    legId: slugSchema,
+    fromCityId: slugSchema,
+    toCityId: slugSchema,
+    kind: legOptionKindSchema,
+  }),
 ]);
 export type CheaperWay = z.infer<typeof cheaperWaySchema>;
-
-export const calendarDaySchema = z.object({ startDate: dateSchema, totalKrw: z.int() });
-export type CalendarDay = z.infer<typeof calendarDaySchema>;

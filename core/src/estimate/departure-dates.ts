@@ -1,4 +1,11 @@
-import { addDays, countDaysBetween, getMonth, getSeason, type Season } from '../time/dates';
+import {
+  addDays,
+  countDaysBetween,
+  getMonth,
+  getSeason,
+  listDates,
+  type Season,
+} from '../time/dates';
 import { findKoreanHoliday, isWeekend, type KoreanHoliday } from './korean-holidays';
 
 /** A suggested date leaves at least this long to book. */
@@ -16,10 +23,6 @@ export interface Departure {
   leaveDays: number;
   /** The holidays that save a working day, each once. */
   holidays: KoreanHoliday[];
-}
-
-export function listDates(firstDate: string, dayCount: number): string[] {
-  return Array.from({ length: dayCount }, (_, offset) => addDays(firstDate, offset));
 }
 
 export function describeDeparture(startDate: string, nights: number): Departure {

@@ -11,6 +11,7 @@ import {
   slugSchema,
   timeZoneSchema,
 } from '../schemas';
+import { KOREA_TIME_ZONE } from '../time/zoned-time';
 
 const namedCodeSchema = z.object({ code: z.string(), name: z.string(), nameKo: z.string() });
 
@@ -21,6 +22,15 @@ export const airportSchema = namedCodeSchema.extend({
   timeZone: timeZoneSchema,
 });
 export type Airport = z.infer<typeof airportSchema>;
+
+export const INCHEON: Omit<Airport, 'cityId'> = {
+  code: 'ICN',
+  name: 'Incheon International Airport',
+  nameKo: '인천국제공항',
+  lat: 37.4602,
+  lon: 126.4407,
+  timeZone: KOREA_TIME_ZONE,
+};
 
 /** One direction of a round trip. Its other end is Incheon. */
 const flightJourneySchema = z.object({

@@ -17,6 +17,10 @@ export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 
+export function listDates(firstDate: string, dayCount: number): string[] {
+  return Array.from({ length: dayCount }, (_, offset) => addDays(firstDate, offset));
+}
+
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;

@@ -104,6 +104,12 @@ export function isTransportBooking({ type }: Pick<Booking, 'type'>): boolean {
   return type === 'flight' || type === 'train' || type === 'bus' || type === 'ferry';
 }
 
+export function hasBookingFromSource(bookings: readonly Booking[], sourceKey: string): boolean {
+  return bookings.some(
+    booking => booking.sourceKey === sourceKey && booking.status !== 'cancelled',
+  );
+}
+
 export function compareBookings(first: Booking, second: Booking): number {
   const types = bookingTypeSchema.options;
   return (

@@ -50,6 +50,19 @@ export function createCachedQuery<E extends Endpoint>(
   };
 }
 
+/** Replaces a cached query's response, on screen and on the phone, with a mutation's result. */
+export async function setCachedQueryData<E extends Endpoint>(
+  { queryClient, responseCache }: Services,
+  endpoint: E,
+  request: RequestOf<E>,
+  data: ResponseOf<E>,
+): Promise<void> {
+  const queryKey = getQueryKey(endpoint, request);
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, data);
+  await responseCache.write(hashKey(queryKey), { data, etag: null }).catch(console.warn);
+}
+
 export function useCachedQuery<E extends Endpoint>(
   endpoint: E,
   request: RequestOf<E>,

@@ -10,6 +10,7 @@ export { default as map } from './messages/map';
 export { default as results } from './messages/results';
 export { default as preview } from './messages/preview';
 export { default as route } from './messages/route';
+export { default as estimate } from './messages/estimate';
 export { default as search } from './messages/search';
 export { default as start } from './messages/start';
 export { default as studio } from './messages/studio';

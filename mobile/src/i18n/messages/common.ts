@@ -41,7 +41,13 @@ export default defineMessages({
       other: 'Other',
     },
     season: { spring: 'Spring', summer: 'Summer', autumn: 'Autumn', winter: 'Winter' },
-    mode: { train: 'Train', bus: 'Bus', ferry: 'Ferry', flight: 'Flight' },
+    mode: {
+      train: 'Train',
+      night_train: 'Night train',
+      bus: 'Bus',
+      ferry: 'Ferry',
+      flight: 'Flight',
+    },
     packName: { self: 'Self Pack', ai: 'AI Self Pack' },
     error: {
       offline: 'Needs connection',
@@ -110,7 +116,7 @@ export default defineMessages({
       other: '자유여행',
     },
     season: { spring: '봄', summer: '여름', autumn: '가을', winter: '겨울' },
-    mode: { train: '기차', bus: '버스', ferry: '페리', flight: '항공' },
+    mode: { train: '기차', night_train: '야간열차', bus: '버스', ferry: '페리', flight: '항공' },
     packName: { self: '셀프 팩', ai: 'AI 셀프 팩' },
     error: {
       offline: '인터넷 연결이 필요해요',

@@ -1,0 +1,75 @@
+import { getChosenLegOption } from '@duru/core/estimate/choices';
+import { createLegBookings, type BookingContext } from '@duru/core/estimate/option-bookings';
+import { isAirportTransfer, type Leg } from '@duru/core/estimate/options';
+import { useTranslation } from 'react-i18next';
+
+import Card from '../../components/Card';
+import Column from '../../components/Column';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { useLocale } from '../../i18n/use-locale';
+import AddToBookings from './AddToBookings';
+import CardActions from './CardActions';
+import { useChooseOptions } from './estimate-queries';
+import LegOptionTile from './LegOptionTile';
+import type { EstimateSectionProps } from './section-props';
+import SiteLink from './SiteLink';
+
+interface LegCardProps extends EstimateSectionProps {
+  leg: Leg;
+}
+
+export default function LegCard({ trip, estimate, leg }: LegCardProps) {
+  const { t } = useTranslation('estimate');
+  const { formatDateWithWeekday, getCityName } = useLocale();
+  const chooseOptions = useChooseOptions(estimate);
+  const chosenOption = getChosenLegOption(leg, estimate.choices);
+  const { segments } = chosenOption;
+  const changeCities = segments.slice(1).map(segment => getCityName(segment.fromCityId));
+  const urlsByOperator = new Map(segments.map(segment => [segment.operatorName, segment.url]));
+  const details = [
+    formatDateWithWeekday(leg.date),
+    isAirportTransfer(leg) && t('leg.airportTransfer'),
+    changeCities.length > 0
+      ? t('leg.changeAt', { cities: changeCities.join(', ') })
+      : t('leg.direct'),
+    t('leg.priceUnit'),
+  ];
+  const createBookings = (context: BookingContext) =>
+    createLegBookings(leg, chosenOption, context).map(booking => ({
+      ...booking,
+      note: t('leg.bookingNote'),
+    }));
+
+  return (
+    <Card testID="leg">
+      <Column gap="none">
+        <Text variant="heading">
+          {getCityName(leg.fromCityId)} → {getCityName(leg.toCityId)}
+        </Text>
+        <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>
+      </Column>
+      <Row wraps>
+        {leg.options.map(option => (
+          <LegOptionTile
+            key={option.kind}
+            option={option}
+            isSelected={option === chosenOption}
+            onSelect={() => chooseOptions({ legKinds: { [leg.id]: option.kind } })}
+          />
+        ))}
+      </Row>
+      {chosenOption.kind === 'night_train' && (
+        <Text variant="caption" color="success">
+          {t('leg.replacesNight', { city: getCityName(leg.toCityId) })}
+        </Text>
+      )}
+      <CardActions>
+        {[...urlsByOperator].map(
+          ([name, url]) => url && <SiteLink key={name} name={name} url={url} />,
+        )}
+        <AddToBookings trip={trip} estimate={estimate} createBookings={createBookings} />
+      </CardActions>
+    </Card>
+  );
+}
