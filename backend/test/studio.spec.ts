@@ -35,6 +35,11 @@ describe('route studio', () => {
     expect(best.savedMin).toBe((await getTravelMin(ZIGZAG)) - (await getTravelMin(best.cityIds)));
   });
 
+  it("keeps the user's direction of travel", async () => {
+    const best = await findBestOrder(['paris', 'london', 'york', 'cambridge']);
+    expect(best.cityIds).toEqual(['paris', 'london', 'cambridge', 'york']);
+  });
+
   it('keeps both ends when asked', async () => {
     const cityIds = ['venice', 'rome', 'florence', 'naples'];
     const best = await findBestOrder(cityIds, { keepsFirst: true, keepsLast: true });

@@ -113,13 +113,18 @@ test('Best order shows the time saved and can be undone', async ({ page, user })
 test('stops are reordered by dragging and by buttons', async ({ page, user }) => {
   await openTrip(page, user, await user.createTrip());
   await clickButton(page, 'Edit route');
+  await page.getByRole('group', { name: 'Next stops' }).waitFor();
   await expandDrawer(page);
 
   const handles = page.getByTestId('drag-handle');
   await handles.first().hover();
   const target = await handles.last().boundingBox();
+  const getRowWidth = async () => (await page.getByTestId('stop-row').first().boundingBox()).width;
+  const restingWidth = await getRowWidth();
   await page.mouse.down();
-  await page.mouse.move(target.x + 20, target.y + 50, { steps: 60 });
+  // The row grows once the drag has started.
+  await expect.poll(getRowWidth).toBeGreaterThan(restingWidth);
+  await page.mouse.move(target.x + 20, target.y + 50, { steps: 20 });
   await page.mouse.up();
   await expectStops(page, ['Interlaken', 'Rome', 'Paris']);
 

@@ -11,6 +11,24 @@ interface EstimateRow {
   content: Estimate;
 }
 
+const LIST_ESTIMATES_SQL = `
+  SELECT listed.sequence_number AS "sequenceNumber", listed.content
+  FROM unnest($1::text[]) AS seasons (season), unnest($2::text[]) AS trip_types (trip_type),
+  LATERAL (
+    SELECT estimate.sequence_number, estimate.content
+    FROM estimates estimate
+    WHERE estimate.season = seasons.season AND estimate.trip_type = trip_types.trip_type
+      AND NOT estimate.is_partial AND estimate.sequence_number < $3
+      AND (SELECT deleted_at FROM trips WHERE id = estimate.trip_id) IS NULL
+      AND NOT EXISTS (
+        SELECT FROM estimates newer
+        WHERE newer.trip_id = estimate.trip_id AND NOT newer.is_partial
+          AND newer.sequence_number > estimate.sequence_number
+      )
+    ORDER BY estimate.sequence_number DESC LIMIT $4
+  ) listed
+  ORDER BY listed.sequence_number DESC LIMIT $4`;
+
 @Injectable()
 export class BrowseRepository {
   constructor(private readonly database: Database) {}
@@ -24,29 +42,15 @@ export class BrowseRepository {
     limit: number,
     beforeSequenceNumber = Number.MAX_SAFE_INTEGER,
   ): Promise<EstimateRow[]> {
-    return this.database.query<EstimateRow>(
-      `SELECT listed.sequence_number AS "sequenceNumber", listed.content
-       FROM unnest($1::text[]) AS seasons (season), unnest($2::text[]) AS trip_types (trip_type),
-       LATERAL (
-         SELECT estimate.sequence_number, estimate.content
-         FROM estimates estimate
-         WHERE estimate.season = seasons.season AND estimate.trip_type = trip_types.trip_type
-           AND NOT estimate.is_partial AND estimate.sequence_number < $3
-           AND (SELECT deleted_at FROM trips WHERE id = estimate.trip_id) IS NULL
-           AND NOT EXISTS (
-             SELECT FROM estimates newer
-             WHERE newer.trip_id = estimate.trip_id AND NOT newer.is_partial
-               AND newer.sequence_number > estimate.sequence_number
-           )
-         ORDER BY estimate.sequence_number DESC LIMIT $4
-       ) listed
-       ORDER BY listed.sequence_number DESC LIMIT $4`,
-      [
+    return this.database.runTransaction(async transaction => {
+      // The planner overrates this query's cost, and would spend far longer compiling than running it.
+      await transaction.query('SET LOCAL jit = off');
+      return transaction.query<EstimateRow>(LIST_ESTIMATES_SQL, [
         season ? [season] : seasonSchema.options,
         tripType ? [tripType] : tripTypeSchema.options,
         beforeSequenceNumber,
         limit,
-      ],
-    );
+      ]);
+    });
   }
 }

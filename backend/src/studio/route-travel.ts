@@ -1,6 +1,6 @@
 import type { BodyOf, ResponseOf } from '@duru/core/api/endpoint';
 import type { findBestOrder, RouteLeg } from '@duru/core/api/studio';
-import { listAdjacentPairs, sumBy } from '@duru/core/collections';
+import { getElement, listAdjacentPairs, sumBy } from '@duru/core/collections';
 import { orderStops } from '@duru/core/trip/order-stops';
 
 import type { IntercityRouter } from '../legs/intercity-router';
@@ -40,6 +40,11 @@ export function computeBestOrder(
     (from, to) => getTravelMin([from.cityId, to.cityId], NO_CONNECTION_COST_MIN),
     fixedEnds,
   );
+  // Connections run both ways, so the direction nearer to the user's own is kept.
+  const isReversed = getElement(orderedStops, 0).index > getElement(orderedStops, -1).index;
+  if (isReversed) {
+    orderedStops.reverse();
+  }
   const durationMin = getTravelMin(orderedStops.map(stop => stop.cityId));
   return {
     order: orderedStops.map(stop => stop.index),

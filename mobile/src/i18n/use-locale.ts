@@ -1,3 +1,4 @@
+import type { City } from '@duru/core/catalogue/city';
 import { getFormatter } from '@duru/core/format/formatter';
 import { getLocalizedName, type Language } from '@duru/core/language';
 import { useMemo } from 'react';
@@ -12,6 +13,7 @@ function createLocale(language: Language) {
     ...getFormatter(language),
     getName,
     getCityName: (cityId: string) => getName(findCity(cityId) ?? { name: cityId, nameKo: cityId }),
+    getCitySummary: (city: City) => (language === 'ko' ? city.summaryKo : city.summary),
     getCountryName: (code: string) => getName(findCountry(code) ?? { name: code, nameKo: code }),
   };
 }

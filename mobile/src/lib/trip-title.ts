@@ -1,4 +1,4 @@
-import { countNights, type RouteStop } from '@duru/core/trip/stop';
+import type { RouteStop } from '@duru/core/trip/stop';
 import type { TripType } from '@duru/core/trip/trip';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,7 @@ const MAX_COUNTRIES_IN_TITLE = 3;
 
 /** The returned function names a new trip after its cities or countries. */
 export function useTripTitle(): (stops: RouteStop[], tripType: TripType) => string {
-  const { t } = useTranslation(['route', 'common']);
+  const { t } = useTranslation('route');
   const { getCityName, getCountryName } = useLocale();
   return (stops, tripType) => {
     const cityIds = [...new Set(stops.map(stop => stop.cityId))];
@@ -23,7 +23,6 @@ export function useTripTitle(): (stops: RouteStop[], tripType: TripType) => stri
       names.length <= MAX_COUNTRIES_IN_TITLE
         ? names.join(t('tripTitle.separator'))
         : t('tripTitle.manyCountries', { countryCount: countries.length });
-    const nights = t('common:nights', { count: countNights(stops) });
-    return t(`tripTitle.${tripType}`, { places, nights });
+    return t(`tripTitle.${tripType}`, { places });
   };
 }

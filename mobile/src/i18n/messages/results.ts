@@ -70,15 +70,6 @@ export default defineMessages({
     nightsAndDays: '{{nights}}, {{days}}',
     travellers: 'Travellers',
     budgetHint: 'For the whole party: flights, lodging and travel between cities.',
-    tripTitle: {
-      separator: ', ',
-      manyCountries: '{{countryCount}} countries',
-      honeymoon: '{{places}} honeymoon',
-      family: '{{places}} family trip',
-      backpack: 'Backpacking {{places}}',
-      friends: '{{places}} with friends',
-      other: '{{nights}} in {{places}}',
-    },
   },
   ko: {
     title: '추천 루트',
@@ -149,14 +140,5 @@ export default defineMessages({
     nightsAndDays: '{{nights}} {{days}}',
     travellers: '인원',
     budgetHint: '일행 전체의 항공, 숙소, 도시 간 교통비예요.',
-    tripTitle: {
-      separator: '·',
-      manyCountries: '유럽 {{countryCount}}개국',
-      honeymoon: '{{places}} 신혼여행',
-      family: '{{places}} 가족여행',
-      backpack: '{{places}} 배낭여행',
-      friends: '{{places}} 우정여행',
-      other: '{{places}} {{nights}} 여행',
-    },
   },
 });

@@ -4,6 +4,8 @@ export default defineMessages({
   en: {
     emptyTitle: 'Draw your route',
     emptyHint: "Tap cities on the map in the order you'll visit.",
+    browseRoutes: 'Start from a recommended route',
+    browseRoutesHint: 'Pick one, then change its cities and nights.',
     addCity: 'Add a city',
     clearRoute: 'Remove all',
     nightsIn: 'nights in {{city}}',
@@ -46,6 +48,8 @@ export default defineMessages({
   ko: {
     emptyTitle: '나만의 루트 그리기',
     emptyHint: '지도에서 가고 싶은 도시를 순서대로 눌러 보세요.',
+    browseRoutes: '추천 루트에서 시작하기',
+    browseRoutesHint: '마음에 드는 루트를 골라 도시와 숙박만 바꿔 보세요.',
     addCity: '도시 추가',
     clearRoute: '모두 빼기',
     nightsIn: '{{city}} 숙박',

@@ -12,7 +12,7 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { useLocale } from '../../i18n/use-locale';
 import { useAppNavigation } from '../../navigation/routes';
-import { spacing } from '../../theme/tokens';
+import { colors, spacing } from '../../theme/tokens';
 import { useBrowseItem } from './use-browse-item';
 
 const THUMBNAIL_HEIGHT = 150;
@@ -51,7 +51,13 @@ function BrowseCard({ item }: BrowseCardProps) {
           </Row>
         )}
       </Touchable>
-      <Button isCompact variant="secondary" label={t('useRoute')} onPress={copyRoute} />
+      <Button
+        isCompact
+        variant="onShell"
+        style={styles.button}
+        label={t('useRoute')}
+        onPress={copyRoute}
+      />
     </Card>
   );
 }
@@ -60,5 +66,6 @@ export default memo(BrowseCard);
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md },
+  button: { borderWidth: 1, borderColor: colors.fieldBorder },
   summary: { gap: spacing.md },
 });

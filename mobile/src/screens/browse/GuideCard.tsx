@@ -14,7 +14,7 @@ interface GuideCardProps {
 }
 
 function GuideCard({ city }: GuideCardProps) {
-  const { language, getName, getCountryName } = useLocale();
+  const { getCitySummary, getName, getCountryName } = useLocale();
   const navigation = useAppNavigation();
   return (
     <Card onPress={() => navigation.navigate('CityGuide', { cityId: city.id })}>
@@ -24,7 +24,7 @@ function GuideCard({ city }: GuideCardProps) {
             <Text variant="subtitle">{getName(city)}</Text>
             <Text variant="caption">{getCountryName(city.country)}</Text>
           </Row>
-          <Text>{language === 'ko' ? city.summaryKo : city.summary}</Text>
+          <Text>{getCitySummary(city)}</Text>
         </Column>
         <Icon name="chevron-forward" size={18} color="secondary" />
       </Row>

@@ -5,6 +5,7 @@ import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import Icon from '../../components/Icon';
+import { SORTABLE_LIST_PROPS } from '../../components/sortable-list-props';
 import { sizes } from '../../theme/tokens';
 import DayRowView from './DayRowView';
 import type { DayStripHandle } from './DayStrip';
@@ -52,16 +53,8 @@ export default function SortableTimeline({
       key={resetCount}
       data={rows}
       renderItem={renderRow}
-      customHandle
-      overDrag="vertical"
-      dragActivationDelay={0}
-      enableActiveItemSnap={false}
-      activeItemScale={1.02}
-      itemEntering={null}
-      itemExiting={null}
-      itemsLayoutTransitionMode="reorder"
+      {...SORTABLE_LIST_PROPS}
       scrollableRef={scrollRef}
-      autoScrollMaxOverscroll={0}
       onDragStart={() => stripRef.current?.startDrag()}
       onDragMove={({ touchData }) =>
         stripRef.current?.moveDrag(touchData.absoluteX, touchData.absoluteY)

@@ -19,11 +19,11 @@ interface CityOverviewProps {
 /** What the guide says about the city as a whole. */
 export default function CityOverview({ city, onCityPress }: CityOverviewProps) {
   const { t } = useTranslation('guide');
-  const { language } = useLocale();
+  const { getCitySummary } = useLocale();
   const query = useCachedQuery(listDayTrips, { params: { id: city.id } });
   return (
     <DrawerScrollView>
-      <Text variant="lead">{language === 'ko' ? city.summaryKo : city.summary}</Text>
+      <Text variant="lead">{getCitySummary(city)}</Text>
       <GettingAround cityId={city.id} />
       <Section title={t('dayTrips')}>
         <QueryView query={query}>

@@ -19,7 +19,7 @@ export default function DayTripCard({
   onPress,
 }: DayTripCardProps) {
   const { t } = useTranslation(['guide', 'common']);
-  const { language, getName, formatDuration } = useLocale();
+  const { getCitySummary, getName, formatDuration } = useLocale();
   // A newer server can know towns that this version of the app does not.
   const city = findCity(cityId);
   if (!city) {
@@ -44,7 +44,7 @@ export default function DayTripCard({
           {journeyFacts.join(' · ')}
         </Text>
       </Row>
-      <Text>{language === 'ko' ? city.summaryKo : city.summary}</Text>
+      <Text>{getCitySummary(city)}</Text>
     </Card>
   );
 }

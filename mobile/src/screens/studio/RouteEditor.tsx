@@ -11,11 +11,13 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useApiQuery } from '../../api/queries';
+import ActionRow from '../../components/ActionRow';
 import BackButton from '../../components/BackButton';
 import DrawerScrollView from '../../components/drawer/DrawerScrollView';
 import LoadingState from '../../components/LoadingState';
 import MapScreen from '../../components/MapScreen';
 import Notice from '../../components/Notice';
+import { useAppNavigation } from '../../navigation/routes';
 import type { RouteDraft } from '../../store/route-draft';
 import { useRouteLegs } from '../route/use-route-legs';
 import CitySearchButton from './CitySearchButton';
@@ -26,6 +28,8 @@ import StopList from './StopList';
 import SuggestionList from './SuggestionList';
 import { useEditorMap } from './use-editor-map';
 
+const SUGGESTIONS_HEIGHT = 72;
+
 interface RouteEditorProps {
   draft: RouteDraft;
   /** The trip whose route is being edited, if it exists already. */
@@ -35,6 +39,7 @@ interface RouteEditorProps {
 
 export default function RouteEditor({ draft, trip, onSave }: RouteEditorProps) {
   const { t } = useTranslation('studio');
+  const navigation = useAppNavigation();
   // Only the cities are read here, so that a change of nights does not draw the map again.
   const cityIds = useStore(
     draft.state,
@@ -69,7 +74,7 @@ export default function RouteEditor({ draft, trip, onSave }: RouteEditorProps) {
       }>
       <DraftSummary draft={draft} durationMin={durationMin} onSave={onSave} />
       <DrawerScrollView ref={scrollRef}>
-        {suggestions.isPending && <LoadingState rowCount={1} />}
+        {suggestions.isPending && <LoadingState rowCount={1} rowHeight={SUGGESTIONS_HEIGHT} />}
         {suggestions.isError && <Notice icon="cloud-offline-outline" message={t('offline')} />}
         {suggestions.data && (
           <SuggestionList
@@ -77,6 +82,14 @@ export default function RouteEditor({ draft, trip, onSave }: RouteEditorProps) {
             suggestions={suggestions.data.next}
             basis={suggestions.data.nextBasis}
             onSelect={addCity}
+          />
+        )}
+        {cityIds.length === 0 && !trip && (
+          <ActionRow
+            icon="compass-outline"
+            title={t('browseRoutes')}
+            subtitle={t('browseRoutesHint')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Browse' })}
           />
         )}
         {cityIds.length > 0 && (

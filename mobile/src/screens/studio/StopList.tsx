@@ -1,6 +1,6 @@
 import type { RouteLeg } from '@duru/core/api/studio';
 import type { NewStop } from '@duru/core/trip/stop';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
@@ -19,7 +19,7 @@ interface StopListProps {
   scrollRef: AnimatedRef<ScrollView>;
 }
 
-export default function StopList({ draft, legs, tripId, scrollRef }: StopListProps) {
+function StopList({ draft, legs, tripId, scrollRef }: StopListProps) {
   const stops = useStore(draft.state, state => state.stops);
   const [openStop, setOpenStop] = useState<NewStop | null>(null);
   const renderStop = useCallback<SortableGridRenderItem<NewStop>>(
@@ -49,3 +49,5 @@ export default function StopList({ draft, legs, tripId, scrollRef }: StopListPro
     </>
   );
 }
+
+export default memo(StopList);

@@ -24,7 +24,7 @@ interface StopSheetProps {
 /** A stop's city in brief, and buttons that reorder it for people who cannot drag. */
 export default function StopSheet({ draft, stop, tripId, onClose }: StopSheetProps) {
   const { t } = useTranslation('studio');
-  const { language, getName, getCountryName } = useLocale();
+  const { getCitySummary, getName, getCountryName } = useLocale();
   const navigation = useAppNavigation();
   const { stops } = useStore(draft.state);
   const index = stops.findIndex(({ id }) => id === stop.id);
@@ -40,7 +40,7 @@ export default function StopSheet({ draft, stop, tripId, onClose }: StopSheetPro
         <Badge tone="neutral" label={getCountryName(city.country)} />
         <Badge label={t('usualNights', { count: city.usualNights })} />
       </Row>
-      <Text variant="lead">{language === 'ko' ? city.summaryKo : city.summary}</Text>
+      <Text variant="lead">{getCitySummary(city)}</Text>
       <ActionRow icon="book-outline" title={t('readGuide')} onPress={openGuide} />
       <Text variant="strong" aria-live="polite">
         {t('stopPosition', { position: index + 1, stopCount: stops.length })}
