@@ -12,6 +12,7 @@ import { PacksModule } from './packs/packs.module';
 import { PlansModule } from './plans/plans.module';
 import { RatesModule } from './rates/rates.module';
 import { SchedulingModule } from './scheduling/scheduling.module';
+import { SharingModule } from './sharing/sharing.module';
 import { StudioModule } from './studio/studio.module';
 import { TicketsModule } from './tickets/tickets.module';
 import { TransitModule } from './transit/transit.module';
@@ -35,6 +36,7 @@ import { EntitlementsModule } from './entitlements/entitlements.module';
     RatesModule,
     RequestsModule,
     SchedulingModule,
+    SharingModule,
     StudioModule,
     TicketsModule,
     TransitModule,

@@ -7,6 +7,9 @@ import { parseSettings } from './settings/settings';
 
 await runMain(async () => {
   const settings = parseSettings(loadEnvironment());
+  if (!settings.PUBLIC_URL) {
+    throw new Error('Invalid settings. PUBLIC_URL: must be set, since share links start with it');
+  }
   const app = await createServer(createProductionDependencies(settings));
   app.enableShutdownHooks();
   await app.listen(settings.PORT, settings.HOST);

@@ -1,6 +1,7 @@
 import type { createAccount } from '@duru/core/api/accounts';
-import type { ResponseOf } from '@duru/core/api/endpoint';
+import type { BodyOf, ResponseOf } from '@duru/core/api/endpoint';
 import type { Pack, PackKind } from '@duru/core/api/packs';
+import type { createLink, ShareLink } from '@duru/core/api/sharing';
 import { createEdit, type EditDraft } from '@duru/core/edits/edit';
 import { createId } from '@duru/core/ids';
 import type { NewTrip } from '@duru/core/trip/new-trip';
@@ -72,6 +73,13 @@ export function getSuccessfulBody<Body>({ status, body }: HttpResult<Body>): Bod
   return body;
 }
 
+type Client = ReturnType<typeof createClient>;
+
+async function postLink(client: Client, tripId: string, body: BodyOf<typeof createLink>) {
+  const path = `/v1/trips/${tripId}/links`;
+  return getSuccessfulBody(await client.post<{ link: ShareLink }>(path, body)).link;
+}
+
 /** Creates an account and returns its client, with shortcuts for common set-up. */
 export async function createUser(baseUrl: string) {
   const { token, account } = getSuccessfulBody(
@@ -94,6 +102,13 @@ export async function createUser(baseUrl: string) {
     async postEdits(tripId: string, drafts: EditDraft[]) {
       const { version } = await getTrip(tripId);
       return client.post(`/v1/trips/${tripId}/edits`, { version, edits: drafts.map(createEdit) });
+    },
+    createLink: (tripId: string, body: BodyOf<typeof createLink>) => postLink(client, tripId, body),
+    /** Joins as an editor, by a new invite from `owner`. */
+    async joinTrip(owner: Client, tripId: string) {
+      const { token: inviteToken } = await postLink(owner, tripId, { kind: 'edit' });
+      const path = `/v1/invites/${inviteToken}/accept`;
+      return getSuccessfulBody(await client.post<{ trip: Trip }>(path)).trip;
     },
     async buyPack(kind: PackKind) {
       const body = { kind, platform: 'dev', receipt: `dev:${createId()}` };

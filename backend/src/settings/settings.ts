@@ -6,6 +6,11 @@ const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/ })
+    .transform(url => url.replace(/\/+$/, ''))
+    .optional(),
+
   RATES_FILE: z.string().optional(),
   FREE_DAILY_CAP: z.coerce.number().int().min(0).max(1_000_000_000).default(500),
 });

@@ -18,6 +18,13 @@ export interface ProcessedEdit {
 }
 
 const HEADER_COLUMNS = `trip.owner_id AS "ownerId", trip.version, trip.updated_at AS "updatedAt"`;
+const RECORD_COLUMNS = `${HEADER_COLUMNS}, trip.content,
+  (SELECT json_agg(json_build_object(
+            'tripId', trip_id, 'accountId', account_id,
+            'role', CASE WHEN account_id = trip.owner_id THEN 'owner' ELSE 'editor' END,
+            'nickname', nickname, 'joinedAt', joined_at)
+          ORDER BY account_id = trip.owner_id DESC, joined_at)
+   FROM trip_members WHERE trip_id = trip.id) AS members`;
 
 function serializeSummary(content: TripContent): string {
   const { id, title, startDate, travellers, tripType, season, stops } = content;
@@ -44,16 +51,18 @@ export class TripsRepository {
   /** Finds a trip that is not deleted and that `accountId` is a member of. */
   async findTrip(tripId: string, accountId: string): Promise<TripRecord | undefined> {
     const [record] = await this.database.query<TripRecord>(
-      `SELECT ${HEADER_COLUMNS}, trip.content,
-              (SELECT json_agg(json_build_object(
-                        'tripId', trip_id, 'accountId', account_id,
-                        'role', CASE WHEN account_id = trip.owner_id THEN 'owner' ELSE 'editor' END,
-                        'nickname', nickname, 'joinedAt', joined_at)
-                      ORDER BY account_id = trip.owner_id DESC, joined_at)
-               FROM trip_members WHERE trip_id = trip.id) AS members
+      `SELECT ${RECORD_COLUMNS}
        FROM trips trip JOIN trip_members caller ON caller.trip_id = trip.id
        WHERE trip.id = $1 AND caller.account_id = $2 AND trip.deleted_at IS NULL`,
       [tripId, accountId],
+    );
+    return record;
+  }
+
+  async findTripById(tripId: string): Promise<TripRecord | undefined> {
+    const [record] = await this.database.query<TripRecord>(
+      `SELECT ${RECORD_COLUMNS} FROM trips trip WHERE trip.id = $1 AND trip.deleted_at IS NULL`,
+      [tripId],
     );
     return record;
   }

@@ -66,6 +66,12 @@ export class TripsService {
     return trip;
   }
 
+  /** Checks no membership: the caller must have checked a share link instead. */
+  async findSharedTrip(tripId: string): Promise<Trip | undefined> {
+    const record = await this.repository.findTripById(tripId);
+    return record && presentTrip(record);
+  }
+
   async getRecord({ accountId }: Caller, tripId: string): Promise<TripRecord> {
     const record = await this.repository.findTrip(tripId, accountId);
     if (record) {

@@ -12,7 +12,7 @@ export const TRIP_RESTORE_DAYS = 30;
 
 export const tripParamsSchema = z.object({ id: idSchema });
 
-const tripResponseSchema = z.object({ trip: tripSchema });
+export const tripResponseSchema = z.object({ trip: tripSchema });
 
 /** Why an account no longer has a trip that it once had. */
 export const revocationSchema = z.enum(['removed', 'deleted']);

@@ -63,6 +63,10 @@ export const tripSchema = tripContentSchema.extend({
 });
 export type Trip = z.infer<typeof tripSchema>;
 
+export function findMember(trip: Pick<Trip, 'members'>, accountId: string): Member | undefined {
+  return trip.members.find(member => member.accountId === accountId);
+}
+
 export const tripSummarySchema = tripSchema.pick({
   id: true,
   ownerId: true,
