@@ -72,7 +72,7 @@ export default defineConfig(
     rules: { 'no-console': ['error', { allow: ['warn', 'error'] }] },
   },
   {
-    files: ['mobile/*.js', 'mobile/__tests__/**'],
+    files: ['mobile/*.js', 'mobile/__tests__/**', 'dev/phone/*.cjs'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

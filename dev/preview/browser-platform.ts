@@ -4,6 +4,7 @@ import { browserSecureStorage } from './browser-secure-storage';
 import { browserSharing } from './browser-sharing';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import BrowserSkeleton from './BrowserSkeleton';
+import { fakeBilling } from './fake-billing';
 
 export function createBrowserPlatform(): Platform {
   return {
@@ -12,6 +13,7 @@ export function createBrowserPlatform(): Platform {
     secureStorage: browserSecureStorage,
     location: browserLocation,
     sharing: browserSharing,
+    billing: fakeBilling,
     DateTimePicker: BrowserDateTimePicker,
     Skeleton: BrowserSkeleton,
     NativeMap: null,

@@ -1,3 +1,4 @@
+export { default as ages } from './messages/ages';
 export { default as bookings } from './messages/bookings';
 export { default as browse } from './messages/browse';
 export { default as common } from './messages/common';
@@ -7,6 +8,7 @@ export { default as fields } from './messages/fields';
 export { default as guide } from './messages/guide';
 export { default as home } from './messages/home';
 export { default as map } from './messages/map';
+export { default as packs } from './messages/packs';
 export { default as results } from './messages/results';
 export { default as preview } from './messages/preview';
 export { default as route } from './messages/route';

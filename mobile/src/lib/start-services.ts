@@ -5,6 +5,7 @@ import { loadLanguage } from '../i18n/language';
 import { eraseStudioDraft } from '../store/studio-draft';
 import { watchConnectivity } from './connectivity';
 import type { Services } from './services';
+import { watchPurchases } from './watch-purchases';
 
 async function loadStoredState({ platform, session, storage, tripStore }: Services): Promise<void> {
   const [credentials] = await Promise.all([
@@ -46,6 +47,7 @@ export function startServices(services: Services): () => void {
     () => appStateSubscription.remove(),
     () => void tripSync.stop(),
     watchConnectivity(platform.settings.apiUrl),
+    watchPurchases(services),
     onlineManager.subscribe(syncWhenTrue),
     focusManager.subscribe(syncWhenTrue),
     session.state.subscribe(({ credentials }, previousState) => {

@@ -8,6 +8,7 @@ import EditBookingScreen from '../screens/bookings/EditBookingScreen';
 import BrowseDetailScreen from '../screens/browse/BrowseDetailScreen';
 import EditItemScreen from '../screens/days/EditItemScreen';
 import CityGuideScreen from '../screens/guide/CityGuideScreen';
+import PacksScreen from '../screens/packs/PacksScreen';
 import DayPreviewScreen from '../screens/preview/DayPreviewScreen';
 import RouteResultsScreen from '../screens/results/RouteResultsScreen';
 import EditTripDetailsScreen from '../screens/route/EditTripDetailsScreen';
@@ -34,6 +35,7 @@ export default function RootNavigator() {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="RouteResults" component={RouteResultsScreen} />
             <Stack.Screen name="Trip" component={TripScreen} />
+            <Stack.Screen name="Packs" component={PacksScreen} />
             <Stack.Screen name="CityGuide" component={CityGuideScreen} />
             <Stack.Screen name="EditBooking" component={EditBookingScreen} />
             <Stack.Screen name="EditItem" component={EditItemScreen} />

@@ -13,6 +13,7 @@ export function createPhonePlatform(): Platform {
     secureStorage: phoneSecureStorage,
     location: phoneLocation,
     sharing: phoneSharing,
+    billing: null,
     DateTimePicker: PhoneDateTimePicker,
     Skeleton: PhoneSkeleton,
     NativeMap: isNativeMapAvailable() ? PhoneMap : null,

@@ -1,3 +1,4 @@
+import type { PackKind } from '@duru/core/api/packs';
 import type { Coordinates } from '@duru/core/geo/distance';
 import type { ComponentType } from 'react';
 
@@ -31,6 +32,23 @@ export interface Sharing {
   shareText(text: string): Promise<void>;
 }
 
+export interface StorePurchase {
+  kind: PackKind;
+  /** Names the store for the server: `ios` or `android`. */
+  platform: string;
+  receipt: string;
+  isFinished: boolean;
+}
+
+export interface Billing {
+  /** Resolves to null when the user cancels, or when the payment awaits approval. */
+  purchase(kind: PackKind): Promise<StorePurchase | null>;
+  /** Lists the store account's paid purchases, without prompting the user. */
+  restore(): Promise<StorePurchase[]>;
+  /** Tells the store that the server has granted the pack. */
+  finishPurchase(purchase: StorePurchase): Promise<void>;
+}
+
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   label: string;
@@ -52,6 +70,8 @@ export interface Platform {
   secureStorage: SecureStorage;
   location: LocationService;
   sharing: Sharing;
+  /** Null in a build that has no store adapter. */
+  billing: Billing | null;
   /** Opens when mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Skeleton: ComponentType<SkeletonProps>;

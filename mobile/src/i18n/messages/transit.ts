@@ -57,7 +57,6 @@ export default defineMessages({
       locked: 'See whether a pass beats single tickets',
       lockedHint:
         'The Self Pack finds the cheapest tickets in each city from the rides in your schedule.',
-      seePacks: 'See packs',
       ridesPerDay: 'Rides on an unplanned day',
       ridesPerDayHint: 'Arrival and departure days count half.',
       verdict: { free: 'Ride free', singles: 'No pass needed', buy: 'Saves {{saving}}' },
@@ -129,7 +128,6 @@ export default defineMessages({
       title: '시내 교통권, 살까 말까',
       locked: '패스가 1회권보다 싼지 알아보세요',
       lockedHint: '셀프 팩이 내 일정의 승차 횟수를 세어 도시마다 가장 싼 조합을 찾아 드려요.',
-      seePacks: '팩 보기',
       ridesPerDay: '일정 없는 날 승차 횟수',
       ridesPerDayHint: '도착일과 출발일은 절반으로 계산해요.',
       verdict: { free: '무료로 타요', singles: '패스는 필요 없어요', buy: '{{saving}} 절약' },

@@ -1,12 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-function getPhoneDate(): string {
-  const now = new Date();
-  return new Date(Date.UTC(now.getFullYear(), now.getMonth(), now.getDate()))
-    .toISOString()
-    .slice(0, 10);
-}
+import { getDeviceDate } from '../../lib/device-date';
 
 function subscribeToAppState(onChange: () => void): () => void {
   const subscription = AppState.addEventListener('change', onChange);
@@ -15,5 +10,5 @@ function subscribeToAppState(onChange: () => void): () => void {
 
 /** The date on the phone's clock, read again whenever the app returns to the foreground. */
 export function useLocalDate(): string {
-  return useSyncExternalStore(subscribeToAppState, getPhoneDate);
+  return useSyncExternalStore(subscribeToAppState, () => getDeviceDate(new Date()));
 }

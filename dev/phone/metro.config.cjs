@@ -1,0 +1,4 @@
+const { mergeConfig } = require('@react-native/metro-config');
+
+// A debug build asks Metro for `index`, which this project root resolves to `dev/phone/index.js`.
+module.exports = mergeConfig(require('../../mobile/metro.config'), { projectRoot: __dirname });
