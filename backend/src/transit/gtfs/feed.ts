@@ -52,7 +52,7 @@ function parseRow<Row>(record: Record<string, string>, rowSchema: z.ZodType<Row>
     const column = String(issue.path[0]);
     return column in record
       ? `${column} "${record[column]}": ${issue.message}`
-      : `column ${column} is missing`;
+      : `column ${column} is missing from the comma-separated header`;
   });
   throw new Error(causes.join('; '));
 }
@@ -70,7 +70,7 @@ export async function streamRows<Row>(
   }
   const parser = parse({
     bom: true,
-    columns: true,
+    columns: (header: string[]) => header.map(column => column.toLowerCase()),
     trim: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count_less: true,

@@ -40,6 +40,7 @@ test.each([
     'unsorted stop times',
     { 'stop_times.txt': [stopTimesHeader, ...stopTimeRows.toReversed()].join('\n') },
   ],
+  ['an upper-case column name', editFeedFile('stops.txt', 'stop_id', 'STOP_ID')],
   ['an extended route type', editFeedFile('routes.txt', ',0,', ',900,')],
   [
     'calendar_dates.txt in place of calendar.txt',
