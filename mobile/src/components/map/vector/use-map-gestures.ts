@@ -1,11 +1,15 @@
 import { constrainCamera, panCamera, zoomCamera } from '@duru/core/map/camera';
 import type { Point } from '@duru/core/map/projection';
+import { useMemo } from 'react';
 import {
   useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
   useTapGesture,
+  type PanGestureConfig,
+  type PinchGestureConfig,
+  type TapGestureConfig,
 } from 'react-native-gesture-handler';
 import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -24,65 +28,79 @@ export function useMapGestures(
   const isMotionReduced = useReducedMotion();
   const isTilting = useSharedValue(false);
 
-  const pan = usePanGesture({
-    minDistance: TOUCH_SLOP,
-    averageTouches: true,
-    onActivate: stopAnimation,
-    onUpdate: ({ changeX, changeY }) => {
-      'worklet';
-      if (!isTilting.get()) {
-        setCamera(panCamera(camera.get(), { x: changeX, y: changeY }));
-      }
-    },
-    onDeactivate: ({ velocityX, velocityY }) => {
-      'worklet';
-      if (isMotionReduced || isTilting.get()) {
-        redrawMap();
-      } else {
-        startMomentum({ x: velocityX, y: velocityY });
-      }
-    },
-    onFinalize: () => {
-      'worklet';
-      isTilting.set(false);
-    },
-  });
+  // A new config object reconfigures its native handler, so each one is memoised.
+  const panConfig = useMemo(
+    (): PanGestureConfig => ({
+      minDistance: TOUCH_SLOP,
+      averageTouches: true,
+      onActivate: stopAnimation,
+      onUpdate: ({ changeX, changeY }) => {
+        'worklet';
+        if (!isTilting.get()) {
+          setCamera(panCamera(camera.get(), { x: changeX, y: changeY }));
+        }
+      },
+      onDeactivate: ({ velocityX, velocityY }) => {
+        'worklet';
+        if (isMotionReduced || isTilting.get()) {
+          redrawMap();
+        } else {
+          startMomentum({ x: velocityX, y: velocityY });
+        }
+      },
+      onFinalize: () => {
+        'worklet';
+        isTilting.set(false);
+      },
+    }),
+    [camera, isMotionReduced, isTilting, redrawMap, setCamera, startMomentum, stopAnimation],
+  );
 
-  const pinch = usePinchGesture({
-    onActivate: stopAnimation,
-    onUpdate: ({ scaleChange, focalX, focalY }) => {
-      'worklet';
-      const focalOffset = { x: focalX - center.x, y: focalY - center.y };
-      // The scale is 0, and then not a number, when the two fingers meet.
-      if (scaleChange > 0) {
-        setCamera(zoomCamera(camera.get(), Math.log2(scaleChange), focalOffset));
-      }
-    },
-    onDeactivate: redrawMap,
-  });
+  const pinchConfig = useMemo(
+    (): PinchGestureConfig => ({
+      onActivate: stopAnimation,
+      onUpdate: ({ scaleChange, focalX, focalY }) => {
+        'worklet';
+        const focalOffset = { x: focalX - center.x, y: focalY - center.y };
+        // The scale is 0, and then not a number, when the two fingers meet.
+        if (scaleChange > 0) {
+          setCamera(zoomCamera(camera.get(), Math.log2(scaleChange), focalOffset));
+        }
+      },
+      onDeactivate: redrawMap,
+    }),
+    [camera, center, redrawMap, setCamera, stopAnimation],
+  );
 
-  const tilt = usePanGesture({
-    minPointers: 2,
-    averageTouches: true,
-    activeOffsetY: [-TOUCH_SLOP, TOUCH_SLOP],
-    failOffsetX: [-2 * TOUCH_SLOP, 2 * TOUCH_SLOP],
-    onUpdate: ({ changeY }) => {
-      'worklet';
-      isTilting.set(true);
-      const pitch = camera.get().pitch - changeY * PITCH_DEGREES_PER_POINT;
-      setCamera(constrainCamera({ ...camera.get(), pitch }));
-    },
-    onDeactivate: redrawMap,
-  });
+  const tiltConfig = useMemo(
+    (): PanGestureConfig => ({
+      minPointers: 2,
+      averageTouches: true,
+      activeOffsetY: [-TOUCH_SLOP, TOUCH_SLOP],
+      failOffsetX: [-2 * TOUCH_SLOP, 2 * TOUCH_SLOP],
+      onUpdate: ({ changeY }) => {
+        'worklet';
+        isTilting.set(true);
+        const pitch = camera.get().pitch - changeY * PITCH_DEGREES_PER_POINT;
+        setCamera(constrainCamera({ ...camera.get(), pitch }));
+      },
+      onDeactivate: redrawMap,
+    }),
+    [camera, isTilting, redrawMap, setCamera],
+  );
 
-  const tap = useTapGesture({
-    maxDistance: TOUCH_SLOP,
-    onActivate: ({ x, y }) => {
-      'worklet';
-      scheduleOnRN(onTap, { x: x - center.x, y: y - center.y });
-    },
-  });
+  const tapConfig = useMemo(
+    (): TapGestureConfig => ({
+      maxDistance: TOUCH_SLOP,
+      onActivate: ({ x, y }) => {
+        'worklet';
+        scheduleOnRN(onTap, { x: x - center.x, y: y - center.y });
+      },
+    }),
+    [center, onTap],
+  );
 
-  const movement = useSimultaneousGestures(pan, useCompetingGestures(tilt, pinch));
-  return useCompetingGestures(movement, tap);
+  const tiltOrPinch = useCompetingGestures(usePanGesture(tiltConfig), usePinchGesture(pinchConfig));
+  const movement = useSimultaneousGestures(usePanGesture(panConfig), tiltOrPinch);
+  return useCompetingGestures(movement, useTapGesture(tapConfig));
 }
