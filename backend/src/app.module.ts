@@ -9,6 +9,7 @@ import { HealthModule } from './health/health.module';
 import { LegsModule } from './legs/legs.module';
 import { MatchingModule } from './matching/matching.module';
 import { PacksModule } from './packs/packs.module';
+import { PassesModule } from './passes/passes.module';
 import { PlansModule } from './plans/plans.module';
 import { RatesModule } from './rates/rates.module';
 import { SchedulingModule } from './scheduling/scheduling.module';
@@ -32,6 +33,7 @@ import { EntitlementsModule } from './entitlements/entitlements.module';
     LegsModule,
     MatchingModule,
     PacksModule,
+    PassesModule,
     PlansModule,
     RatesModule,
     RequestsModule,

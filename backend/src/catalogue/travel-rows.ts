@@ -1,4 +1,5 @@
 import { travelModeSchema } from '@duru/core/api/legs';
+import { passCoverageSchema } from '@duru/core/estimate/options';
 import { LIMITS } from '@duru/core/limits';
 import { currencySchema, httpsUrlSchema, slugSchema } from '@duru/core/schemas';
 import { seasonSchema } from '@duru/core/time/dates';
@@ -37,7 +38,7 @@ export function createConnectionRow(cityIdCell: z.ZodString, operatorIdCell: z.Z
     advanceFare: numberCell,
     walkUpFare: numberCell,
     currency: currencySchema,
-    passes: createListCell(z.enum(['eurail', 'swiss', 'swiss_half'])),
+    passes: createListCell(passCoverageSchema),
     passReservationEur: numberCell.default(0),
     overnight: flagCell,
     months: createOptionalCell(monthRangeCell),

@@ -1,4 +1,4 @@
-import { getElement, sumBy } from '@duru/core/collections';
+import { getElement } from '@duru/core/collections';
 import type { Estimate } from '@duru/core/estimate/estimate';
 import {
   ARRIVAL_TRANSFER_ID,
@@ -16,16 +16,12 @@ import {
   priceTripLegs,
   type LegPricingContext,
   type PricedJourney,
+  type PricedLeg,
 } from '../legs/price-legs';
-import { getSwissPassCoverage } from './swiss-pass';
 
 function toLegOption({ connections, ...figures }: PricedJourney, catalogue: Catalogue): LegOption {
   return {
     ...figures,
-    swissPassCoveredKrw: sumBy(
-      connections,
-      connection => connection.fareKrw * getSwissPassCoverage(connection),
-    ),
     segments: connections.map(connection => {
       const operator = catalogue.findOperator(connection.operator);
       return {
@@ -38,9 +34,17 @@ function toLegOption({ connections, ...figures }: PricedJourney, catalogue: Cata
         operatorName: operator?.name ?? connection.operator,
         url: operator?.url ?? null,
         fare: connection.fare,
+        passes: connection.passes,
+        passReservationEur: connection.passReservationEur,
       };
     }),
   };
+}
+
+export function toEstimateLeg(leg: PricedLeg, catalogue: Catalogue): Leg {
+  const { mode, fareKrw, durationMin, changes } = getElement(leg.options, 0);
+  const options = leg.options.map(option => toLegOption(option, catalogue));
+  return { ...leg, mode, fareKrw, durationMin, changes, options };
 }
 
 /** The legs between the stops, with a transfer at each end whose airport is in another city. */
@@ -60,9 +64,5 @@ export function listEstimateLegs(
     priceTransfer(DEPARTURE_TRANSFER_ID, getElement(stops, -1).cityId, departure.cityId, endDate),
   ]
     .filter(leg => leg.options.length > 0)
-    .map(leg => {
-      const { mode, fareKrw, durationMin, changes } = getElement(leg.options, 0);
-      const options = leg.options.map(option => toLegOption(option, context.catalogue));
-      return { ...leg, mode, fareKrw, durationMin, changes, options };
-    });
+    .map(leg => toEstimateLeg(leg, context.catalogue));
 }

@@ -19,8 +19,9 @@ import { selectFlights } from '../flights/select-flights';
 import { IntercityRouter } from '../legs/intercity-router';
 import { LodgingProvider } from '../lodgings/lodging-provider';
 import { logger } from '../logging/logger';
+import { readSwissPasses } from '../passes/pass-tables';
 import { listEstimateLegs } from './estimate-legs';
-import { compareSwissPasses, readSwissPasses } from './swiss-pass';
+import { compareSwissPasses } from './swiss-pass';
 
 type DerivedField = 'passComparison' | 'partial' | 'totalKrw';
 type UnpricedEstimate = Omit<Estimate, DerivedField | 'flights' | 'lodgings' | 'legs'>;

@@ -1,7 +1,15 @@
 import type { Trip } from '@duru/core/trip/trip';
 
+import type { Caller } from '../accounts/caller';
 import type { TripRecord } from './trips.repository';
 
-export function presentTrip({ content, ...header }: TripRecord): Trip {
-  return { ...content, ...header };
+/** Bookings have an `adviceDate` only when `reader` is given and holds a pack. */
+export function presentTrip(
+  { content, adviceDates, ...header }: TripRecord,
+  reader?: Caller,
+): Trip {
+  const bookings = reader?.packKind
+    ? content.bookings.map(booking => ({ ...booking, adviceDate: adviceDates[booking.id] ?? null }))
+    : content.bookings;
+  return { ...content, ...header, bookings };
 }

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { BodyOf, ResponseOf } from '@duru/core/api/endpoint';
 import type { postEdits } from '@duru/core/api/trips';
 import type { Edit } from '@duru/core/edits/edit';
@@ -5,6 +7,7 @@ import { applyEdits } from '@duru/core/edits/reducer';
 import { Injectable } from '@nestjs/common';
 
 import type { Caller } from '../accounts/caller';
+import { computeAdviceDates } from '../advice/advice-dates';
 import { Catalogue } from '../catalogue/catalogue';
 import { ApiError } from '../http/api-error';
 import { presentTrip } from './present-trip';
@@ -45,12 +48,12 @@ export class TripEditsService {
     const edits = selectUnprocessedEdits(batch.edits, processedEditIds);
 
     if (edits.length === 0) {
-      return { version: record.version, rejected, trip: presentTrip(record) };
+      return { version: record.version, rejected, trip: presentTrip(record, caller) };
     }
     if (batch.version !== record.version) {
       const message = `version ${batch.version} is stale; the trip is at version ${record.version}`;
       throw new ApiError('stale_version', message, {
-        trip: presentTrip(record),
+        trip: presentTrip(record, caller),
         processedEditIds,
         rejected,
       });
@@ -66,15 +69,26 @@ export class TripEditsService {
       editId: id,
       rejection: rejections.find(rejection => rejection.editId === id) ?? null,
     }));
-    if (!(await this.repository.commitEdits(content, record.version, outcomes, context.now))) {
+    const adviceDates =
+      content.bookings === record.content.bookings
+        ? record.adviceDates
+        : computeAdviceDates(content.bookings, this.catalogue);
+    const changes = { content, adviceDates };
+    if (!(await this.repository.commitEdits(changes, record.version, outcomes, context.now))) {
       // Another request committed first. The second pass sees its version and cannot get here.
       return this.applyBatch(caller, tripId, batch);
     }
 
     const version = record.version + 1;
-    const trip = presentTrip({ ...record, content, version, updatedAt: context.now.toISOString() });
+    const savedRecord = { ...record, ...changes, version, updatedAt: context.now.toISOString() };
+    const trip = presentTrip(savedRecord);
     await this.events.publish({ type: 'edited', trip, previousContent: record.content });
-    return { version, rejected: [...rejected, ...rejections] };
+    const hasNewAdvice = caller.packKind && !isDeepStrictEqual(adviceDates, record.adviceDates);
+    return {
+      version,
+      rejected: [...rejected, ...rejections],
+      trip: hasNewAdvice ? presentTrip(savedRecord, caller) : undefined,
+    };
   }
 
   /** Lets a client add a guide place by `placeId` alone. */

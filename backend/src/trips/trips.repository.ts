@@ -3,6 +3,7 @@ import type { Rejection } from '@duru/core/edits/rejection';
 import type { Trip, TripContent, TripSummary } from '@duru/core/trip/trip';
 import { Injectable } from '@nestjs/common';
 
+import type { AdviceDates } from '../advice/advice-dates';
 import { Database } from '../database/database';
 
 type TripHeader = Pick<Trip, 'ownerId' | 'version' | 'updatedAt'>;
@@ -10,6 +11,7 @@ type StoredSummary = Omit<TripSummary, keyof TripHeader>;
 
 export interface TripRecord extends TripHeader, Pick<Trip, 'members'> {
   content: TripContent;
+  adviceDates: AdviceDates;
 }
 
 export interface ProcessedEdit {
@@ -18,7 +20,7 @@ export interface ProcessedEdit {
 }
 
 const HEADER_COLUMNS = `trip.owner_id AS "ownerId", trip.version, trip.updated_at AS "updatedAt"`;
-const RECORD_COLUMNS = `${HEADER_COLUMNS}, trip.content,
+const RECORD_COLUMNS = `${HEADER_COLUMNS}, trip.content, trip.advice_dates AS "adviceDates",
   (SELECT json_agg(json_build_object(
             'tripId', trip_id, 'accountId', account_id,
             'role', CASE WHEN account_id = trip.owner_id THEN 'owner' ELSE 'editor' END,
@@ -115,14 +117,15 @@ export class TripsRepository {
 
   /** Stores the content and its edit ids atomically. Returns false if `baseVersion` is stale. */
   async commitEdits(
-    content: TripContent,
+    { content, adviceDates }: Pick<TripRecord, 'content' | 'adviceDates'>,
     baseVersion: number,
     edits: ProcessedEdit[],
     now: Date,
   ): Promise<boolean> {
     const rows = await this.database.query(
       `WITH trip AS (
-         UPDATE trips SET version = version + 1, content = $3, summary = $4, updated_at = $5
+         UPDATE trips
+         SET version = version + 1, content = $3, summary = $4, updated_at = $5, advice_dates = $7
          WHERE id = $1 AND version = $2 AND deleted_at IS NULL RETURNING id, version
        ), recorded AS (
          INSERT INTO processed_edits (trip_id, edit_id, version, rejection)
@@ -137,6 +140,7 @@ export class TripsRepository {
         serializeSummary(content),
         now,
         JSON.stringify(edits),
+        JSON.stringify(adviceDates),
       ],
     );
     return rows.length > 0;

@@ -39,7 +39,7 @@ export class TripsService {
     const existingRecord =
       newTrip.id && (await this.repository.findTrip(newTrip.id, caller.accountId));
     if (existingRecord) {
-      return presentTrip(existingRecord);
+      return presentTrip(existingRecord, caller);
     }
     if ((await this.repository.countOwnedTrips(caller.accountId)) >= LIMITS.tripsPerAccount) {
       throw new ApiError('bad_request', `An account owns at most ${LIMITS.tripsPerAccount} trips`);
@@ -54,7 +54,7 @@ export class TripsService {
 
   /** Also the access check for every call about a trip: it answers 404 to a non-member. */
   async getTrip(caller: Caller, tripId: string): Promise<Trip> {
-    return presentTrip(await this.getRecord(caller, tripId));
+    return presentTrip(await this.getRecord(caller, tripId), caller);
   }
 
   /** Like `getTrip`, but answers 403 to a member who is not the owner. */

@@ -88,6 +88,9 @@ export type LodgingOption = z.infer<typeof lodgingOptionSchema>;
 export const legOptionKindSchema = z.enum([...travelModeSchema.options, 'night_train']);
 export type LegOptionKind = z.infer<typeof legOptionKindSchema>;
 
+/** `swiss_half` means that the Swiss Travel Pass halves the fare. */
+export const passCoverageSchema = z.enum(['eurail', 'swiss', 'swiss_half']);
+
 /** One vehicle of a leg. */
 const legSegmentSchema = z.object({
   fromCityId: slugSchema,
@@ -99,6 +102,9 @@ const legSegmentSchema = z.object({
   operatorName: z.string(),
   url: z.string().nullable(),
   fare: moneySchema,
+  passes: z.array(passCoverageSchema),
+  /** The compulsory reservation that a pass holder still pays. */
+  passReservationEur: z.number(),
 });
 export type LegSegment = z.infer<typeof legSegmentSchema>;
 
@@ -113,8 +119,6 @@ const legFiguresSchema = z.object({
 
 const legOptionSchema = legFiguresSchema.extend({
   kind: legOptionKindSchema,
-  /** The part of `fareKrw` that a Swiss Travel Pass holder does not pay. */
-  swissPassCoveredKrw: krwSchema,
   segments: z.array(legSegmentSchema),
 });
 export type LegOption = z.infer<typeof legOptionSchema>;
