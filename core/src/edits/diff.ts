@@ -1,5 +1,7 @@
 import { groupBy } from '../collections';
-import { bookingFieldsSchema, type Booking } from '../trip/booking';
+import { bookingFieldsSchema } from '../trip/booking';
+import { checklistItemFieldsSchema } from '../trip/checklist-item';
+import { expenseFieldsSchema, participantFieldsSchema } from '../trip/expense';
 import {
   scheduleItemFieldsSchema,
   type ScheduleItem,
@@ -124,32 +126,77 @@ export function diffSchedule(
   return drafts;
 }
 
-function diffBookings(source: readonly Booking[], target: readonly Booking[]): EditDraft[] {
-  const drafts: EditDraft[] = listRemovedIds(source, target).map(bookingId => ({
-    type: 'removeBooking',
-    bookingId,
-  }));
-  for (const booking of target) {
-    const sourceBooking = source.find(({ id }) => id === booking.id);
-    const changes =
-      sourceBooking && pickChanges(sourceBooking, booking, bookingFieldsSchema.keyof().options);
-    if (!sourceBooking) {
-      drafts.push({
-        type: 'addBooking',
-        booking: { id: booking.id, ...bookingFieldsSchema.parse(booking) },
-      });
+interface EntityEdits<Entity, Key extends keyof Entity> {
+  keys: readonly Key[];
+  add: (entity: Entity) => EditDraft;
+  update: (entity: Entity, changes: Partial<Pick<Entity, Key>>) => EditDraft;
+  remove: (id: string) => EditDraft;
+}
+
+/** For lists whose order no edit sets. */
+function diffEntities<Entity extends { id: string }, Key extends keyof Entity>(
+  source: readonly Entity[],
+  target: readonly Entity[],
+  edits: EntityEdits<Entity, Key>,
+): EditDraft[] {
+  const sourceEntities = new Map(source.map(entity => [entity.id, entity]));
+  const drafts = listRemovedIds(source, target).map(edits.remove);
+  for (const entity of target) {
+    const sourceEntity = sourceEntities.get(entity.id);
+    const changes = sourceEntity && pickChanges(sourceEntity, entity, edits.keys);
+    if (!sourceEntity) {
+      drafts.push(edits.add(entity));
     } else if (changes) {
-      drafts.push({
-        type: 'updateBooking',
-        bookingId: booking.id,
-        changes: { ...changes, anchor: booking.anchor },
-      });
+      drafts.push(edits.update(entity, changes));
     }
   }
   return drafts;
 }
 
-/** Covers settings, dates, stops, schedule and bookings. `diffTrip(after, before)` is an undo. */
+function diffBookings(source: TripContent, target: TripContent): EditDraft[] {
+  return diffEntities(source.bookings, target.bookings, {
+    keys: bookingFieldsSchema.keyof().options,
+    add: booking => ({
+      type: 'addBooking',
+      booking: { id: booking.id, ...bookingFieldsSchema.parse(booking) },
+    }),
+    update: ({ id, anchor }, changes) => ({
+      type: 'updateBooking',
+      bookingId: id,
+      changes: { ...changes, anchor },
+    }),
+    remove: bookingId => ({ type: 'removeBooking', bookingId }),
+  });
+}
+
+function diffParticipants(source: TripContent, target: TripContent): EditDraft[] {
+  return diffEntities(source.participants, target.participants, {
+    keys: participantFieldsSchema.keyof().options,
+    add: participant => ({ type: 'addParticipant', participant }),
+    update: ({ id }, changes) => ({ type: 'updateParticipant', participantId: id, changes }),
+    remove: id => ({ type: 'updateParticipant', participantId: id, changes: { isRemoved: true } }),
+  });
+}
+
+function diffExpenses(source: TripContent, target: TripContent): EditDraft[] {
+  return diffEntities(source.expenses, target.expenses, {
+    keys: expenseFieldsSchema.keyof().options,
+    add: expense => ({ type: 'addExpense', expense }),
+    update: ({ id }, changes) => ({ type: 'updateExpense', expenseId: id, changes }),
+    remove: expenseId => ({ type: 'removeExpense', expenseId }),
+  });
+}
+
+function diffChecklist(source: TripContent, target: TripContent): EditDraft[] {
+  return diffEntities(source.checklist, target.checklist, {
+    keys: checklistItemFieldsSchema.keyof().options,
+    add: item => ({ type: 'addChecklistItem', item }),
+    update: ({ id }, changes) => ({ type: 'updateChecklistItem', itemId: id, changes }),
+    remove: itemId => ({ type: 'removeChecklistItem', itemId }),
+  });
+}
+
+/** Covers all of a trip's content. `diffTrip(after, before)` is an undo. */
 export function diffTrip(
   source: TripContent,
   target: TripContent,
@@ -168,6 +215,9 @@ export function diffTrip(
   return [
     ...drafts,
     ...diffSchedule(trip.schedule, target.schedule),
-    ...diffBookings(trip.bookings, target.bookings),
+    ...diffBookings(trip, target),
+    ...diffParticipants(trip, target),
+    ...diffExpenses(trip, target),
+    ...diffChecklist(trip, target),
   ];
 }

@@ -4,6 +4,13 @@ import { createId } from '../ids';
 import { LIMITS } from '../limits';
 import { dateSchema, idSchema, instantSchema } from '../schemas';
 import { bookingFieldsSchema, newBookingSchema } from '../trip/booking';
+import { checklistItemFieldsSchema, checklistItemSchema } from '../trip/checklist-item';
+import {
+  expenseFieldsSchema,
+  expenseSchema,
+  participantFieldsSchema,
+  participantSchema,
+} from '../trip/expense';
 import { scheduleItemFieldsSchema, schedulePositionSchema } from '../trip/schedule-item';
 import { newStopSchema, nightsSchema } from '../trip/stop';
 import { tripSettingsSchema } from '../trip/trip';
@@ -65,6 +72,24 @@ export const editSchema = z.discriminatedUnion('type', [
   defineEdit('addBooking', { booking: newBookingSchema }),
   defineEdit('updateBooking', { bookingId: idSchema, changes: bookingFieldsSchema.partial() }),
   defineEdit('removeBooking', { bookingId: idSchema }),
+
+  // Adding a participant or a checklist item is idempotent, since two phones may derive the same id.
+  defineEdit('addParticipant', { participant: participantSchema }),
+  defineEdit('updateParticipant', {
+    participantId: idSchema,
+    changes: participantFieldsSchema.partial(),
+  }),
+
+  defineEdit('addExpense', { expense: expenseSchema }),
+  defineEdit('updateExpense', { expenseId: idSchema, changes: expenseFieldsSchema.partial() }),
+  defineEdit('removeExpense', { expenseId: idSchema }),
+
+  defineEdit('addChecklistItem', { item: checklistItemSchema }),
+  defineEdit('updateChecklistItem', {
+    itemId: idSchema,
+    changes: checklistItemFieldsSchema.partial(),
+  }),
+  defineEdit('removeChecklistItem', { itemId: idSchema }),
 ]);
 
 export type Edit = z.infer<typeof editSchema>;

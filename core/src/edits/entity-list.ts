@@ -33,6 +33,26 @@ export function replaceEntity<T extends Entity>(entities: readonly T[], replacem
   return entities.map(entity => (entity.id === replacement.id ? replacement : entity));
 }
 
+export function updateEntity<T extends Entity>(
+  entities: readonly T[],
+  id: string,
+  changes: Partial<NoInfer<T>>,
+): T[] {
+  return replaceEntity(entities, { ...requireEntity(entities, id), ...changes });
+}
+
+export function addEntityIfAbsent<T extends Entity>(
+  entities: T[],
+  entity: T,
+  maxCount: number,
+): T[] {
+  if (entities.some(({ id }) => id === entity.id)) {
+    return entities;
+  }
+  assertCanAddEntity(entities, entity.id, maxCount);
+  return [...entities, entity];
+}
+
 /** Appends when `beforeId` is not in `entities`. */
 export function insertEntity<T extends Entity>(
   entities: readonly T[],

@@ -1,8 +1,10 @@
+import { LIMITS } from '../limits';
 import type { TripContent } from '../trip/trip';
 import { addBooking, updateBooking } from './booking-edits';
 import type { Edit, EditPayload } from './edit';
 import type { EditContext } from './edit-context';
-import { removeEntity } from './entity-list';
+import { addEntityIfAbsent, removeEntity, updateEntity } from './entity-list';
+import { addExpense, updateExpense } from './expense-edits';
 import { EditRejectedError, type Rejection } from './rejection';
 import { changeRoute, setStartDate } from './route-edits';
 import { addScheduleItem, moveScheduleItem, updateScheduleItem } from './schedule-edits';
@@ -40,6 +42,35 @@ function applyEdit(trip: TripContent, edit: Edit, context: EditContext): TripCon
       return updateBooking(trip, edit);
     case 'removeBooking':
       return { ...trip, bookings: removeEntity(trip.bookings, edit.bookingId) };
+    case 'addParticipant':
+      return {
+        ...trip,
+        participants: addEntityIfAbsent(
+          trip.participants,
+          edit.participant,
+          LIMITS.participantsPerTrip,
+        ),
+      };
+    case 'updateParticipant':
+      return {
+        ...trip,
+        participants: updateEntity(trip.participants, edit.participantId, edit.changes),
+      };
+    case 'addExpense':
+      return addExpense(trip, edit);
+    case 'updateExpense':
+      return updateExpense(trip, edit);
+    case 'removeExpense':
+      return { ...trip, expenses: removeEntity(trip.expenses, edit.expenseId) };
+    case 'addChecklistItem':
+      return {
+        ...trip,
+        checklist: addEntityIfAbsent(trip.checklist, edit.item, LIMITS.checklistItemsPerTrip),
+      };
+    case 'updateChecklistItem':
+      return { ...trip, checklist: updateEntity(trip.checklist, edit.itemId, edit.changes) };
+    case 'removeChecklistItem':
+      return { ...trip, checklist: removeEntity(trip.checklist, edit.itemId) };
   }
 }
 

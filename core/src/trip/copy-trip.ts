@@ -10,6 +10,7 @@ import type { TripContent } from './trip';
 /**
  * A new trip, and the edits that make it a copy of `trip` with new ids.
  * Nothing is reserved for a copy, so its bookings are planned. A past trip loses its dates and bookings.
+ * The copy has no shared costs, and its checklist is unticked.
  */
 export function copyTrip(
   trip: TripContent,
@@ -39,6 +40,9 @@ export function copyTrip(
         confirmationCode: '',
         freeCancellationDate: null,
       })),
+    participants: [],
+    expenses: [],
+    checklist: trip.checklist.map(item => ({ ...item, isDone: false })),
   };
   return { newTrip, drafts: diffTrip(createTripContent(newTrip, context), copy, context) };
 }

@@ -45,6 +45,9 @@ export function createTripContent(newTrip: NewTrip, context: EditContext): TripC
     stops: [],
     schedule: [],
     bookings: [],
+    participants: [],
+    expenses: [],
+    checklist: [],
   };
   const stops = newTrip.stops.map(stop => ({ ...stop, id: stop.id ?? createId() }));
   const trip = replaceStops(emptyTrip, stops, context);

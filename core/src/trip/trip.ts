@@ -11,6 +11,8 @@ import {
 } from '../schemas';
 import { seasonSchema } from '../time/dates';
 import { bookingSchema } from './booking';
+import { checklistItemSchema } from './checklist-item';
+import { expenseSchema, participantSchema } from './expense';
 import { scheduleItemSchema } from './schedule-item';
 import { stopSchema } from './stop';
 
@@ -52,6 +54,9 @@ export const tripContentSchema = z.object({
   stops: z.array(stopSchema),
   schedule: z.array(scheduleItemSchema),
   bookings: z.array(bookingSchema),
+  participants: z.array(participantSchema),
+  expenses: z.array(expenseSchema),
+  checklist: z.array(checklistItemSchema),
 });
 export type TripContent = z.infer<typeof tripContentSchema>;
 
