@@ -110,7 +110,7 @@ describe('flights', () => {
   it.each([
     ['in July', '2027-07-06', '2027-11-02'],
     ['on a Saturday', '2027-04-10', '2027-04-13'],
-    ['at Chuseok', '2027-09-14', '2027-09-07'],
+    ['on the Saturday before Chuseok than on the one after', '2027-09-11', '2027-09-18'],
   ])('cost more %s', async (_name, expensiveDate, ordinaryDate) => {
     const expensive = await priceRoute('paris:3', { startDate: expensiveDate });
     const ordinary = await priceRoute('paris:3', { startDate: ordinaryDate });

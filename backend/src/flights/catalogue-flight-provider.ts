@@ -45,8 +45,8 @@ function createInbound(
 
 function listOffers(timetable: FlightTimetable, search: FlightSearch): FlightOffer[] {
   const { arrival, departure, startDate, endDate } = search;
-  const priceOutbound = createFareCalculator(startDate);
-  const priceInbound = createFareCalculator(endDate);
+  const priceOutbound = createFareCalculator(startDate, 'outbound');
+  const priceInbound = createFareCalculator(endDate, 'inbound');
   return timetable.listRoundTrips(search, getMonth(startDate), getMonth(endDate)).map(roundTrip => {
     const outbound = createOutbound(roundTrip.outbound, arrival, startDate);
     const inbound = createInbound(roundTrip.inbound, departure, endDate);

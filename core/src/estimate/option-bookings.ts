@@ -2,7 +2,7 @@ import type { City } from '../catalogue/city';
 import { sumBy } from '../collections';
 import { getLocalizedName, type Language } from '../language';
 import { convertToKrw, roundToHundredKrw } from '../money/money';
-import { addMinutes, createZonedTime, KOREA_TIME_ZONE } from '../time/zoned-time';
+import { addMinutes, createZonedTime } from '../time/zoned-time';
 import type { Booking, NewBooking } from '../trip/booking';
 import { getChosenFlight, type LodgingStay } from './choices';
 import type { Estimate } from './estimate';

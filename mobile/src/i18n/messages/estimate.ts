@@ -62,7 +62,7 @@ export default defineMessages({
       roomUnit: 'room a night',
       bedUnit: 'bed a night',
       stayTotal: 'Total {{amount}}',
-      showOnMap: 'Show on map',
+      showOnMap: 'Map',
       showRoute: 'Whole route',
     },
     leg: {

@@ -2,6 +2,7 @@ import { getChosenLegOption } from '@duru/core/estimate/choices';
 import { createLegBookings, type BookingContext } from '@duru/core/estimate/option-bookings';
 import { isAirportTransfer, type Leg } from '@duru/core/estimate/options';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Card from '../../components/Card';
 import Column from '../../components/Column';
@@ -49,7 +50,7 @@ export default function LegCard({ trip, estimate, leg }: LegCardProps) {
         </Text>
         <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>
       </Column>
-      <Row wraps>
+      <Row wraps style={styles.options}>
         {leg.options.map(option => (
           <LegOptionTile
             key={option.kind}
@@ -73,3 +74,7 @@ export default function LegCard({ trip, estimate, leg }: LegCardProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  options: { alignItems: 'stretch' },
+});

@@ -8,6 +8,7 @@ import type { LodgingOption } from '@duru/core/estimate/options';
 import { computeStayKrw } from '@duru/core/estimate/total';
 import { computeDistanceKm } from '@duru/core/geo/distance';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import Button from '../../components/Button';
 import Column from '../../components/Column';
@@ -15,6 +16,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import { getCity } from '../../lib/cities';
+import { spacing } from '../../theme/tokens';
 import AddToBookings from './AddToBookings';
 import { useChooseOptions } from './estimate-queries';
 import OptionCard from './OptionCard';
@@ -56,7 +58,9 @@ export default function StayLodgings({
         onSelect={() => chooseOptions({ lodgingIndexes: { [stop.id]: index } })}
         actions={
           <>
-            <Text>{t('lodging.stayTotal', { amount: formatKrw(stayKrw) })}</Text>
+            <Text style={styles.stayTotal}>
+              {t('lodging.stayTotal', { amount: formatKrw(stayKrw) })}
+            </Text>
             <AddToBookings
               trip={trip}
               estimate={estimate}
@@ -98,3 +102,7 @@ export default function StayLodgings({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  stayTotal: { paddingVertical: spacing.sm },
+});
