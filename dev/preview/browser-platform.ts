@@ -1,4 +1,5 @@
 import type { Platform } from '../../mobile/src/platform/platform';
+import { browserFiles } from './browser-files';
 import { browserLocation } from './browser-location';
 import { browserSecureStorage } from './browser-secure-storage';
 import { browserSharing } from './browser-sharing';
@@ -13,6 +14,7 @@ export function createBrowserPlatform(): Platform {
     secureStorage: browserSecureStorage,
     location: browserLocation,
     sharing: browserSharing,
+    files: browserFiles,
     billing: fakeBilling,
     DateTimePicker: BrowserDateTimePicker,
     Skeleton: BrowserSkeleton,

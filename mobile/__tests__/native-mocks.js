@@ -42,3 +42,34 @@ jest.mock('react-native-maps', () => {
   }
   return { __esModule: true, default: MapView, Marker: 'Marker', Polyline: 'Polyline', commands };
 });
+
+// A temporary directory stands in for the phone's disk, and `sendRequest` for the network.
+jest.mock('react-native-blob-util', () => {
+  const { existsSync, promises: files } = require('node:fs');
+  const rootDirectory = `${require('node:os').tmpdir()}/duru-${require('node:crypto').randomUUID()}`;
+  const dirs = { DocumentDir: `${rootDirectory}/documents`, CacheDir: `${rootDirectory}/cache` };
+  const sendRequest = jest.fn();
+  return {
+    rootDirectory,
+    sendRequest,
+    config: ({ path }) => ({
+      async fetch(...request) {
+        const { body, ...info } = await sendRequest(...request);
+        await files.mkdir(dirs.CacheDir, { recursive: true });
+        await files.writeFile(path, body);
+        return { info: () => info };
+      },
+    }),
+    fs: {
+      dirs,
+      exists: async path => existsSync(path),
+      mkdir: path => files.mkdir(path, { recursive: true }),
+      unlink: path => files.rm(path, { recursive: true }),
+      ls: files.readdir,
+      mv: files.rename,
+      cp: files.copyFile,
+      readFile: files.readFile,
+    },
+    MediaCollection: { copyToMediaStore: jest.fn() },
+  };
+});

@@ -3,6 +3,7 @@ import { ERROR_STATUSES, type ErrorCode } from '@duru/core/api/errors';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { z } from 'zod';
 
+import type { DownloadTarget, Files, KeptFile } from '../platform/platform';
 import { ApiError } from './api-error';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -28,6 +29,14 @@ interface ApiClientOptions {
   getToken: () => string | undefined;
   /** Called when the server itself says that `token` is no longer valid. */
   onUnauthorized: (token: string) => void;
+}
+
+function parseJsonBody(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
 }
 
 export class ApiClient {
@@ -70,6 +79,31 @@ export class ApiClient {
     return { data: response.data, etag: typeof etag === 'string' ? etag : null };
   }
 
+  /**
+   * Keeps the response as a file.
+   * @throws ApiError
+   */
+  async download<E extends Endpoint>(
+    files: Files,
+    endpoint: E,
+    request: RequestOf<E>,
+    target: DownloadTarget,
+  ): Promise<KeptFile> {
+    const token = this.options.getToken();
+    const result = await files.downloadFile(
+      {
+        url: this.buildUrl(endpoint, request),
+        headers: token ? { Authorization: `Bearer ${token}` } : {},
+        mediaType: endpoint.contentType ?? 'application/json',
+      },
+      target,
+    );
+    if ('errorBody' in result) {
+      throw this.handleErrorBody(parseJsonBody(result.errorBody), token);
+    }
+    return result.file;
+  }
+
   private async sendRequest<E extends Endpoint>(
     endpoint: E,
     request: RequestOf<E>,
@@ -97,14 +131,18 @@ export class ApiClient {
     if (hasNoBody || (response.status < 300 && typeof response.data === 'object')) {
       return response;
     }
+    throw this.handleErrorBody(response.data, token);
+  }
+
+  private handleErrorBody(body: unknown, token: string | undefined): ApiError {
     // Any other shape came from a proxy or a Wi-Fi sign-in page.
-    const errorBody = errorBodySchema.safeParse(response.data).data;
+    const errorBody = errorBodySchema.safeParse(body).data;
     if (!errorBody) {
-      throw new ApiError('offline', `unrecognised response with status ${response.status}`);
+      return new ApiError('offline', 'the response is missing or is not an API error body');
     }
     if (errorBody.code === 'unauthorized' && token) {
       this.options.onUnauthorized(token);
     }
-    throw new ApiError(errorBody.code, errorBody.message, response.data);
+    return new ApiError(errorBody.code, errorBody.message, body);
   }
 }

@@ -5,6 +5,7 @@ import { loadLanguage } from '../i18n/language';
 import { eraseStudioDraft } from '../store/studio-draft';
 import { watchConnectivity } from './connectivity';
 import type { Services } from './services';
+import { watchTripFiles } from './trip-files';
 import { watchPurchases } from './watch-purchases';
 
 async function loadStoredState({ platform, session, storage, tripStore }: Services): Promise<void> {
@@ -17,6 +18,7 @@ async function loadStoredState({ platform, session, storage, tripStore }: Servic
 }
 
 async function eraseAccountData({
+  platform,
   queryClient,
   responseCache,
   storage,
@@ -29,6 +31,7 @@ async function eraseAccountData({
   }
   queryClient.clear();
   await responseCache.clear();
+  await platform.files.removeFiles('');
   await eraseStudioDraft(storage);
 }
 
@@ -48,6 +51,7 @@ export function startServices(services: Services): () => void {
     () => void tripSync.stop(),
     watchConnectivity(platform.settings.apiUrl),
     watchPurchases(services),
+    watchTripFiles(services),
     onlineManager.subscribe(syncWhenTrue),
     focusManager.subscribe(syncWhenTrue),
     session.state.subscribe(({ credentials }, previousState) => {

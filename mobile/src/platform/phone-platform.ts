@@ -1,4 +1,5 @@
 import PhoneMap from './native-map/PhoneMap';
+import { phoneFiles } from './phone-files';
 import { phoneLocation } from './phone-location';
 import { phoneSecureStorage } from './phone-secure-storage';
 import { isNativeMapAvailable, readPhoneSettings } from './phone-settings';
@@ -13,6 +14,7 @@ export function createPhonePlatform(): Platform {
     secureStorage: phoneSecureStorage,
     location: phoneLocation,
     sharing: phoneSharing,
+    files: phoneFiles,
     billing: null,
     DateTimePicker: PhoneDateTimePicker,
     Skeleton: PhoneSkeleton,

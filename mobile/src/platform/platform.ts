@@ -32,6 +32,48 @@ export interface Sharing {
   shareText(text: string): Promise<void>;
 }
 
+export interface KeptFile {
+  path: string;
+  /** The `version` that it was downloaded with. */
+  version: number;
+}
+
+export interface DownloadSource {
+  url: string;
+  headers: Record<string, string>;
+  /** A response of any other type is a failure. */
+  mediaType: string;
+}
+
+export interface DownloadTarget {
+  /** A slash-separated ASCII name. A download replaces the file kept under the same key. */
+  key: string;
+  extension: string;
+  /** The version of the data that the file is made from. */
+  version?: number;
+}
+
+/** How a file appears to the user and to other apps. */
+export interface FileDescription {
+  /** From `createFileName`. */
+  name: string;
+  mediaType: string;
+}
+
+export interface Files {
+  /** Called through `ApiClient.download`. A failure leaves the earlier file in place. */
+  downloadFile(
+    source: DownloadSource,
+    target: DownloadTarget,
+  ): Promise<{ file: KeptFile } | { errorBody: string }>;
+  findFile(key: string): Promise<KeptFile | null>;
+  shareFile(file: KeptFile, description: FileDescription): Promise<void>;
+  /** Copies `file` to the user's own files. Resolves to false when the user declines. */
+  saveFile(file: KeptFile, description: FileDescription): Promise<boolean>;
+  /** `keyPrefix` is a key, its leading segments, or empty for every file. */
+  removeFiles(keyPrefix: string): Promise<void>;
+}
+
 export interface StorePurchase {
   kind: PackKind;
   /** Names the store for the server: `ios` or `android`. */
@@ -70,6 +112,7 @@ export interface Platform {
   secureStorage: SecureStorage;
   location: LocationService;
   sharing: Sharing;
+  files: Files;
   /** Null in a build that has no store adapter. */
   billing: Billing | null;
   /** Opens when mounted. */
