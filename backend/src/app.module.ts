@@ -13,6 +13,7 @@ import { PassesModule } from './passes/passes.module';
 import { PlansModule } from './plans/plans.module';
 import { RatesModule } from './rates/rates.module';
 import { SchedulingModule } from './scheduling/scheduling.module';
+import { SharePagesModule } from './share-pages/share-pages.module';
 import { SharingModule } from './sharing/sharing.module';
 import { StudioModule } from './studio/studio.module';
 import { TicketsModule } from './tickets/tickets.module';
@@ -38,6 +39,7 @@ import { EntitlementsModule } from './entitlements/entitlements.module';
     RatesModule,
     RequestsModule,
     SchedulingModule,
+    SharePagesModule,
     SharingModule,
     StudioModule,
     TicketsModule,

@@ -10,6 +10,17 @@ const settingsSchema = z.object({
     .url({ protocol: /^https?$/ })
     .transform(url => url.replace(/\/+$/, ''))
     .optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be 10 capitals or digits')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform(text => text.toUpperCase().split(/\s*,\s*/))
+    .pipe(
+      z.array(z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be SHA-256 as AB:CD:…')),
+    )
+    .optional(),
 
   RATES_FILE: z.string().optional(),
   FREE_DAILY_CAP: z.coerce.number().int().min(0).max(1_000_000_000).default(500),

@@ -60,11 +60,8 @@ export class TripEditsService {
     }
 
     const context = this.trips.createEditContext();
-    const { trip: content, rejections } = applyEdits(
-      record.content,
-      edits.map(edit => this.fillPlaceFields(edit)),
-      context,
-    );
+    const filledEdits = edits.map(edit => this.fillPlaceFields(edit));
+    const { trip: content, rejections } = applyEdits(record.content, filledEdits, context);
     const outcomes = edits.map(({ id }) => ({
       editId: id,
       rejection: rejections.find(rejection => rejection.editId === id) ?? null,
@@ -84,10 +81,12 @@ export class TripEditsService {
     const trip = presentTrip(savedRecord);
     await this.events.publish({ type: 'edited', trip, previousContent: record.content });
     const hasNewAdvice = caller.packKind && !isDeepStrictEqual(adviceDates, record.adviceDates);
+    // A client that replayed a skipped or filled edit as it sent it would diverge.
+    const isReplayable = batch.edits.every((edit, index) => edit === filledEdits[index]);
     return {
       version,
       rejected: [...rejected, ...rejections],
-      trip: hasNewAdvice ? presentTrip(savedRecord, caller) : undefined,
+      trip: hasNewAdvice || !isReplayable ? presentTrip(savedRecord, caller) : undefined,
     };
   }
 

@@ -1,24 +1,30 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, shadows, sizes, spacing } from '../theme/tokens';
+import Icon, { type IconName } from './Icon';
+import Row from './Row';
 import Text from './Text';
 
 interface TitlePillProps {
   title: string;
   subtitle?: string;
+  subtitleIcon?: IconName;
 }
 
 /** The title in a map screen's floating header. */
-export default function TitlePill({ title, subtitle }: TitlePillProps) {
+export default function TitlePill({ title, subtitle, subtitleIcon }: TitlePillProps) {
   return (
     <View style={styles.pill}>
       <Text variant="strong" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {title}
       </Text>
       {subtitle ? (
-        <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {subtitle}
-        </Text>
+        <Row gap="xs">
+          {subtitleIcon && <Icon name={subtitleIcon} size={14} color="secondary" />}
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} grows>
+            {subtitle}
+          </Text>
+        </Row>
       ) : null}
     </View>
   );

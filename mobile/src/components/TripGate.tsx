@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '../navigation/routes';
+import SyncNotices from '../screens/sync/SyncNotices';
 import { useTrip } from '../store/trip-hooks';
 import EmptyState from './EmptyState';
 import Screen from './Screen';
@@ -22,6 +23,7 @@ export default function TripGate({ tripId, children }: TripGateProps) {
   }
   return (
     <Screen>
+      <SyncNotices tripId={tripId} />
       <EmptyState
         icon="map-outline"
         title={t('tripGone')}

@@ -7,6 +7,7 @@ import { ResponseCache } from '../api/response-cache';
 import type { Platform } from '../platform/platform';
 import type { KeyValueStorage } from '../store/key-value-storage';
 import { Session } from '../store/session';
+import { SyncSocket } from '../store/sync-socket';
 import { TripStorage } from '../store/trip-storage';
 import { TripStore } from '../store/trip-store';
 import { TripSync } from '../store/trip-sync';
@@ -26,13 +27,19 @@ export function createServices(platform: Platform) {
     },
   });
   const tripStore = new TripStore(new TripStorage(storage), createEditContext);
+  const tripSync = new TripSync({ api, store: tripStore, createEditContext });
   return {
     platform,
     storage,
     session,
     api,
     tripStore,
-    tripSync: new TripSync({ api, store: tripStore, createEditContext }),
+    tripSync,
+    syncSocket: new SyncSocket({
+      apiUrl: platform.settings.apiUrl,
+      getToken: () => session.getToken(),
+      sync: tripSync,
+    }),
     queryClient: createQueryClient(),
     responseCache: new ResponseCache(storage),
   };

@@ -2,10 +2,12 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { loadLanguage } from '../i18n/language';
+import { watchInviteLinks } from '../screens/join/use-invite-links';
 import { eraseStudioDraft } from '../store/studio-draft';
 import { watchConnectivity } from './connectivity';
 import type { Services } from './services';
 import { watchTripFiles } from './trip-files';
+import { watchLiveEdits } from './watch-live-edits';
 import { watchPurchases } from './watch-purchases';
 
 async function loadStoredState({ platform, session, storage, tripStore }: Services): Promise<void> {
@@ -50,6 +52,8 @@ export function startServices(services: Services): () => void {
     () => appStateSubscription.remove(),
     () => void tripSync.stop(),
     watchConnectivity(platform.settings.apiUrl),
+    watchInviteLinks(),
+    watchLiveEdits(services),
     watchPurchases(services),
     watchTripFiles(services),
     onlineManager.subscribe(syncWhenTrue),

@@ -9,9 +9,11 @@ import BrowseDetailScreen from '../screens/browse/BrowseDetailScreen';
 import EditItemScreen from '../screens/days/EditItemScreen';
 import CityGuideScreen from '../screens/guide/CityGuideScreen';
 import PacksScreen from '../screens/packs/PacksScreen';
+import JoinScreen from '../screens/join/JoinScreen';
 import DayPreviewScreen from '../screens/preview/DayPreviewScreen';
 import RouteResultsScreen from '../screens/results/RouteResultsScreen';
 import EditTripDetailsScreen from '../screens/route/EditTripDetailsScreen';
+import ShareScreen from '../screens/share/ShareScreen';
 import StartScreen from '../screens/start/StartScreen';
 import EditRouteScreen from '../screens/studio/EditRouteScreen';
 import TripScreen from '../screens/trip/TripScreen';
@@ -36,6 +38,8 @@ export default function RootNavigator() {
             <Stack.Screen name="RouteResults" component={RouteResultsScreen} />
             <Stack.Screen name="Trip" component={TripScreen} />
             <Stack.Screen name="Packs" component={PacksScreen} />
+            <Stack.Screen name="Share" component={ShareScreen} />
+            <Stack.Screen name="Join" component={JoinScreen} />
             <Stack.Screen name="CityGuide" component={CityGuideScreen} />
             <Stack.Screen name="EditBooking" component={EditBookingScreen} />
             <Stack.Screen name="EditItem" component={EditItemScreen} />

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import BrowseScreen from '../screens/browse/BrowseScreen';
 import HomeScreen from '../screens/home/HomeScreen';
+import { useOpenPendingInvite } from '../screens/join/use-invite-links';
 import MeScreen from '../screens/me/MeScreen';
 import StudioScreen from '../screens/studio/StudioScreen';
 import TodayScreen from '../screens/today/TodayScreen';
@@ -12,6 +13,7 @@ import TabPill from './TabPill';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export default function TabNavigator() {
+  useOpenPendingInvite();
   return (
     <Tab.Navigator
       tabBar={props => <TabPill {...props} />}

@@ -50,6 +50,7 @@ export type RootParams = {
   EditRoute: { tripId: string };
   RouteResults: { text: string; reopenedMatch?: MatchResult };
   EditTripDetails: { tripId: string };
+  Join: { token?: string };
   Packs: { requiredKind?: PackKind } | undefined;
 };
 

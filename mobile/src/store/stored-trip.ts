@@ -16,13 +16,23 @@ export const storedTripSchema = z.object({
   queue: z.array(editSchema),
   /** Edits that the server refused, kept until their author dismisses them. */
   rejected: z.array(z.object({ edit: editSchema, reason: rejectionReasonSchema })),
+  /** By edit id, the title of what it refers to: by the time it is refused, that may be gone. */
+  targetTitles: z.record(z.string(), z.string().optional()).default({}),
   /** `deleting` waits for the server. A revocation waits for the user to dismiss its notice. */
   status: z.enum(['active', 'deleting', ...revocationSchema.options]),
 });
 export type StoredTrip = z.infer<typeof storedTripSchema>;
 
 export function createStoredTrip(snapshot: Trip): StoredTrip {
-  return { format: 1, snapshot, creation: null, queue: [], rejected: [], status: 'active' };
+  return {
+    format: 1,
+    snapshot,
+    creation: null,
+    queue: [],
+    rejected: [],
+    targetTitles: {},
+    status: 'active',
+  };
 }
 
 export function isRevoked({ status }: StoredTrip): boolean {

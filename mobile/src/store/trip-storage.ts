@@ -24,6 +24,10 @@ export class TripStorage {
   /** Resolves to false if a write failed. It is tried again with the next one. */
   writeTrip(tripId: string, stored: StoredTrip | null): Promise<boolean> {
     this.unwrittenTrips.set(tripId, stored);
+    return this.scheduleFlush();
+  }
+
+  scheduleFlush(): Promise<boolean> {
     this.lastFlush = this.lastFlush.then(() => this.flushWrites());
     return this.lastFlush;
   }

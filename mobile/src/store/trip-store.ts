@@ -1,5 +1,6 @@
-import { createEdit, editSchema, type EditDraft } from '@duru/core/edits/edit';
+import { createEdit, editSchema, type Edit, type EditDraft } from '@duru/core/edits/edit';
 import type { EditContext } from '@duru/core/edits/edit-context';
+import { findTargetTitle } from '@duru/core/edits/edit-target';
 import { applyEdits } from '@duru/core/edits/reducer';
 import type { Rejection } from '@duru/core/edits/rejection';
 import { createTripContent, newTripSchema, type NewTrip } from '@duru/core/trip/new-trip';
@@ -19,6 +20,17 @@ export interface TripEntry {
 export interface TripsState {
   entries: Record<string, TripEntry>;
   hasStorageError: boolean;
+}
+
+function enqueueEdits({ stored, trip }: TripEntry, edits: Edit[]): StoredTrip {
+  const targetTitles: StoredTrip['targetTitles'] = {};
+  for (const { id } of [...stored.queue, ...stored.rejected.map(({ edit }) => edit)]) {
+    targetTitles[id] = stored.targetTitles[id];
+  }
+  for (const edit of edits) {
+    targetTitles[edit.id] = findTargetTitle(trip, edit);
+  }
+  return { ...stored, queue: [...stored.queue, ...edits], targetTitles };
 }
 
 /** The phone's copy of its trips. It never waits for the network; `TripSync` does that. */
@@ -99,7 +111,7 @@ export class TripStore {
     if (rejections[0]) {
       return rejections[0];
     }
-    this.putEntry({ trip, stored: { ...entry.stored, queue: [...entry.stored.queue, ...edits] } });
+    this.putEntry({ trip, stored: enqueueEdits(entry, edits) });
     return null;
   }
 
@@ -118,7 +130,11 @@ export class TripStore {
   removeTrip(tripId: string): void {
     const { [tripId]: _removedEntry, ...entries } = this.state.getState().entries;
     this.state.setState({ entries });
-    this.persistTrip(tripId, null);
+    this.trackWrite(this.storage.writeTrip(tripId, null));
+  }
+
+  retryWrites(): void {
+    this.trackWrite(this.storage.scheduleFlush());
   }
 
   private createEntry(stored: StoredTrip): TripEntry {
@@ -134,11 +150,11 @@ export class TripStore {
     // Unchanged parts keep their identity, so that a sync does not render screens again.
     const trip = replaceEqualDeep(entries[tripId]?.trip, entry.trip);
     this.state.setState({ entries: { ...entries, [tripId]: { ...entry, trip } } });
-    this.persistTrip(tripId, entry.stored);
+    this.trackWrite(this.storage.writeTrip(tripId, entry.stored));
   }
 
-  private persistTrip(tripId: string, stored: StoredTrip | null): void {
-    void this.storage.writeTrip(tripId, stored).then(hasSucceeded => {
+  private trackWrite(write: Promise<boolean>): void {
+    void write.then(hasSucceeded => {
       if (this.state.getState().hasStorageError === hasSucceeded) {
         this.state.setState({ hasStorageError: !hasSucceeded });
       }

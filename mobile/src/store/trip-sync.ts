@@ -1,10 +1,9 @@
+import { removeMember } from '@duru/core/api/sharing';
 import { listTrips, restoreTrip } from '@duru/core/api/trips';
 
+import { RetryTimer } from './retry-timer';
 import { hasUnsentChanges, isRevoked } from './stored-trip';
 import { runSyncStep, type SyncContext } from './sync-steps';
-
-const MIN_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
 
 /** Decides when each trip syncs. Requests about one trip never overlap. */
 export class TripSync {
@@ -12,8 +11,7 @@ export class TripSync {
   /** The last task queued for each trip that has any. */
   private readonly taskChains = new Map<string, Promise<void>>();
   private readonly waitingPushTripIds = new Set<string>();
-  private retryTimer: ReturnType<typeof setTimeout> | null = null;
-  private retryDelayMs = MIN_RETRY_DELAY_MS;
+  private readonly retryTimer = new RetryTimer(() => this.syncInBackground());
   private unsubscribe: (() => void) | null = null;
 
   constructor(context: SyncContext) {
@@ -36,7 +34,7 @@ export class TripSync {
   async stop(): Promise<void> {
     this.unsubscribe?.();
     this.unsubscribe = null;
-    this.cancelRetry();
+    this.retryTimer.cancel();
     await Promise.allSettled(this.taskChains.values());
   }
 
@@ -72,13 +70,24 @@ export class TripSync {
     if (!this.unsubscribe) {
       return;
     }
-    this.cancelRetry();
+    this.retryTimer.cancel();
     this.syncAllTrips().then(
-      () => {
-        this.retryDelayMs = MIN_RETRY_DELAY_MS;
-      },
+      () => this.retryTimer.resetDelay(),
       () => this.scheduleRetry(),
     );
+  }
+
+  syncTripInBackground(tripId: string, minVersion: number): void {
+    this.syncTrip(tripId, minVersion).catch(() => this.scheduleRetry());
+  }
+
+  /** Sends the member's unsent edits, and then gives up the membership and the phone's copy. */
+  leaveTrip(tripId: string, accountId: string): Promise<void> {
+    return this.enqueueTask(tripId, async () => {
+      await this.drainChanges(tripId);
+      await this.context.api.call(removeMember, { params: { id: tripId, accountId } });
+      this.context.store.removeTrip(tripId);
+    });
   }
 
   /** Undoes a deletion: locally if the server has not heard of it yet, or else on the server. */
@@ -126,18 +135,8 @@ export class TripSync {
   }
 
   private scheduleRetry(): void {
-    if (this.retryTimer || !this.unsubscribe) {
-      return;
-    }
-    const jitteredDelayMs = this.retryDelayMs * (0.5 + Math.random());
-    this.retryTimer = setTimeout(() => this.syncInBackground(), jitteredDelayMs);
-    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-  }
-
-  private cancelRetry(): void {
-    if (this.retryTimer) {
-      clearTimeout(this.retryTimer);
-      this.retryTimer = null;
+    if (this.unsubscribe) {
+      this.retryTimer.schedule();
     }
   }
 }

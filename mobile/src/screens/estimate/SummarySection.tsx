@@ -8,6 +8,7 @@ import ActionRow from '../../components/ActionRow';
 import Column from '../../components/Column';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
+import ShareLinkButton from '../share/ShareLinkButton';
 import Breakdown from './Breakdown';
 import CheaperWaysRow from './CheaperWaysRow';
 import OutOfDateNotice from './OutOfDateNotice';
@@ -47,6 +48,7 @@ export default function SummarySection({ trip, estimate, onRequestNew }: Summary
           onPress={onRequestNew}
         />
         {!estimate.partial && <CheaperWaysRow trip={trip} estimate={estimate} />}
+        <ShareLinkButton trip={trip} target={{ kind: 'view', estimateId: estimate.id }} />
       </Column>
     </Column>
   );

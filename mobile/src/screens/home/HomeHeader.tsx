@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import Button from '../../components/Button';
 import Column from '../../components/Column';
+import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useAppNavigation } from '../../navigation/routes';
 import { colors, radii, spacing } from '../../theme/tokens';
 import LastResultsRow from '../results/LastResultsRow';
+import SyncNotices from '../sync/SyncNotices';
 import EntryTile from './EntryTile';
 import HeroMap from './HeroMap';
 import RequestComposer from './RequestComposer';
 
 export default function HomeHeader() {
-  const { t } = useTranslation(['home', 'start']);
+  const { t } = useTranslation(['home', 'start', 'share']);
   const navigation = useAppNavigation();
   return (
     <View style={styles.shell}>
@@ -40,9 +43,19 @@ export default function HomeHeader() {
           />
         </View>
         <LastResultsRow />
-        <Text variant="subtitle" role="heading">
-          {t('myTrips')}
-        </Text>
+        <SyncNotices />
+        <Row wraps style={styles.tripsHeading}>
+          <Text variant="subtitle" role="heading">
+            {t('myTrips')}
+          </Text>
+          <Button
+            isCompact
+            variant="plain"
+            icon="enter-outline"
+            label={t('share:join.title')}
+            onPress={() => navigation.navigate('Join', {})}
+          />
+        </Row>
       </Column>
     </View>
   );
@@ -66,5 +79,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  tripsHeading: { justifyContent: 'space-between', marginRight: -spacing.md },
   entries: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import BackButton from '../../components/BackButton';
 import IconButton from '../../components/IconButton';
 import TitlePill from '../../components/TitlePill';
+import { useWaitingLabel } from '../sync/use-waiting-label';
 import TripToolsSheet from './TripToolsSheet';
 import { useTripDatesLabel } from './use-trip-dates-label';
 
@@ -15,12 +16,17 @@ interface TripHeaderProps {
 export default function TripHeader({ trip }: TripHeaderProps) {
   const { t } = useTranslation('trip');
   const datesLabel = useTripDatesLabel(trip);
+  const waitingLabel = useWaitingLabel(trip.id);
   const [areToolsOpen, setAreToolsOpen] = useState(false);
 
   return (
     <>
       <BackButton variant="floating" />
-      <TitlePill title={trip.title} subtitle={datesLabel} />
+      <TitlePill
+        title={trip.title}
+        subtitle={waitingLabel ?? datesLabel}
+        subtitleIcon={waitingLabel ? 'cloud-upload-outline' : undefined}
+      />
       <IconButton
         variant="floating"
         icon="grid-outline"

@@ -17,6 +17,7 @@ import BookingsPanel from '../bookings/BookingsPanel';
 import DaysPanel from '../days/DaysPanel';
 import EstimatePanel from '../estimate/EstimatePanel';
 import RoutePanel from '../route/RoutePanel';
+import SyncNotices from '../sync/SyncNotices';
 import { SetMapContentContext } from './trip-panel';
 import TripHeader from './TripHeader';
 
@@ -56,6 +57,7 @@ function TripView({ trip, route, navigation }: ScreenProps<'Trip'> & { trip: Tri
           getLabel={name => t(`panel.${name}`)}
           onChange={name => navigation.setParams({ panel: name })}
         />
+        <SyncNotices tripId={trip.id} />
       </Column>
       <SetMapContentContext value={setPanelMapContent}>
         <Panel

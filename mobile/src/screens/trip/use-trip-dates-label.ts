@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../i18n/use-locale';
 
 /** The trip's dates and length, such as `3 May – 12 May · 9 nights`. */
-export function useTripDatesLabel(trip: Trip): string {
+export function useTripDatesLabel(trip: Pick<Trip, 'startDate' | 'stops'>): string {
   const { t } = useTranslation(['trip', 'common']);
   const { formatDateRange } = useLocale();
   const endDate = getEndDate(trip);
