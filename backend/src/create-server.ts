@@ -1,13 +1,13 @@
 import 'reflect-metadata';
 
-import { LIMITS } from '@duru/core/limits';
 import { NestFactory } from '@nestjs/core';
-import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 
 import { AppModule } from './app.module';
 import { migrateDatabase } from './database/migrate';
 import { DependenciesModule, type ServerDependencies } from './dependencies.module';
 import { ApiErrorFilter } from './http/api-error.filter';
+import { createHttpAdapter } from './http/http-adapter';
 import { serveOpenApiDocument } from './http/openapi';
 import { createValidationPipe } from './http/validation.pipe';
 import { logger, nestLogger } from './logging/logger';
@@ -21,11 +21,20 @@ export async function createServer(
 
   const app = await NestFactory.create<NestFastifyApplication>(
     { module: AppModule, imports: [DependenciesModule.register(dependencies)] },
-    new FastifyAdapter({ bodyLimit: LIMITS.requestBodyBytes }),
-    { logger: nestLogger, abortOnError: false },
+    createHttpAdapter(dependencies.settings),
+    { logger: nestLogger, abortOnError: false, bodyParser: false },
   );
+  app.useSecurityHeaders();
   app.useGlobalPipes(createValidationPipe());
   app.useGlobalFilters(new ApiErrorFilter());
   serveOpenApiDocument(app);
   return app;
+}
+
+/** Listens until SIGTERM or SIGINT, and returns the server's URL. */
+export async function startServer(dependencies: ServerDependencies): Promise<string> {
+  const app = await createServer(dependencies);
+  app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
+  await app.listen(dependencies.settings.PORT, dependencies.settings.HOST);
+  return app.getUrl();
 }

@@ -6,12 +6,14 @@ import { Database } from './database/database';
 import { FlightProvider } from './flights/flight-provider';
 import { LodgingProvider } from './lodgings/lodging-provider';
 import { RECEIPT_VERIFIERS, type ReceiptVerifiers } from './packs/receipt-verifier';
+import { RATE_LIMITS, type RateLimits } from './rate-limits/rate-limits';
 import { SETTINGS, type Settings } from './settings/settings';
 import { WorkerPool } from './workers/worker-pool';
 
 /** What an entry point hands to the server. */
 export interface ServerDependencies {
   settings: Settings;
+  rateLimits: RateLimits;
   catalogue: Catalogue;
   clock: Clock;
   flightProvider: FlightProvider;
@@ -25,6 +27,7 @@ export class DependenciesModule {
   static register(dependencies: ServerDependencies): DynamicModule {
     const providers = [
       { provide: SETTINGS, useValue: dependencies.settings },
+      { provide: RATE_LIMITS, useValue: dependencies.rateLimits },
       { provide: Catalogue, useValue: dependencies.catalogue },
       { provide: Clock, useValue: dependencies.clock },
       { provide: FlightProvider, useValue: dependencies.flightProvider },

@@ -1,4 +1,4 @@
-import { createServer } from './create-server';
+import { startServer } from './create-server';
 import { logger } from './logging/logger';
 import { createProductionDependencies } from './production-dependencies';
 import { runMain } from './run-main';
@@ -10,8 +10,6 @@ await runMain(async () => {
   if (!settings.PUBLIC_URL) {
     throw new Error('Invalid settings. PUBLIC_URL: must be set, since share links start with it');
   }
-  const app = await createServer(createProductionDependencies(settings));
-  app.enableShutdownHooks();
-  await app.listen(settings.PORT, settings.HOST);
-  logger.info(`listening on ${await app.getUrl()}`);
+  const url = await startServer(createProductionDependencies(settings));
+  logger.info(`listening on ${url}`);
 });

@@ -4,12 +4,14 @@ import type { ServerDependencies } from './dependencies.module';
 import { createCatalogueFlightProvider } from './flights/catalogue-flight-provider';
 import { loadFlightTimetable } from './flights/flight-timetable';
 import { createCatalogueLodgingProvider } from './lodgings/catalogue-lodging-provider';
+import { DEFAULT_RATE_LIMITS } from './rate-limits/rate-limits';
 import type { Settings } from './settings/settings';
 
 export function createProductionDependencies(settings: Settings): ServerDependencies {
   const catalogue = loadCatalogue();
   return {
     settings,
+    rateLimits: DEFAULT_RATE_LIMITS,
     catalogue,
     clock: systemClock,
     flightProvider: createCatalogueFlightProvider(loadFlightTimetable(catalogue)),

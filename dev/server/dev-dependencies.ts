@@ -1,6 +1,7 @@
 import { systemClock, type Clock } from '@duru/backend/clock';
 import type { ServerDependencies } from '@duru/backend/dependencies.module';
 import { createProductionDependencies } from '@duru/backend/production-dependencies';
+import type { RateLimits } from '@duru/backend/rate-limits/rate-limits';
 import { parseSettings } from '@duru/backend/settings/settings';
 
 import { createFakeReceiptVerifier } from './fake-receipt-verifier';
@@ -11,6 +12,17 @@ const DEV_DEFAULTS = {
   LOG_LEVEL: 'warn',
   FREE_DAILY_CAP: '1000000',
 };
+
+const DEV_REQUEST_LIMIT = 100_000_000;
+
+/** Requests are still counted, so benchmarks include that cost. */
+function raiseRateLimits(limits: RateLimits): RateLimits {
+  const entries = Object.entries(limits).map(([name, limit]) => [
+    name,
+    { ...limit, requestCount: DEV_REQUEST_LIMIT },
+  ]);
+  return Object.fromEntries(entries) as RateLimits;
+}
 
 /** The production dependencies, with stand-ins for what a developer's machine cannot reach. */
 export function createDevDependencies(
@@ -23,6 +35,7 @@ export function createDevDependencies(
   return {
     ...production,
     ...selectProviders(environment, production),
+    rateLimits: raiseRateLimits(production.rateLimits),
     clock,
     receiptVerifiers: new Map([
       ...production.receiptVerifiers,

@@ -1,4 +1,4 @@
-import { createServer } from '@duru/backend/create-server';
+import { startServer } from '@duru/backend/create-server';
 import { runMain } from '@duru/backend/run-main';
 import { loadEnvironment } from '@duru/backend/settings/environment';
 
@@ -8,12 +8,7 @@ import { createDevDependencies } from './dev-dependencies';
 await runMain(async () => {
   const environment = { ...loadEnvironment(), DATABASE_URL: getDevDatabaseUrl() };
   await ensureDatabase(environment.DATABASE_URL);
-  const dependencies = createDevDependencies(environment);
-  const app = await createServer(dependencies);
-  app.enableShutdownHooks();
-  await app.listen(dependencies.settings.PORT, dependencies.settings.HOST);
-
-  const url = await app.getUrl();
+  const url = await startServer(createDevDependencies(environment));
   if (process.send) {
     // Started by `startServerProcess`: report the address, and never outlive the parent.
     process.send(url);

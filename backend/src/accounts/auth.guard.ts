@@ -1,7 +1,7 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 
-import { IsPublic } from '../http/route.decorator';
+import { Contract } from '../http/route.decorator';
 import { AccountsService } from './accounts.service';
 import type { AuthenticatedRequest } from './caller';
 
@@ -14,7 +14,7 @@ export class AuthGuard implements CanActivate {
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
-    if (!this.reflector.get(IsPublic, context.getHandler())) {
+    if (!this.reflector.get(Contract, context.getHandler()).isPublic) {
       const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
       request.caller = await this.accounts.authenticate(request.headers.authorization);
     }

@@ -42,15 +42,11 @@ export class BrowseRepository {
     limit: number,
     beforeSequenceNumber = Number.MAX_SAFE_INTEGER,
   ): Promise<EstimateRow[]> {
-    return this.database.runTransaction(async transaction => {
-      // The planner overrates this query's cost, and would spend far longer compiling than running it.
-      await transaction.query('SET LOCAL jit = off');
-      return transaction.query<EstimateRow>(LIST_ESTIMATES_SQL, [
-        season ? [season] : seasonSchema.options,
-        tripType ? [tripType] : tripTypeSchema.options,
-        beforeSequenceNumber,
-        limit,
-      ]);
-    });
+    return this.database.query<EstimateRow>(LIST_ESTIMATES_SQL, [
+      season ? [season] : seasonSchema.options,
+      tripType ? [tripType] : tripTypeSchema.options,
+      beforeSequenceNumber,
+      limit,
+    ]);
   }
 }

@@ -2,6 +2,11 @@ import type { OnApplicationShutdown } from '@nestjs/common';
 import pg from 'pg';
 
 import { logger } from '../logging/logger';
+import {
+  createUnavailableError,
+  DatabaseUnavailableError,
+  translateDriverError,
+} from './driver-errors';
 
 /** The pool, or one transaction. A repository method that may join a transaction takes this. */
 export interface Queryable {
@@ -16,6 +21,10 @@ typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text => new Date(text).
 
 const DEADLOCK_DETECTED = '40P01';
 const MAX_TRANSACTION_ATTEMPTS = 3;
+export const CONNECTION_TIMEOUT_MS = 5000;
+/** Detects a connection whose packets are dropped without a reset. */
+const QUERY_TIMEOUT_MS = 30_000;
+const IDLE_TIMEOUT_MS = 300_000;
 
 export class Database implements Queryable, OnApplicationShutdown {
   readonly pool: pg.Pool;
@@ -24,7 +33,11 @@ export class Database implements Queryable, OnApplicationShutdown {
   constructor(databaseUrl: string) {
     this.pool = new pg.Pool({
       connectionString: databaseUrl,
-      connectionTimeoutMillis: 10_000,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      query_timeout: QUERY_TIMEOUT_MS,
+      idleTimeoutMillis: IDLE_TIMEOUT_MS,
+      // Every statement is short: compiling one would take far longer than running it.
+      options: '-c jit=off',
       types: typeParsers,
     });
     // Without these listeners, a dropped connection would terminate the process.
@@ -58,19 +71,28 @@ export class Database implements Queryable, OnApplicationShutdown {
   }
 
   private async attemptTransaction<Result>(run: (transaction: Queryable) => Promise<Result>) {
-    const client = await this.pool.connect();
+    const client = await this.pool.connect().catch((error: unknown) => {
+      throw createUnavailableError(error);
+    });
+    const transaction: Queryable = {
+      query: (sql, values) => this.executeStatement(client, sql, values),
+    };
+    let hasEnded = false;
     try {
-      await client.query('BEGIN');
-      const result = await run({
-        query: (sql, values) => this.executeStatement(client, sql, values),
-      });
-      await client.query('COMMIT');
+      await transaction.query('BEGIN');
+      const result = await run(transaction);
+      await transaction.query('COMMIT');
+      hasEnded = true;
       return result;
     } catch (error) {
-      await client.query('ROLLBACK');
+      if (!(error instanceof DatabaseUnavailableError)) {
+        await transaction.query('ROLLBACK');
+        hasEnded = true;
+      }
       throw error;
     } finally {
-      client.release();
+      // Passing true closes the connection, which rolls back a transaction that is still open.
+      client.release(!hasEnded);
     }
   }
 
@@ -81,7 +103,11 @@ export class Database implements Queryable, OnApplicationShutdown {
   ): Promise<Row[]> {
     const name = this.statementNames.get(sql) ?? `statement_${this.statementNames.size}`;
     this.statementNames.set(sql, name);
-    const { rows } = await client.query({ name, text: sql, values });
-    return rows as Row[];
+    try {
+      const { rows } = await client.query({ name, text: sql, values });
+      return rows as Row[];
+    } catch (error) {
+      throw translateDriverError(error);
+    }
   }
 }

@@ -3,7 +3,6 @@ import { getHealth } from '@duru/core/api/health';
 import { Controller } from '@nestjs/common';
 
 import { Database } from '../database/database';
-import { ApiError } from '../http/api-error';
 import { Route } from '../http/route.decorator';
 
 @Controller()
@@ -12,11 +11,7 @@ export class HealthController {
 
   @Route(getHealth)
   async getHealth(): Promise<ResponseOf<typeof getHealth>> {
-    try {
-      await this.database.query('SELECT 1');
-    } catch {
-      throw new ApiError('unavailable', 'The database is not answering');
-    }
+    await this.database.query('SELECT 1');
     return { status: 'ok' };
   }
 }

@@ -3,16 +3,17 @@ import { applyDecorators, Header, HttpCode, RequestMapping, RequestMethod } from
 import { Reflector } from '@nestjs/core';
 import { ApiOperation, ApiProduces, ApiResponse } from '@nestjs/swagger';
 
-export const IsPublic = Reflector.createDecorator<boolean>();
+/** Lets guards read a handler's contract. */
+export const Contract = Reflector.createDecorator<Endpoint>();
 
 /** Declares a handler's method, path, status, access and OpenAPI entry from its shared contract. */
 export function Route(endpoint: Endpoint): MethodDecorator {
-  const { method, path, summary, response, contentType, isPublic = false } = endpoint;
+  const { method, path, summary, response, contentType, isPublic } = endpoint;
   const status = endpoint.status ?? (response || contentType ? 200 : 204);
   return applyDecorators(
     RequestMapping({ method: RequestMethod[method], path }),
     HttpCode(status),
-    IsPublic(isPublic),
+    Contract(endpoint),
     ApiOperation({ summary, security: isPublic ? [] : [{ bearer: [] }] }),
     ApiResponse(response ? { status, standardSchema: response } : { status }),
     ...(contentType ? [Header('content-type', contentType), ApiProduces(contentType)] : []),

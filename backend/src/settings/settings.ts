@@ -1,9 +1,21 @@
 import { z } from 'zod';
 
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'must be an IP address, a CIDR range, loopback, linklocal or uniquelocal',
+);
+
 const settingsSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
+  DATABASE_URL: z
+    .string('must be set to the address of PostgreSQL')
+    .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform(list => list.split(',').map(entry => entry.trim()))
+    .pipe(z.array(proxySchema))
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 
   PUBLIC_URL: z
