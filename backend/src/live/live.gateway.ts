@@ -5,7 +5,7 @@ import {
   LIVE_PATH,
 } from '@duru/core/api/live';
 import websocketPlugin, { type WebSocket } from '@fastify/websocket';
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import type { FastifyInstance } from 'fastify';
 
@@ -32,14 +32,15 @@ function startHeartbeat(socket: WebSocket): void {
 }
 
 @Injectable()
-export class LiveGateway implements OnModuleInit {
+export class LiveGateway implements OnApplicationBootstrap {
   constructor(
     private readonly adapterHost: HttpAdapterHost,
     private readonly accounts: AccountsService,
     private readonly sockets: SocketRegistry,
   ) {}
 
-  async onModuleInit(): Promise<void> {
+  /** Awaiting a plugin finalises the routes, so it must come after Nest has set its error handler. */
+  async onApplicationBootstrap(): Promise<void> {
     const fastify = this.adapterHost.httpAdapter.getInstance<FastifyInstance>();
     await fastify.register(websocketPlugin, {
       options: { maxPayload: MAX_MESSAGE_BYTES },
