@@ -11,13 +11,17 @@ export interface CatalogueTables {
   countries: Country[];
   /** Most popular first. */
   cities: City[];
-  /** Most important first. */
+  /** Most important first. An import replaces the array, so don't keep a copy. */
   places: Place[];
   lodgings: Lodging[];
   tickets: Ticket[];
   operators: Operator[];
   connections: Connection[];
   routes: CuratedRoute[];
+}
+
+export function compareByImportance(first: Place, second: Place): number {
+  return second.importance - first.importance;
 }
 
 /** The API answers it with 404. */
@@ -27,16 +31,27 @@ export class UnknownCityError extends Error {}
 export class Catalogue {
   private readonly citiesById: Map<string, City>;
   private readonly operatorsById: Map<string, Operator>;
-  private readonly placesByCityId: Map<string, Place[]>;
+  private readonly bundledPlaces: readonly Place[];
+  private placesByCityId: Map<string, Place[]>;
   private readonly lodgingsByCityId: Map<string, Lodging[]>;
   private readonly ticketsByCityId: Map<string, Ticket[]>;
 
   constructor(readonly tables: CatalogueTables) {
     this.citiesById = new Map(tables.cities.map(city => [city.id, city]));
     this.operatorsById = new Map(tables.operators.map(operator => [operator.id, operator]));
+    this.bundledPlaces = tables.places;
     this.placesByCityId = groupBy(tables.places, place => place.cityId);
     this.lodgingsByCityId = groupBy(tables.lodgings, lodging => lodging.cityId);
     this.ticketsByCityId = groupBy(tables.tickets, ticket => ticket.cityId);
+  }
+
+  /** Replaces all imported places. One with a bundled place's id overrides that place. */
+  setImportedPlaces(importedPlaces: readonly Place[]): void {
+    const placesById = new Map(
+      [...this.bundledPlaces, ...importedPlaces].map(place => [place.id, place]),
+    );
+    this.tables.places = [...placesById.values()].sort(compareByImportance);
+    this.placesByCityId = groupBy(this.tables.places, place => place.cityId);
   }
 
   findCountry(code: string): Country | undefined {

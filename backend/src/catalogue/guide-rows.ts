@@ -1,5 +1,6 @@
 import { OPENING_HOURS_PATTERN } from '@duru/core/catalogue/opening-hours';
 import {
+  getCityIdOfPlace,
   getPlaceCategory,
   placeIdSchema,
   placeKindSchema,
@@ -25,9 +26,21 @@ import {
   yearCell,
 } from './cells';
 
+export const importanceSchema = z.int().min(1).max(5);
+export const visitMinutesSchema = z.int().min(5).max(720);
+export const hoursCell = textCell.regex(
+  OPENING_HOURS_PATTERN,
+  'must look like "Tu-Su 09:00-18:00"',
+);
+export const bookAheadCell = z.enum(['recommended', 'required']);
+
+/** Turkish sights set their prices for foreign visitors in euros. */
+export function getAdmissionCurrency(localCurrency: string): string {
+  return localCurrency === 'TRY' ? 'EUR' : localCurrency;
+}
+
 export function createPlaceRow(cityIdCell: z.ZodString, localCurrency: string): z.ZodType<Place> {
-  // Turkish sights set their prices for foreign visitors in euros.
-  const currency = localCurrency === 'TRY' ? 'EUR' : localCurrency;
+  const currency = getAdmissionCurrency(localCurrency);
   return z
     .object({
       id: placeIdSchema,
@@ -37,19 +50,18 @@ export function createPlaceRow(cityIdCell: z.ZodString, localCurrency: string): 
       nameKo: koreanCell,
       lat: latitudeCell,
       lon: longitudeCell,
-      importance: integerCell.min(1).max(5),
-      minutes: integerCell.min(5).max(720),
-      hours: createOptionalCell(
-        textCell.regex(OPENING_HOURS_PATTERN, 'must look like "Tu-Su 09:00-18:00"'),
-      ),
+      importance: integerCell.pipe(importanceSchema),
+      minutes: integerCell.pipe(visitMinutesSchema),
+      hours: createOptionalCell(hoursCell),
       openMonths: createOptionalCell(monthRangeCell),
       admission: createOptionalCell(numberCell.transform(amount => ({ amount, currency }))),
       priceYear: createOptionalCell(yearCell),
-      bookAhead: createOptionalCell(z.enum(['recommended', 'required'])),
+      bookAhead: createOptionalCell(bookAheadCell),
       note: createOptionalCell(textCell),
       noteKo: createOptionalCell(koreanCell),
       source: textCell,
     })
+    .refine(place => getCityIdOfPlace(place.id) === place.cityId, 'id must start with city_id')
     .transform(({ minutes, ...place }) => ({
       ...place,
       category: getPlaceCategory(place.kind),

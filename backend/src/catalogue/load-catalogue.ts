@@ -6,14 +6,22 @@ import { groupBy } from '@duru/core/collections';
 import { getFormatter } from '@duru/core/format/formatter';
 
 import { resolveBackendPath } from '../paths';
-import { Catalogue } from './catalogue';
+import { Catalogue, compareByImportance } from './catalogue';
 import { createReferenceCell } from './cells';
 import { countryRow, createCityRow } from './geography-rows';
 import { createLodgingRow, createPlaceRow, createTicketRow } from './guide-rows';
-import { readTable, readTables } from './read-table';
-import { createConnectionRow, createCuratedRouteRow, operatorRow } from './travel-rows';
+import { createUniqueKeyCheck, readTable, readTables } from './read-table';
+import {
+  createConnectionRow,
+  createCuratedRouteRow,
+  getConnectionKey,
+  operatorRow,
+} from './travel-rows';
 
 const PASS_INFO_TICKET_COUNT = 3;
+
+const getId = (row: { id: string }) => row.id;
+const getNameInCity = (row: { cityId: string; name: string }) => `${row.name} in ${row.cityId}`;
 
 function summarizeTickets(tickets: Ticket[]): string {
   const { formatMoney } = getFormatter('en');
@@ -27,7 +35,10 @@ function summarizeTickets(tickets: Ticket[]): string {
 export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catalogue {
   const resolvePath = (name: string) => path.join(dataDirectory, name);
 
-  const countries = readTable(resolvePath('countries.csv'), countryRow);
+  const countries = readTable(
+    resolvePath('countries.csv'),
+    countryRow.superRefine(createUniqueKeyCheck(country => country.code)),
+  );
   const getCountry = (code: string) => {
     const country = countries.find(candidate => candidate.code === code);
     if (!country) {
@@ -35,8 +46,12 @@ export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catal
     }
     return country;
   };
-  const cityRows = readTables(resolvePath('cities'), code => createCityRow(getCountry(code)));
-  const operators = readTables(resolvePath('operators'), () => operatorRow);
+  const cityRows = readTables(
+    resolvePath('cities'),
+    (code: string) => createCityRow(getCountry(code)),
+    getId,
+  );
+  const operators = readTables(resolvePath('operators'), () => operatorRow, getId);
   const cityIdCell = createReferenceCell(
     'city',
     cityRows.map(city => city.id),
@@ -46,11 +61,15 @@ export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catal
     operators.map(operator => operator.id),
   );
 
-  const places = readTables(resolvePath('places'), code =>
-    createPlaceRow(cityIdCell, getCountry(code).currency),
+  const places = readTables(
+    resolvePath('places'),
+    (code: string) => createPlaceRow(cityIdCell, getCountry(code).currency),
+    getId,
   );
-  const tickets = readTables(resolvePath('tickets'), code =>
-    createTicketRow(cityIdCell, getCountry(code).currency),
+  const tickets = readTables(
+    resolvePath('tickets'),
+    (code: string) => createTicketRow(cityIdCell, getCountry(code).currency),
+    getNameInCity,
   );
 
   const guideCityIds = new Set(places.map(place => place.cityId));
@@ -66,13 +85,23 @@ export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catal
   return new Catalogue({
     countries,
     cities: cities.sort((first, second) => second.popularity - first.popularity),
-    places: places.sort((first, second) => second.importance - first.importance),
+    places: places.sort(compareByImportance),
     tickets,
     operators,
-    lodgings: readTables(resolvePath('lodgings'), () => createLodgingRow(cityIdCell)),
-    connections: readTables(resolvePath('connections'), () =>
-      createConnectionRow(cityIdCell, operatorIdCell),
+    lodgings: readTables(
+      resolvePath('lodgings'),
+      () => createLodgingRow(cityIdCell),
+      getNameInCity,
     ),
-    routes: readTables(resolvePath('routes'), () => createCuratedRouteRow(cityIdCell)),
+    connections: readTables(
+      resolvePath('connections'),
+      () => createConnectionRow(cityIdCell, operatorIdCell),
+      getConnectionKey,
+    ),
+    routes: readTables(
+      resolvePath('routes'),
+      () => createCuratedRouteRow(cityIdCell),
+      route => route.title,
+    ),
   });
 }

@@ -25,8 +25,8 @@ export function readTable<Row>(filePath: string, rowSchema: z.ZodType<Row>): Row
     const result = rowSchema.safeParse(Object.fromEntries(cells));
     if (!result.success) {
       const causes = result.error.issues.map(issue => {
-        const key = String(issue.path[0] ?? 'row');
-        return `${header[keys.indexOf(key)] ?? key}: ${issue.message}`;
+        const key = issue.path[0]?.toString();
+        return key ? `${header[keys.indexOf(key)] ?? key}: ${issue.message}` : issue.message;
       });
       throw new Error(`${filePath}, row ${recordIndex + 2}: ${causes.join('; ')}`);
     }
@@ -34,15 +34,35 @@ export function readTable<Row>(filePath: string, rowSchema: z.ZodType<Row>): Row
   });
 }
 
-/** Reads every CSV file in `directory`. `createRowSchema` gets the file's name without `.csv`. */
+/** A refinement that rejects a row whose key it has already seen. */
+export function createUniqueKeyCheck<Row>(getKey: (row: Row) => string) {
+  const seenKeys = new Set<string>();
+  return (row: Row, context: z.RefinementCtx) => {
+    const key = getKey(row);
+    if (seenKeys.has(key)) {
+      context.addIssue(`duplicate of ${key}`);
+    }
+    seenKeys.add(key);
+  };
+}
+
+/**
+ * Reads every CSV file in `directory`. `createRowSchema` gets the file's name without `.csv`.
+ * No two rows may have the same `getKey`.
+ */
 export function readTables<Row>(
   directory: string,
   createRowSchema: (baseName: string) => z.ZodType<Row>,
+  getKey: (row: NoInfer<Row>) => string,
 ): Row[] {
+  const checkUniqueKey = createUniqueKeyCheck(getKey);
   return readdirSync(directory)
     .filter(fileName => fileName.endsWith('.csv'))
     .sort()
     .flatMap(fileName =>
-      readTable(path.join(directory, fileName), createRowSchema(path.basename(fileName, '.csv'))),
+      readTable(
+        path.join(directory, fileName),
+        createRowSchema(path.basename(fileName, '.csv')).superRefine(checkUniqueKey),
+      ),
     );
 }

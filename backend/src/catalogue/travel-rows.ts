@@ -49,6 +49,11 @@ export function createConnectionRow(cityIdCell: z.ZodString, operatorIdCell: z.Z
 /** A direct service. It runs in both directions. */
 export type Connection = z.infer<ReturnType<typeof createConnectionRow>>;
 
+/** The same for both directions of a service. */
+export function getConnectionKey({ from, to, mode, operator, overnight }: Connection): string {
+  return `${[from, to].sort().join('/')} by ${operator} ${overnight ? 'night ' : ''}${mode}`;
+}
+
 function parseStops(text: string) {
   return text.split('>').map(stop => {
     const [cityId = '', nights] = stop.split(':');

@@ -8,8 +8,14 @@ import { loadEnvironment } from '../settings/environment';
 import { parseSettings } from '../settings/settings';
 import { gtfsImporter } from '../transit/gtfs/gtfs-importer';
 import type { ImportContext, Importer } from './importer';
+import { placesImporter } from './places-importer';
+import { plansImporter } from './plans-importer';
 
-const IMPORTERS = new Map<string, Importer>([['gtfs', gtfsImporter]]);
+const IMPORTERS = new Map<string, Importer>([
+  ['gtfs', gtfsImporter],
+  ['places', placesImporter],
+  ['plans', plansImporter],
+]);
 
 function formatUsage(): string {
   const commands = [...IMPORTERS].map(

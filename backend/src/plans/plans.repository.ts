@@ -63,8 +63,7 @@ export class PlansRepository {
 
   /**
    * Returns how many plans were new or changed. Of plans with the same key, the last is kept.
-   * An import passes a null `accountId`, and commits about 1,000 plans at a time: until it commits,
-   * it blocks the saving of travellers' plans.
+   * An import passes a null `accountId`. Until it commits, it blocks the saving of travellers' plans.
    */
   async upsertPlans(
     transaction: Queryable,
