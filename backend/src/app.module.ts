@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 
 import { AccountsModule } from './accounts/accounts.module';
+import { AssistantModule } from './assistant/assistant.module';
 import { BrowseModule } from './browse/browse.module';
 import { CatalogueModule } from './catalogue/catalogue.module';
 import { EstimatesModule } from './estimates/estimates.module';
@@ -25,6 +26,7 @@ import { EntitlementsModule } from './entitlements/entitlements.module';
 @Module({
   imports: [
     AccountsModule,
+    AssistantModule,
     BrowseModule,
     CatalogueModule,
     DayTripsModule,

@@ -22,7 +22,10 @@ export class RequestsService {
   async parseRequest(text: string): Promise<Conditions> {
     const { rates } = await this.rates.getRates();
     const today = getDateInZone(this.clock.getNow(), KOREA_TIME_ZONE);
-    this.gazetteer ??= new Gazetteer(this.catalogue.tables);
-    return parseRequestText(text, { gazetteer: this.gazetteer, today, rates });
+    return parseRequestText(text, { gazetteer: this.getGazetteer(), today, rates });
+  }
+
+  getGazetteer(): Gazetteer {
+    return (this.gazetteer ??= new Gazetteer(this.catalogue.tables));
   }
 }

@@ -1,4 +1,5 @@
 export { default as ages } from './messages/ages';
+export { default as assistant } from './messages/assistant';
 export { default as bookings } from './messages/bookings';
 export { default as browse } from './messages/browse';
 export { default as common } from './messages/common';

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '../lib/services';
+import AssistantScreen from '../screens/assistant/AssistantScreen';
 import EditBookingScreen from '../screens/bookings/EditBookingScreen';
 import BrowseDetailScreen from '../screens/browse/BrowseDetailScreen';
 import EditItemScreen from '../screens/days/EditItemScreen';
@@ -40,6 +41,7 @@ export default function RootNavigator() {
             <Stack.Screen name="Packs" component={PacksScreen} />
             <Stack.Screen name="Share" component={ShareScreen} />
             <Stack.Screen name="Join" component={JoinScreen} />
+            <Stack.Screen name="Assistant" component={AssistantScreen} />
             <Stack.Screen name="CityGuide" component={CityGuideScreen} />
             <Stack.Screen name="EditBooking" component={EditBookingScreen} />
             <Stack.Screen name="EditItem" component={EditItemScreen} />

@@ -86,7 +86,7 @@ function findNextDate(month: number | string, day: string, minDate: string): str
 function findEndDate(range: RegExpExecArray, startDate: string): string | null {
   const [year, month, day, loneDay] = range.slice(4);
   if (month && day) {
-    return year ? createDate(year, month, day) : findNextDate(month, day, startDate);
+    return resolveDate(year, month, day, startDate);
   }
   if (!loneDay) {
     return null;
@@ -96,19 +96,37 @@ function findEndDate(range: RegExpExecArray, startDate: string): string | null {
   return findNextDate(isInNextMonth ? (startMonth % 12) + 1 : startMonth, loneDay, startDate);
 }
 
+function rewriteAllDates(text: string): string {
+  return DATE_FORMS.reduce((result, form) => rewriteDates(result, form), text);
+}
+
+function resolveDate(year: string | undefined, month: string, day: string, minDate: string) {
+  return year ? createDate(year, month, day) : findNextDate(month, day, minDate);
+}
+
+/** Replaces each date in `text`. `getReplacement` receives null for a day that does not exist. */
+export function replaceCalendarDates(
+  text: string,
+  minDate: string,
+  getReplacement: (date: string | null) => string,
+): string {
+  return rewriteAllDates(text).replace(
+    toGlobal(DATE_TOKEN),
+    (_, year: string, month: string, day: string) =>
+      getReplacement(resolveDate(year, month, day, minDate)),
+  );
+}
+
 /** Reads a date or a range of dates. A date without a year is the first from `minDate` on. */
 export function extractCalendarDates(scanner: Scanner, minDate: string) {
-  const text = DATE_FORMS.reduce(
-    (result, form) => rewriteDates(result, form),
-    separateLengthFromMonth(scanner.text),
-  );
+  const text = rewriteAllDates(separateLengthFromMonth(scanner.text));
   scanner.text = rewriteDates(text, DAY_BEFORE_TOKEN, '~');
   const [match] = [...scanner.takeAll(DATE_RANGE), ...scanner.takeAll(DATE_TOKEN)];
   if (!match) {
     return null;
   }
   const [, year, month = '', day = ''] = match;
-  const startDate = year ? createDate(year, month, day) : findNextDate(month, day, minDate);
+  const startDate = resolveDate(year, month, day, minDate);
   if (!startDate) {
     return null;
   }

@@ -25,7 +25,7 @@ const MIN_DISTINCTIVE_SYLLABLES = 3;
 const MIN_JOINED_LENGTH = { latin: 4, hangul: 2 };
 
 /** The spans from `start` that could be a name, longest first. */
-function listSpans(text: string, start: number): Span[] {
+export function listSpans(text: string, start: number): Span[] {
   const spans: Span[] = [];
   let key = '';
   let wordCount = 1;

@@ -35,13 +35,17 @@ export function countTypos(word: string, expected: string): number {
   return Math.min(distance(word, expected), distance(swapped, expected) + 1);
 }
 
-export function correctKeywords(text: string): string {
+export function correctKeywords(
+  text: string,
+  keywords = KEYWORDS,
+  lookalikes = KEYWORD_LOOKALIKES,
+): string {
   return text.replace(/[a-z]{5,}/g, word => {
-    if (KEYWORDS.includes(word) || KEYWORD_LOOKALIKES.has(word)) {
+    if (keywords.includes(word) || lookalikes.has(word)) {
       return word;
     }
     return (
-      KEYWORDS.find(keyword => keyword[0] === word[0] && countTypos(word, keyword) === 1) ?? word
+      keywords.find(keyword => keyword[0] === word[0] && countTypos(word, keyword) === 1) ?? word
     );
   });
 }

@@ -1,0 +1,84 @@
+import { listAdjacentPairs } from '@duru/core/collections';
+import { addDays } from '@duru/core/time/dates';
+import { BOOKING_PERIODS } from '@duru/core/trip/booking-advice';
+import { getArrivalDays } from '@duru/core/trip/days';
+
+import { findItemPlace } from '../../scheduling/items/item-roles';
+import type { Action } from '../parser/action';
+import type { Subject } from '../subjects/subject';
+import { findTripJourney } from './journeys';
+import { findDayDate } from './opening-checks';
+import type { Outcome, Turn } from './turn';
+
+export async function answerPass({ trip, tools, messages, format }: Turn): Promise<Outcome> {
+  const { recommended, eurail, ticketsKrw } = await tools.passes.getAdvice(trip);
+  const passNames = recommended?.passes.map(messages.passName).join(' + ');
+  return {
+    lines: [
+      recommended && passNames
+        ? messages.passSaves(passNames, format.formatKrw(recommended.netSavingKrw))
+        : messages.noPassPays,
+      ticketsKrw > 0 && messages.ticketsTotal(format.formatKrw(ticketsKrw)),
+      eurail &&
+        eurail.netSavingKrw < 0 &&
+        messages.eurailLoses(format.formatKrw(-eurail.netSavingKrw)),
+      messages.seePasses,
+    ],
+  };
+}
+
+/** The date `daysAhead` before `day`, or only the count for a trip without dates. */
+function describeBookingDate(
+  turn: Turn,
+  day: number | undefined,
+  daysAhead: number,
+  edge: 'from' | 'by',
+): string {
+  const { messages, format } = turn;
+  const travelDate = findDayDate(turn.trip, day);
+  if (!travelDate) {
+    return messages.bookingEdges[edge](messages.daysAhead(daysAhead));
+  }
+  const date = addDays(travelDate, -daysAhead);
+  return date <= turn.today
+    ? messages.bookNow
+    : messages.bookingEdges[edge](format.formatDate(date));
+}
+
+/** One line for each ride between stops whose operator has a booking window. */
+function listRideLines(turn: Turn): string[] {
+  const { trip, tools, messages, getCityName } = turn;
+  const arrivalDays = getArrivalDays(trip.stops);
+  return listAdjacentPairs(trip.stops).flatMap(([origin, destination]) => {
+    const connections = findTripJourney(turn, origin.cityId, destination.cityId)?.connections ?? [];
+    return connections.flatMap(({ mode, from, to, operator }) => {
+      const windowDays = tools.catalogue.findOperator(operator)?.bookingWindowDays;
+      return windowDays
+        ? `• ${messages.modes[mode]} ${getCityName(from)} → ${getCityName(to)}: ${describeBookingDate(turn, arrivalDays.get(destination.id), windowDays, 'from')}`
+        : [];
+    });
+  });
+}
+
+export function answerBooking(turn: Turn, _action: Action, subjects: Subject[]): Outcome {
+  const { trip, tools, messages, getName } = turn;
+  const places = subjects.flatMap(({ place }) => place ?? []);
+  if (places.length > 0) {
+    return {
+      lines: places.map(place => messages.bookAhead[place.bookAhead ?? 'optional'](getName(place))),
+    };
+  }
+  const requiredNames = trip.schedule
+    .flatMap(item => findItemPlace(tools.catalogue, item) ?? [])
+    .filter(({ bookAhead }) => bookAhead === 'required')
+    .map(getName);
+  return {
+    lines: [
+      messages.whenToBook,
+      `• ${messages.costParts.flights}: ${describeBookingDate(turn, 1, BOOKING_PERIODS.flight.firstDaysAhead, 'from')}`,
+      `• ${messages.costParts.lodging}: ${describeBookingDate(turn, 1, BOOKING_PERIODS.lodging.lastDaysAhead, 'by')}`,
+      ...listRideLines(turn),
+      requiredNames.length > 0 && messages.bookAhead.required(requiredNames.join(', ')),
+    ],
+  };
+}
