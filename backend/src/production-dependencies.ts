@@ -4,6 +4,7 @@ import type { ServerDependencies } from './dependencies.module';
 import { createCatalogueFlightProvider } from './flights/catalogue-flight-provider';
 import { loadFlightTimetable } from './flights/flight-timetable';
 import { createCatalogueLodgingProvider } from './lodgings/catalogue-lodging-provider';
+import { createStoreVerifiers } from './packs/store-verifiers';
 import { DEFAULT_RATE_LIMITS } from './rate-limits/rate-limits';
 import type { Settings } from './settings/settings';
 
@@ -16,6 +17,6 @@ export function createProductionDependencies(settings: Settings): ServerDependen
     clock: systemClock,
     flightProvider: createCatalogueFlightProvider(loadFlightTimetable(catalogue)),
     lodgingProvider: createCatalogueLodgingProvider(catalogue),
-    receiptVerifiers: new Map(),
+    receiptVerifiers: createStoreVerifiers(settings),
   };
 }

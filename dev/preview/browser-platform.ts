@@ -1,6 +1,7 @@
 import type { Platform } from '../../mobile/src/platform/platform';
 import { browserFiles } from './browser-files';
 import { browserLocation } from './browser-location';
+import { browserReminders } from './browser-reminders';
 import { browserSecureStorage } from './browser-secure-storage';
 import { browserSharing } from './browser-sharing';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
@@ -16,6 +17,7 @@ export function createBrowserPlatform(): Platform {
     sharing: browserSharing,
     files: browserFiles,
     billing: fakeBilling,
+    reminders: browserReminders,
     DateTimePicker: BrowserDateTimePicker,
     Skeleton: BrowserSkeleton,
     NativeMap: null,

@@ -1,5 +1,4 @@
 import type { Pack } from '@duru/core/api/packs';
-import { getElement } from '@duru/core/collections';
 import { Injectable } from '@nestjs/common';
 
 import { Database } from '../database/database';
@@ -11,12 +10,16 @@ const PACK_COLUMNS = `id, account_id AS "accountId", kind, purchased_at AS "purc
 export class PacksRepository {
   constructor(private readonly database: Database) {}
 
-  /** A known `paymentRef` moves its pack to `pack.accountId`, with its remaining quota. */
-  async upsertPack(pack: Pack): Promise<Pack> {
-    const rows = await this.database.query<Pack>(
+  /**
+   * A known `paymentRef` moves its pack to `pack.accountId`, with its remaining quota.
+   * Returns undefined, and changes nothing, when that pack is of another kind.
+   */
+  async upsertPack(pack: Pack): Promise<Pack | undefined> {
+    const [storedPack] = await this.database.query<Pack>(
       `INSERT INTO packs (id, account_id, kind, purchased_at, expires_at, payment_ref, estimates_left)
        VALUES ($1, $2, $3, $4, $5, $6, $7)
        ON CONFLICT (payment_ref) DO UPDATE SET account_id = excluded.account_id
+       WHERE packs.kind = excluded.kind
        RETURNING ${PACK_COLUMNS}`,
       [
         pack.id,
@@ -28,7 +31,7 @@ export class PacksRepository {
         pack.estimatesLeft,
       ],
     );
-    return getElement(rows, 0);
+    return storedPack;
   }
 
   listActivePacks(accountId: string, now: Date): Promise<Pack[]> {

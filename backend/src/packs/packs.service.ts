@@ -35,7 +35,7 @@ export class PacksService {
     }
     const { transactionId, purchasedAt } = await verifier.verifyReceipt(receipt, kind);
     const expiresAt = new Date(purchasedAt.getTime() + PACK_VALIDITY_DAYS * MILLISECONDS_PER_DAY);
-    return this.repository.upsertPack({
+    const pack = await this.repository.upsertPack({
       id: createId(),
       accountId,
       kind,
@@ -44,6 +44,10 @@ export class PacksService {
       paymentRef: `${platform}:${transactionId}`,
       estimatesLeft: PACK_ESTIMATE_QUOTAS[kind],
     });
+    if (!pack) {
+      throw new ApiError('invalid_receipt', `receipt was redeemed for a kind other than ${kind}`);
+    }
+    return pack;
   }
 
   listActivePacks(accountId: string): Promise<Pack[]> {

@@ -1,49 +1,24 @@
-import type { Pass, PassUse } from '@duru/core/api/passes';
 import { getElement, sumBy } from '@duru/core/collections';
 
-import { getNetSavingKrw, type Ride } from './ride-costs';
+import { computeDaySavingKrw, type Activation, type TravelDay } from './activations';
 
-/** A pass with a chosen period of validity. */
-export interface Activation {
-  pass: Pass;
-  firstDate: string;
-  lastDate: string;
-}
-
-/** The rides that depart on one date. */
-export type TravelDay = readonly Ride[];
-
-/** A night train uses only its departure day, but must also arrive within the validity. */
-function isValidFor({ firstDate, lastDate }: Activation, ride: Ride): boolean {
-  return ride.date >= firstDate && ride.arrivalDate <= lastDate;
-}
-
-/** Gives each ride to the activation that saves the most on it, if any saves. */
-export function listBestUses(day: TravelDay, activations: readonly Activation[]): PassUse[] {
-  const uses: PassUse[] = [];
-  for (const ride of day) {
-    let best;
-    for (const benefit of ride.benefits) {
-      const activation = activations.find(({ pass }) => pass.family === benefit.family);
-      const isBetter = getNetSavingKrw(benefit) > (best ? getNetSavingKrw(best) : 0);
-      if (isBetter && activation && isValidFor(activation, ride)) {
-        best = benefit;
-      }
-    }
-    if (best) {
-      uses.push({ rideId: ride.id, ...best });
-    }
-  }
-  return uses;
-}
-
-/** A way to spend flexi days up to some travel day, as a linked list of each day's uses. */
+/** A way to spend flexi days up to some travel day, linked to the day before. */
 interface Allocation {
-  /** Days spent so far, in the order of the flexi passes. */
-  spentDays: number[];
+  /** The activations in use on this day. */
+  active: Activation[];
   savingKrw: number;
-  uses: PassUse[];
   previous: Allocation | null;
+}
+
+function getDayLimit({ pass }: Activation): number {
+  return pass.travelDays ?? Infinity;
+}
+
+function partitionActivations(activations: readonly Activation[]) {
+  return {
+    continuous: activations.filter(({ pass }) => pass.travelDays === null),
+    flexible: activations.filter(({ pass }) => pass.travelDays !== null),
+  };
 }
 
 function listSubsets<T>(elements: readonly T[]): T[][] {
@@ -53,51 +28,69 @@ function listSubsets<T>(elements: readonly T[]): T[][] {
   );
 }
 
-function collectUses({ previous, uses }: Allocation): PassUse[] {
-  return previous ? [...collectUses(previous), ...uses] : uses;
+function listDailyActivations({ previous, active }: Allocation): Activation[][] {
+  return previous ? [...listDailyActivations(previous), active] : [];
+}
+
+/** An upper bound on what `allocateDays` can save. It is exact with at most one flexi pass. */
+export function computeSavingBoundKrw(
+  days: readonly TravelDay[],
+  activations: readonly Activation[],
+): number {
+  const { continuous, flexible } = partitionActivations(activations);
+  const baseSavingsKrw = days.map(day => computeDaySavingKrw(day, continuous));
+  const sumBestGains = (added: Activation[]) => {
+    const active = [...continuous, ...added];
+    const gainsKrw = days
+      .map((day, index) => computeDaySavingKrw(day, active) - getElement(baseSavingsKrw, index))
+      .filter(gainKrw => gainKrw > 0)
+      .sort((first, second) => second - first);
+    return sumBy(gainsKrw.slice(0, sumBy(added, getDayLimit)), gainKrw => gainKrw);
+  };
+  const separateGainKrw = sumBy(flexible, activation => sumBestGains([activation]));
+  const pooledGainKrw = flexible.length > 1 ? sumBestGains(flexible) : separateGainKrw;
+  return sumBy(baseSavingsKrw, savingKrw => savingKrw) + Math.min(separateGainKrw, pooledGainKrw);
 }
 
 /**
- * Chooses the days on which to spend each flexi pass so that the saving is highest.
- * It is a dynamic programme over the days, whose state is the number of days spent of each pass.
+ * Chooses the days on which to spend each flexi pass, and returns the activations used on each day.
+ * It is a dynamic programme whose state has one digit for each flexi pass: the days spent so far.
  */
 export function allocateDays(
   days: readonly TravelDay[],
   activations: readonly Activation[],
-): PassUse[] {
-  const continuous = activations.filter(({ pass }) => pass.travelDays === null);
-  const flexible = activations.filter(({ pass }) => pass.travelDays !== null);
-  const dayLimits = flexible.map(({ pass }) => pass.travelDays ?? 0);
-  const subsets = listSubsets(flexible);
-  let allocations: Allocation[] = [
-    { spentDays: flexible.map(() => 0), savingKrw: 0, uses: [], previous: null },
-  ];
+): Activation[][] {
+  const { continuous, flexible } = partitionActivations(activations);
+  const radix = days.length + 1;
+  const subsets = listSubsets(
+    flexible.map((activation, index) => ({ activation, placeValue: radix ** index })),
+  );
+  let allocations = new Map<number, Allocation>([
+    [0, { active: [], savingKrw: 0, previous: null }],
+  ]);
   for (const day of days) {
-    const bestByState = new Map<number, Allocation>();
+    const nextAllocations = new Map<number, Allocation>();
     for (const subset of subsets) {
-      const uses = listBestUses(day, [...continuous, ...subset]);
-      if (subset.some(({ pass }) => !uses.some(use => use.family === pass.family))) {
-        continue;
-      }
-      const daySavingKrw = sumBy(uses, getNetSavingKrw);
-      const increments = flexible.map(activation => (subset.includes(activation) ? 1 : 0));
-      for (const previous of allocations) {
-        const spentDays = previous.spentDays.map(
-          (count, index) => count + getElement(increments, index),
+      const active = [...continuous, ...subset.map(({ activation }) => activation)];
+      const daySavingKrw = computeDaySavingKrw(day, active);
+      const stateIncrement = sumBy(subset, ({ placeValue }) => placeValue);
+      for (const [state, previous] of allocations) {
+        const hasDaysLeft = subset.every(
+          ({ activation, placeValue }) =>
+            Math.floor(state / placeValue) % radix < getDayLimit(activation),
         );
-        const state = spentDays.reduce((key, count) => key * (days.length + 1) + count, 0);
         const savingKrw = previous.savingKrw + daySavingKrw;
-        const isWithinLimits = spentDays.every(
-          (count, index) => count <= getElement(dayLimits, index),
-        );
-        if (isWithinLimits && savingKrw > (bestByState.get(state)?.savingKrw ?? -1)) {
-          bestByState.set(state, { spentDays, savingKrw, uses, previous });
+        const nextState = state + stateIncrement;
+        if (hasDaysLeft && savingKrw > (nextAllocations.get(nextState)?.savingKrw ?? -1)) {
+          nextAllocations.set(nextState, { active, savingKrw, previous });
         }
       }
     }
-    allocations = [...bestByState.values()];
+    allocations = nextAllocations;
   }
-  return collectUses(
-    allocations.reduce((best, other) => (other.savingKrw > best.savingKrw ? other : best)),
+  return listDailyActivations(
+    [...allocations.values()].reduce((best, other) =>
+      other.savingKrw > best.savingKrw ? other : best,
+    ),
   );
 }

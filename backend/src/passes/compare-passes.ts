@@ -22,9 +22,10 @@ export function comparePasses(
   const recommended = findBestPlan(rides, passes);
   const isCombination = recommended !== null && recommended.passes.length > 1;
   return {
-    rides: rides.map(({ id, date, route, ticketsKrw, benefits }) => {
-      return { id, date, route, ticketsKrw, families: benefits.map(({ family }) => family) };
-    }),
+    rides: rides.map(({ arrivalDate: _arrivalDate, benefits, ...ride }) => ({
+      ...ride,
+      families: benefits.map(({ family }) => family),
+    })),
     ticketsKrw: sumBy(rides, ride => ride.ticketsKrw),
     recommended,
     eurail: findAllDaysEurailPlan(singlePlans),

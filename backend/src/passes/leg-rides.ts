@@ -3,6 +3,7 @@ import type { Estimate } from '@duru/core/estimate/estimate';
 import type { LegSegment } from '@duru/core/estimate/options';
 import { addDays } from '@duru/core/time/dates';
 
+import type { EurailTrainFinder } from './eurail-trains';
 import type { PricingContext } from './pass-prices';
 import { computeRideCosts, type Ride, type Tariff } from './ride-costs';
 
@@ -24,6 +25,7 @@ function toTariff({ mode, fare, passes, passReservationEur }: LegSegment): Tarif
 export function listLegRides(
   { legs, choices }: Pick<Estimate, 'legs' | 'choices'>,
   context: PricingContext,
+  findEurailTrain?: EurailTrainFinder,
 ): Ride[] {
   const rides: Ride[] = [];
   for (const leg of legs) {
@@ -31,12 +33,19 @@ export function listLegRides(
     for (const [index, segment] of getChosenLegOption(leg, choices).segments.entries()) {
       const { mode, fromCityId, toCityId, isOvernight } = segment;
       const arrivalDate = isOvernight ? addDays(date, 1) : date;
+      const eurailTrain = findEurailTrain?.(segment);
+      const tariff = toTariff(
+        eurailTrain
+          ? { ...segment, ...eurailTrain, passes: [...segment.passes, 'eurail'] }
+          : segment,
+      );
       rides.push({
         id: `${leg.id}:${index}`,
         date,
         arrivalDate,
         route: { mode, fromCityId, toCityId },
-        ...computeRideCosts(toTariff(segment), context),
+        eurailOperatorName: eurailTrain?.operatorName,
+        ...computeRideCosts(tariff, context),
       });
       date = arrivalDate;
     }

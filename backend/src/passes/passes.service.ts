@@ -15,6 +15,7 @@ import { priceTripLegs } from '../legs/price-legs';
 import { RatesService } from '../rates/rates.service';
 import { listAges } from './ages';
 import { comparePasses } from './compare-passes';
+import { createEurailTrainFinder } from './eurail-trains';
 import { listLegRides } from './leg-rides';
 import { listExcursions, listMountainRides, toRailwayOption } from './mountain-rides';
 import { priceEurailPass, priceSwissPass } from './pass-prices';
@@ -48,7 +49,7 @@ export class PassesService {
     const excursions = listExcursions(datedTrip, this.mountainRailways, this.catalogue);
     const rides = [
       ...listMountainRides(datedTrip, excursions, context),
-      ...listLegRides(route, context),
+      ...listLegRides(route, context, createEurailTrainFinder(this.catalogue)),
     ];
     const passes = [
       ...this.eurailPasses.map(row => priceEurailPass(row, context)),

@@ -34,6 +34,15 @@ const settingsSchema = z.object({
     )
     .optional(),
 
+  APP_STORE_BUNDLE_ID: z.string().optional(),
+  APP_STORE_ENVIRONMENTS: z
+    .string()
+    .transform(text => text.split(',').map(name => name.trim()))
+    .pipe(z.array(z.enum(['Production', 'Sandbox'])))
+    .default(['Production']),
+  GOOGLE_PLAY_PACKAGE_NAME: z.string().optional(),
+  GOOGLE_PLAY_LICENCE_KEY: z.string().optional(),
+
   RATES_FILE: z.string().optional(),
   FREE_DAILY_CAP: z.coerce.number().int().min(0).max(1_000_000_000).default(500),
 });

@@ -43,6 +43,8 @@ const passRideSchema = z.object({
   ticketsKrw: z.int(),
   /** The families whose passes cover or discount the ride. */
   families: z.array(passFamilySchema),
+  /** The operator to take with Eurail, when the ticket's own does not accept the pass. */
+  eurailOperatorName: z.string().optional(),
 });
 export type PassRide = z.infer<typeof passRideSchema>;
 

@@ -1,3 +1,4 @@
+export { default as advice } from './messages/advice';
 export { default as ages } from './messages/ages';
 export { default as assistant } from './messages/assistant';
 export { default as bookings } from './messages/bookings';
@@ -10,6 +11,7 @@ export { default as guide } from './messages/guide';
 export { default as home } from './messages/home';
 export { default as map } from './messages/map';
 export { default as packs } from './messages/packs';
+export { default as passes } from './messages/passes';
 export { default as results } from './messages/results';
 export { default as preview } from './messages/preview';
 export { default as route } from './messages/route';

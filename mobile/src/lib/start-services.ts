@@ -35,6 +35,7 @@ async function eraseAccountData({
   await responseCache.clear();
   await platform.files.removeFiles('');
   await eraseStudioDraft(storage);
+  await platform.reminders.replaceReminders([]);
 }
 
 /** Loads stored state and keeps trips in sync. Returns a function that stops it all. */

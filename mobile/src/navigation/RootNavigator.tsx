@@ -11,6 +11,7 @@ import EditItemScreen from '../screens/days/EditItemScreen';
 import CityGuideScreen from '../screens/guide/CityGuideScreen';
 import PacksScreen from '../screens/packs/PacksScreen';
 import JoinScreen from '../screens/join/JoinScreen';
+import PassesScreen from '../screens/passes/PassesScreen';
 import DayPreviewScreen from '../screens/preview/DayPreviewScreen';
 import RouteResultsScreen from '../screens/results/RouteResultsScreen';
 import EditTripDetailsScreen from '../screens/route/EditTripDetailsScreen';
@@ -42,6 +43,7 @@ export default function RootNavigator() {
             <Stack.Screen name="Share" component={ShareScreen} />
             <Stack.Screen name="Join" component={JoinScreen} />
             <Stack.Screen name="Assistant" component={AssistantScreen} />
+            <Stack.Screen name="Passes" component={PassesScreen} />
             <Stack.Screen name="CityGuide" component={CityGuideScreen} />
             <Stack.Screen name="EditBooking" component={EditBookingScreen} />
             <Stack.Screen name="EditItem" component={EditItemScreen} />

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import AdviceWatcher from '../screens/advice/AdviceWatcher';
 import BrowseScreen from '../screens/browse/BrowseScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import { useOpenPendingInvite } from '../screens/join/use-invite-links';
@@ -15,15 +16,18 @@ const Tab = createBottomTabNavigator<TabParams>();
 export default function TabNavigator() {
   useOpenPendingInvite();
   return (
-    <Tab.Navigator
-      tabBar={props => <TabPill {...props} />}
-      screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Studio" component={StudioScreen} />
-      <Tab.Screen name="Browse" component={BrowseScreen} />
-      <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Me" component={MeScreen} />
-    </Tab.Navigator>
+    <>
+      <AdviceWatcher />
+      <Tab.Navigator
+        tabBar={props => <TabPill {...props} />}
+        screenLayout={renderScreenLayout}
+        screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="Studio" component={StudioScreen} />
+        <Tab.Screen name="Browse" component={BrowseScreen} />
+        <Tab.Screen name="Today" component={TodayScreen} />
+        <Tab.Screen name="Me" component={MeScreen} />
+      </Tab.Navigator>
+    </>
   );
 }

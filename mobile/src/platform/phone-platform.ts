@@ -1,6 +1,7 @@
 import PhoneMap from './native-map/PhoneMap';
 import { phoneFiles } from './phone-files';
 import { phoneLocation } from './phone-location';
+import { phoneReminders } from './phone-reminders';
 import { phoneSecureStorage } from './phone-secure-storage';
 import { isNativeMapAvailable, readPhoneSettings } from './phone-settings';
 import { phoneSharing } from './phone-sharing';
@@ -16,6 +17,7 @@ export function createPhonePlatform(): Platform {
     sharing: phoneSharing,
     files: phoneFiles,
     billing: null,
+    reminders: phoneReminders,
     DateTimePicker: PhoneDateTimePicker,
     Skeleton: PhoneSkeleton,
     NativeMap: isNativeMapAvailable() ? PhoneMap : null,

@@ -91,6 +91,25 @@ export interface Billing {
   finishPurchase(purchase: StorePurchase): Promise<void>;
 }
 
+export interface Reminder {
+  id: string;
+  tripId: string;
+  title: string;
+  body: string;
+  /** In milliseconds since the epoch. */
+  timestamp: number;
+}
+
+export interface Reminders {
+  hasPermission(): Promise<boolean>;
+  /** Resolves to false when permission is refused. */
+  requestPermission(): Promise<boolean>;
+  /** Makes `reminders` the only pending ones. */
+  replaceReminders(reminders: readonly Reminder[]): Promise<void>;
+  /** Also reports the press that launched the app. Returns a function that stops watching. */
+  watchPresses(onPress: (tripId: string) => void): () => void;
+}
+
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   label: string;
@@ -115,6 +134,7 @@ export interface Platform {
   files: Files;
   /** Null in a build that has no store adapter. */
   billing: Billing | null;
+  reminders: Reminders;
   /** Opens when mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
   Skeleton: ComponentType<SkeletonProps>;

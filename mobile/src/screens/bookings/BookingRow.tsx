@@ -13,6 +13,7 @@ import Touchable from '../../components/Touchable';
 import { useLocale } from '../../i18n/use-locale';
 import { useAppNavigation } from '../../navigation/routes';
 import { useEditTrip } from '../../store/trip-hooks';
+import AdviceBadge from '../advice/AdviceBadge';
 import { BOOKING_ICONS } from './booking-icons';
 import BookingTimes from './BookingTimes';
 import StatusToggle from './StatusToggle';
@@ -70,6 +71,7 @@ function BookingRow({ booking, isOutsideTrip }: BookingRowProps) {
           onChange={newStatus => updateBooking({ status: newStatus })}
         />
       </Row>
+      <AdviceBadge booking={booking} />
       {isActive && isOutsideTrip && (
         <Notice tone="warning" icon="warning-outline" message={t('outsideTrip')} />
       )}

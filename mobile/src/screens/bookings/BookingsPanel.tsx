@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import Button from '../../components/Button';
+import Column from '../../components/Column';
 import DrawerList from '../../components/drawer/DrawerList';
 import DrawerScrollView from '../../components/drawer/DrawerScrollView';
 import EmptyState from '../../components/EmptyState';
@@ -14,6 +15,7 @@ import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
+import BookNext from '../advice/BookNext';
 import type { TripPanelProps } from '../trip/trip-panel';
 import BookingRow from './BookingRow';
 import BookingTotals from './BookingTotals';
@@ -66,10 +68,13 @@ export default function BookingsPanel({ trip }: TripPanelProps) {
       keyExtractor={booking => booking.id}
       renderItem={renderBooking}
       ListHeaderComponent={
-        <Row>
-          <BookingTotals bookings={bookings} />
-          <IconButton variant="filled" icon="add" label={t('add')} onPress={openNewBooking} />
-        </Row>
+        <Column>
+          <Row>
+            <BookingTotals bookings={bookings} />
+            <IconButton variant="filled" icon="add" label={t('add')} onPress={openNewBooking} />
+          </Row>
+          <BookNext bookings={bookings} />
+        </Column>
       }
     />
   );

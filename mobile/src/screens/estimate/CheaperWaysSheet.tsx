@@ -7,6 +7,9 @@ import QueryView from '../../components/QueryView';
 import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
 import { useIsOnline } from '../../lib/connectivity';
+import { useAppNavigation } from '../../navigation/routes';
+import PassWayCard from '../passes/PassWayCard';
+import { usePassAdvice } from '../passes/use-pass-advice';
 import CheaperWayCard from './CheaperWayCard';
 import { useCheaperWays } from './estimate-queries';
 import PriceCalendar from './PriceCalendar';
@@ -20,12 +23,19 @@ interface CheaperWaysSheetProps extends EstimateSectionProps {
 export default function CheaperWaysSheet({ trip, estimate, onClose }: CheaperWaysSheetProps) {
   const { t } = useTranslation(['estimate', 'common']);
   const query = useCheaperWays(estimate);
+  const passPlan = usePassAdvice(trip).data?.recommended;
+  const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const { applyWay, isPending, confirmationSheet } = useApplyWay({ trip, estimate }, onClose);
   const [selectedDate, setSelectedDate] = useState(estimate.startDate);
   const selectedWay = query.data?.calendar.find(
     ({ startDate }) => startDate === selectedDate && startDate !== estimate.startDate,
   );
+
+  const openPasses = () => {
+    onClose();
+    navigation.navigate('Passes', { tripId: trip.id });
+  };
 
   const renderWay = (way: CheaperWay, index = 0) => (
     <CheaperWayCard
@@ -45,8 +55,9 @@ export default function CheaperWaysSheet({ trip, estimate, onClose }: CheaperWay
             {!isOnline && (
               <Notice icon="cloud-offline-outline" message={t('common:error.offline')} />
             )}
-            <Text>{t(ways.length > 0 ? 'ways.intro' : 'ways.none')}</Text>
+            <Text>{t(ways.length > 0 || passPlan ? 'ways.intro' : 'ways.none')}</Text>
             {ways.map(renderWay)}
+            {passPlan && <PassWayCard plan={passPlan} onOpen={openPasses} />}
             <PriceCalendar days={calendar} selectedDate={selectedDate} onSelect={setSelectedDate} />
           </>
         )}
