@@ -6,6 +6,8 @@ import { BrowseModule } from './browse/browse.module';
 import { CatalogueModule } from './catalogue/catalogue.module';
 import { EstimatesModule } from './estimates/estimates.module';
 import { DayTripsModule } from './day-trips/day-trips.module';
+import { ExportsModule } from './exports/exports.module';
+import { GuidebookModule } from './guidebook/guidebook.module';
 import { HealthModule } from './health/health.module';
 import { LegsModule } from './legs/legs.module';
 import { MatchingModule } from './matching/matching.module';
@@ -32,6 +34,8 @@ import { EntitlementsModule } from './entitlements/entitlements.module';
     DayTripsModule,
     EntitlementsModule,
     EstimatesModule,
+    ExportsModule,
+    GuidebookModule,
     HealthModule,
     LegsModule,
     MatchingModule,

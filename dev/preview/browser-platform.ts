@@ -5,6 +5,7 @@ import { browserReminders } from './browser-reminders';
 import { browserSecureStorage } from './browser-secure-storage';
 import { browserSharing } from './browser-sharing';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
+import BrowserPdfViewer from './BrowserPdfViewer';
 import BrowserSkeleton from './BrowserSkeleton';
 import { fakeBilling } from './fake-billing';
 
@@ -19,6 +20,7 @@ export function createBrowserPlatform(): Platform {
     billing: fakeBilling,
     reminders: browserReminders,
     DateTimePicker: BrowserDateTimePicker,
+    PdfViewer: BrowserPdfViewer,
     Skeleton: BrowserSkeleton,
     NativeMap: null,
   };

@@ -74,3 +74,13 @@ jest.mock('react-native-blob-util', () => {
     MediaCollection: { copyToMediaStore: jest.fn() },
   };
 });
+
+jest.mock('react-native-webview', () => {
+  const { createElement, useImperativeHandle } = require('react');
+  const commands = { injectJavaScript: jest.fn() };
+  function WebView({ ref, ...props }) {
+    useImperativeHandle(ref, () => commands);
+    return createElement('NativeWebView', props);
+  }
+  return { WebView, commands };
+});

@@ -1,3 +1,5 @@
+import { TRIP_LABELS } from '../exports/trip-labels';
+
 const formatCount = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 const en = {
@@ -14,16 +16,7 @@ const en = {
   formatNights: (count: number) => formatCount(count, 'night'),
   formatTravellers: (count: number) => formatCount(count, 'traveller'),
   formatDay: (day: number) => `Day ${day}`,
-  type: {
-    flight: 'Flight',
-    train: 'Train',
-    night_train: 'Night train',
-    bus: 'Bus',
-    ferry: 'Ferry',
-    lodging: 'Lodging',
-    tour: 'Tour',
-    ticket: 'Ticket',
-  },
+  type: { ...TRIP_LABELS.en.bookingType, night_train: 'Night train' },
   itinerary: {
     label: 'Itinerary',
     emptyDay: 'Nothing planned yet',
@@ -87,16 +80,7 @@ const ko: typeof en = {
   formatNights: count => `${count}박`,
   formatTravellers: count => `${count}명`,
   formatDay: day => `${day}일차`,
-  type: {
-    flight: '항공',
-    train: '기차',
-    night_train: '야간열차',
-    bus: '버스',
-    ferry: '페리',
-    lodging: '숙소',
-    tour: '투어',
-    ticket: '입장권',
-  },
+  type: { ...TRIP_LABELS.ko.bookingType, night_train: '야간열차' },
   itinerary: {
     label: '여행 일정',
     emptyDay: '아직 일정이 없어요',

@@ -1,5 +1,6 @@
 import { getFormatter } from '@duru/core/format/formatter';
 import { getLocalizedName, type Language } from '@duru/core/language';
+import { joinDetails } from '@duru/core/text/join-details';
 import { getEndDate } from '@duru/core/trip/days';
 import { countNights } from '@duru/core/trip/stop';
 import type { Trip } from '@duru/core/trip/trip';
@@ -8,10 +9,6 @@ import type { Catalogue } from '../catalogue/catalogue';
 import { MESSAGES } from './messages';
 
 type TripOutline = Pick<Trip, 'startDate' | 'stops' | 'travellers'>;
-
-export function joinDetails(details: (string | null | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 /** The messages, formats and names of one language. */
 export function createPageContext(catalogue: Catalogue, language: Language) {

@@ -1,9 +1,10 @@
 import { getElement } from '@duru/core/collections';
+import { joinDetails } from '@duru/core/text/join-details';
 import type { VNode } from 'preact';
 import { renderToString } from 'preact-render-to-string';
 
 import { MESSAGES } from './messages';
-import { joinDetails, type PageContext } from './page-context';
+import type { PageContext } from './page-context';
 import { STYLES } from './styles';
 
 const MAX_PAGE_BYTES = 100_000;

@@ -9,6 +9,8 @@ import EditBookingScreen from '../screens/bookings/EditBookingScreen';
 import BrowseDetailScreen from '../screens/browse/BrowseDetailScreen';
 import EditItemScreen from '../screens/days/EditItemScreen';
 import CityGuideScreen from '../screens/guide/CityGuideScreen';
+import ExportsScreen from '../screens/exports/ExportsScreen';
+import GuidebookScreen from '../screens/guidebook/GuidebookScreen';
 import PacksScreen from '../screens/packs/PacksScreen';
 import JoinScreen from '../screens/join/JoinScreen';
 import PassesScreen from '../screens/passes/PassesScreen';
@@ -39,6 +41,8 @@ export default function RootNavigator() {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="RouteResults" component={RouteResultsScreen} />
             <Stack.Screen name="Trip" component={TripScreen} />
+            <Stack.Screen name="Exports" component={ExportsScreen} />
+            <Stack.Screen name="Guidebook" component={GuidebookScreen} />
             <Stack.Screen name="Packs" component={PacksScreen} />
             <Stack.Screen name="Share" component={ShareScreen} />
             <Stack.Screen name="Join" component={JoinScreen} />

@@ -1,3 +1,7 @@
+import { Platform as NativePlatform } from 'react-native';
+
+import AndroidPdfViewer from './AndroidPdfViewer';
+import IosPdfViewer from './IosPdfViewer';
 import PhoneMap from './native-map/PhoneMap';
 import { phoneFiles } from './phone-files';
 import { phoneLocation } from './phone-location';
@@ -19,6 +23,7 @@ export function createPhonePlatform(): Platform {
     billing: null,
     reminders: phoneReminders,
     DateTimePicker: PhoneDateTimePicker,
+    PdfViewer: NativePlatform.OS === 'ios' ? IosPdfViewer : AndroidPdfViewer,
     Skeleton: PhoneSkeleton,
     NativeMap: isNativeMapAvailable() ? PhoneMap : null,
   };

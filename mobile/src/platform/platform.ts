@@ -120,6 +120,12 @@ export interface DateTimePickerProps {
   onDismiss: () => void;
 }
 
+export interface PdfViewerProps {
+  file: KeptFile;
+  label: string;
+  onError: () => void;
+}
+
 export interface SkeletonProps {
   rowCount: number;
   rowHeight: number;
@@ -137,6 +143,8 @@ export interface Platform {
   reminders: Reminders;
   /** Opens when mounted. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Fills its parent. Remount it to show another file. */
+  PdfViewer: ComponentType<PdfViewerProps>;
   Skeleton: ComponentType<SkeletonProps>;
   /** The map shown while online. Null where there is none: the vector map then always shows. */
   NativeMap: ComponentType<MapRendererProps> | null;

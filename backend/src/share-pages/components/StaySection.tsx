@@ -6,9 +6,10 @@ import {
 import type { Estimate } from '@duru/core/estimate/estimate';
 import type { LodgingOption } from '@duru/core/estimate/options';
 import { createCityBackdrop, type MapMarker } from '@duru/core/map/map-content';
+import { joinDetails } from '@duru/core/text/join-details';
 
 import type { DayHighlights } from '../../scheduling/highlights';
-import { joinDetails, type PageContext } from '../page-context';
+import type { PageContext } from '../page-context';
 import ListRow from './ListRow';
 import SceneMap from './SceneMap';
 import Section from './Section';

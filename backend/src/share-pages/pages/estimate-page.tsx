@@ -7,6 +7,7 @@ import {
 import { isUnavailable, type Estimate } from '@duru/core/estimate/estimate';
 import type { FlightJourney, FlightOption } from '@duru/core/estimate/options';
 import { computeEstimateTotal } from '@duru/core/estimate/total';
+import { joinDetails } from '@duru/core/text/join-details';
 import { countDaysBetween } from '@duru/core/time/dates';
 import { getLocalDate, getLocalTime } from '@duru/core/time/zoned-time';
 import { listTripDays } from '@duru/core/trip/days';
@@ -16,7 +17,7 @@ import ListRow from '../components/ListRow';
 import RouteMap from '../components/RouteMap';
 import Section from '../components/Section';
 import StaySection from '../components/StaySection';
-import { joinDetails, type PageContext } from '../page-context';
+import type { PageContext } from '../page-context';
 import type { PageContent } from '../render-document';
 
 function getTotalLabel({ messages }: PageContext, { partial }: Estimate): string {

@@ -1,8 +1,9 @@
+import { joinDetails } from '@duru/core/text/join-details';
 import type { Trip } from '@duru/core/trip/trip';
 
 import RouteMap from '../components/RouteMap';
 import Section from '../components/Section';
-import { joinDetails, type PageContext } from '../page-context';
+import type { PageContext } from '../page-context';
 import type { PageContent } from '../render-document';
 
 export function buildInvitePage(

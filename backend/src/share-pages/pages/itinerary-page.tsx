@@ -1,3 +1,4 @@
+import { joinDetails } from '@duru/core/text/join-details';
 import { getLocalDate, getLocalTime } from '@duru/core/time/zoned-time';
 import type { Booking } from '@duru/core/trip/booking';
 import { getBookingGroup } from '@duru/core/trip/booking-rules';
@@ -10,7 +11,7 @@ import type { VNode } from 'preact';
 import ListRow from '../components/ListRow';
 import RouteMap from '../components/RouteMap';
 import Section from '../components/Section';
-import { joinDetails, type PageContext } from '../page-context';
+import type { PageContext } from '../page-context';
 import type { PageContent } from '../render-document';
 
 /** Few enough that rows of the longest text fit on a page beside the largest map. */

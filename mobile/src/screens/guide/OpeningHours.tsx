@@ -1,5 +1,6 @@
 import { parseOpeningHours, type OpeningInterval } from '@duru/core/catalogue/opening-hours';
 import type { Place } from '@duru/core/catalogue/place';
+import { formatWeekdayIndex } from '@duru/core/format/weekdays';
 import { formatClockTime, MINUTES_PER_DAY } from '@duru/core/time/clock-time';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +8,6 @@ import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
-import { formatWeekdayIndex } from './place-facts';
 
 interface OpeningHoursProps {
   place: Place;

@@ -1,11 +1,11 @@
 import type { Place } from '@duru/core/catalogue/place';
+import { formatClosingDays } from '@duru/core/format/weekdays';
 import type { ScheduleItem } from '@duru/core/trip/schedule-item';
 import { useTranslation } from 'react-i18next';
 
 import Badge from '../../components/Badge';
 import Row from '../../components/Row';
 import { useLocale } from '../../i18n/use-locale';
-import { formatClosingDays } from './place-facts';
 
 interface PlaceBadgesProps {
   place: Place;

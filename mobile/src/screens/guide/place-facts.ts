@@ -1,27 +1,10 @@
-import { getOpeningIntervals, parseOpeningHours } from '@duru/core/catalogue/opening-hours';
+import { getOpeningIntervals } from '@duru/core/catalogue/opening-hours';
 import type { Place } from '@duru/core/catalogue/place';
-import { addDays } from '@duru/core/time/dates';
 import type { TripDay } from '@duru/core/trip/days';
 import type { ScheduleItem } from '@duru/core/trip/schedule-item';
 import type { Trip } from '@duru/core/trip/trip';
 
 import type { Locale } from '../../i18n/use-locale';
-
-const ANY_MONDAY = '2024-01-01';
-
-/** Monday is 0. */
-export function formatWeekdayIndex(weekdayIndex: number, locale: Locale): string {
-  return locale.formatWeekday(addDays(ANY_MONDAY, weekdayIndex));
-}
-
-/** Empty when the place opens every day, or its hours are unknown. */
-export function formatClosingDays({ hours }: Place, locale: Locale): string {
-  return (hours ? parseOpeningHours(hours) : [])
-    .flatMap((intervals, index) =>
-      intervals.length > 0 ? [] : [formatWeekdayIndex(index, locale)],
-    )
-    .join(', ');
-}
 
 export function getPlaceNote(place: Place, { language }: Locale): string | null {
   return language === 'ko' ? place.noteKo : place.note;
