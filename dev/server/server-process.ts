@@ -9,13 +9,18 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-/** Starts the bundle made by `npm run build:dev`, and resolves once it is listening. */
+/**
+ * Starts the bundle made by `npm run build:dev`, and resolves once it has reported its URL.
+ * With `pipesOutput`, the caller must read `process.stdout` and `process.stderr`.
+ */
 export async function startServerProcess(
   environment: NodeJS.ProcessEnv = {},
+  { entryPath = resolveBackendPath('.cache/dev-server/main.js'), pipesOutput = false } = {},
 ): Promise<ServerProcess> {
-  const child = fork(resolveBackendPath('.cache/dev-server/main.js'), {
+  const child = fork(entryPath, {
     env: { ...process.env, ...environment },
     execArgv: [],
+    silent: pipesOutput,
   });
   const exitEvent = once(child, 'exit');
   const url = await new Promise<string>((resolve, reject) => {
