@@ -3,7 +3,15 @@ import path from 'node:path';
 
 import type { RolldownOptions } from 'rolldown';
 
-/** Bundles Duru's own TypeScript, with decorator metadata. Packages load from `node_modules`. */
+import manifest from './package.json' with { type: 'json' };
+
+/** The framework is well over a thousand files, and loading them would double the start-up time. */
+const BUNDLED_PACKAGE_PATTERN = /^(@duru|@nestjs|rxjs|zod)\b/;
+const EXTERNAL_PACKAGES = Object.keys(manifest.dependencies).filter(name => !BUNDLED_PACKAGE_PATTERN.test(name));
+/** Nest imports these only for features that Duru does not use, and they are not installed. */
+const OPTIONAL_PACKAGES = ['@nestjs/microservices', '@nestjs/websockets', '@nestjs/platform-express', '@fastify', 'class-transformer', 'class-validator'];
+
+/** Bundles Duru's own TypeScript, with decorator metadata. Most packages load from `node_modules`. */
 export function createServerBundleOptions(
   input: string[],
   outputDirectory: string,
@@ -11,8 +19,8 @@ export function createServerBundleOptions(
   return {
     input,
     platform: 'node',
-    external: /^(?!@duru\/|@oxc-project\/|[A-Z]:)[@\w]/,
-    output: { dir: outputDirectory, sourcemap: true },
+    external: [...EXTERNAL_PACKAGES, ...OPTIONAL_PACKAGES].map(name => new RegExp(`^${name}(/|$)`)),
+    output: { dir: outputDirectory, sourcemap: true, comments: { jsdoc: false } },
   };
 }
 

@@ -5,15 +5,16 @@ import type { Ticket } from '@duru/core/catalogue/ticket';
 import { groupBy } from '@duru/core/collections';
 
 import type { Lodging } from './guide-rows';
+import type { LazyTable } from './lazy-table';
 import type { Connection, CuratedRoute, Operator } from './travel-rows';
 
 export interface CatalogueTables {
   countries: Country[];
   /** Most popular first. */
   cities: City[];
-  /** Most important first. An import replaces the array, so don't keep a copy. */
-  places: Place[];
-  lodgings: Lodging[];
+  /** Most important first. It reads every country's file, so prefer `Catalogue.listPlaces`. */
+  readonly places: Place[];
+  readonly lodgings: Lodging[];
   tickets: Ticket[];
   operators: Operator[];
   connections: Connection[];
@@ -31,27 +32,27 @@ export class UnknownCityError extends Error {}
 export class Catalogue {
   private readonly citiesById: Map<string, City>;
   private readonly operatorsById: Map<string, Operator>;
-  private readonly bundledPlaces: readonly Place[];
-  private placesByCityId: Map<string, Place[]>;
-  private readonly lodgingsByCityId: Map<string, Lodging[]>;
   private readonly ticketsByCityId: Map<string, Ticket[]>;
+  /** Bundled and imported places together, for the cities that have an import. */
+  private readonly mergedPlacesByCityId = new Map<string, Place[]>();
 
-  constructor(readonly tables: CatalogueTables) {
+  constructor(
+    readonly tables: CatalogueTables,
+    private readonly places: LazyTable<Place>,
+    private readonly lodgings: LazyTable<Lodging>,
+  ) {
     this.citiesById = new Map(tables.cities.map(city => [city.id, city]));
     this.operatorsById = new Map(tables.operators.map(operator => [operator.id, operator]));
-    this.bundledPlaces = tables.places;
-    this.placesByCityId = groupBy(tables.places, place => place.cityId);
-    this.lodgingsByCityId = groupBy(tables.lodgings, lodging => lodging.cityId);
     this.ticketsByCityId = groupBy(tables.tickets, ticket => ticket.cityId);
   }
 
   /** Replaces all imported places. One with a bundled place's id overrides that place. */
   setImportedPlaces(importedPlaces: readonly Place[]): void {
-    const placesById = new Map(
-      [...this.bundledPlaces, ...importedPlaces].map(place => [place.id, place]),
-    );
-    this.tables.places = [...placesById.values()].sort(compareByImportance);
-    this.placesByCityId = groupBy(this.tables.places, place => place.cityId);
+    this.mergedPlacesByCityId.clear();
+    for (const [cityId, places] of groupBy(importedPlaces, place => place.cityId)) {
+      const placesById = new Map([...this.listPlaces(cityId), ...places].map(place => [place.id, place]));
+      this.mergedPlacesByCityId.set(cityId, [...placesById.values()].sort(compareByImportance));
+    }
   }
 
   findCountry(code: string): Country | undefined {
@@ -79,11 +80,13 @@ export class Catalogue {
   }
 
   listPlaces(cityId: string): readonly Place[] {
-    return this.placesByCityId.get(cityId) ?? [];
+    const city = this.findCity(cityId);
+    return this.mergedPlacesByCityId.get(cityId) ?? (city ? this.places.listRows(city) : []);
   }
 
   listLodgings(cityId: string): readonly Lodging[] {
-    return this.lodgingsByCityId.get(cityId) ?? [];
+    const city = this.findCity(cityId);
+    return city ? this.lodgings.listRows(city) : [];
   }
 
   listTickets(cityId: string): readonly Ticket[] {

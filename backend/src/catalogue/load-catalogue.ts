@@ -1,15 +1,17 @@
 import path from 'node:path';
-import { readdirSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
 import type { Ticket } from '@duru/core/catalogue/ticket';
 import { groupBy } from '@duru/core/collections';
 import { getFormatter } from '@duru/core/format/formatter';
+import type { z } from 'zod';
 
 import { resolveBackendPath } from '../paths';
-import { Catalogue, compareByImportance } from './catalogue';
+import { Catalogue, compareByImportance, type CatalogueTables } from './catalogue';
 import { createReferenceCell } from './cells';
 import { countryRow, createCityRow } from './geography-rows';
 import { createLodgingRow, createPlaceRow, createTicketRow } from './guide-rows';
+import { LazyTable } from './lazy-table';
 import { createUniqueKeyCheck, readTable, readTables } from './read-table';
 import {
   createConnectionRow,
@@ -31,7 +33,18 @@ function summarizeTickets(tickets: Ticket[]): string {
     .join('; ');
 }
 
-/** @throws Error naming the file, row and cause of the first invalid row. */
+function readOptionalTable<Row>(filePath: string, rowSchema: z.ZodType<Row>, getKey: (row: Row) => string): Row[] {
+  return existsSync(filePath) ? readTable(filePath, rowSchema.superRefine(createUniqueKeyCheck(getKey))) : [];
+}
+
+/** A row starts with its place id, `<cityId>.<slug>`, so the files need no parsing for this. */
+function scanGuideCityIds(directory: string): string[] {
+  return readdirSync(directory).flatMap(
+    fileName => readFileSync(path.join(directory, fileName), 'latin1').match(/^[a-z0-9-]+(?=\.)/gm) ?? [],
+  );
+}
+
+/** @throws Error naming the file, row and cause of an invalid row; for places and lodgings, on first use. */
 export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catalogue {
   const resolvePath = (name: string) => path.join(dataDirectory, name);
 
@@ -61,10 +74,12 @@ export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catal
     operators.map(operator => operator.id),
   );
 
-  const places = readTables(
-    resolvePath('places'),
-    (code: string) => createPlaceRow(cityIdCell, getCountry(code).currency),
-    getId,
+  const places = new LazyTable(code => {
+    const rowSchema = createPlaceRow(cityIdCell, getCountry(code).currency);
+    return readOptionalTable(resolvePath(`places/${code}.csv`), rowSchema, getId).sort(compareByImportance);
+  });
+  const lodgings = new LazyTable(code =>
+    readOptionalTable(resolvePath(`lodgings/${code}.csv`), createLodgingRow(cityIdCell), getNameInCity),
   );
   const tickets = readTables(
     resolvePath('tickets'),
@@ -72,7 +87,7 @@ export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catal
     getNameInCity,
   );
 
-  const guideCityIds = new Set(places.map(place => place.cityId));
+  const guideCityIds = new Set(scanGuideCityIds(resolvePath('places')));
   const transitCityIds = new Set(readdirSync(resolvePath('transit')));
   const ticketsByCityId = groupBy(tickets, ticket => ticket.cityId);
   const cities = cityRows.map(city => ({
@@ -82,17 +97,17 @@ export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catal
     passInfo: summarizeTickets(ticketsByCityId.get(city.id) ?? []) || null,
   }));
 
-  return new Catalogue({
+  const tables: CatalogueTables = {
     countries,
     cities: cities.sort((first, second) => second.popularity - first.popularity),
-    places: places.sort(compareByImportance),
+    get places() {
+      return cities.flatMap(city => catalogue.listPlaces(city.id)).sort(compareByImportance);
+    },
+    get lodgings() {
+      return cities.flatMap(city => catalogue.listLodgings(city.id));
+    },
     tickets,
     operators,
-    lodgings: readTables(
-      resolvePath('lodgings'),
-      () => createLodgingRow(cityIdCell),
-      getNameInCity,
-    ),
     connections: readTables(
       resolvePath('connections'),
       () => createConnectionRow(cityIdCell, operatorIdCell),
@@ -103,5 +118,7 @@ export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catal
       () => createCuratedRouteRow(cityIdCell),
       route => route.title,
     ),
-  });
+  };
+  const catalogue: Catalogue = new Catalogue(tables, places, lodgings);
+  return catalogue;
 }

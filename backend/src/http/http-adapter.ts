@@ -41,12 +41,20 @@ function registerShutdownTimeout(fastify: FastifyInstance): void {
   });
 }
 
+function refuseRouteSchema(): never {
+  throw new Error("Fastify route schemas are disabled; validate with the contract's zod schema");
+}
+
 export function createHttpAdapter(settings: Settings): FastifyAdapter {
   const options: FastifyServerOptions = {
     bodyLimit: LIMITS.requestBodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     return503OnClosing: false,
+    // Without compilers of our own, Fastify would load Ajv at start-up.
+    schemaController: {
+      compilersFactory: { buildValidator: refuseRouteSchema, buildSerializer: refuseRouteSchema },
+    },
     clientErrorHandler: handleClientError,
     frameworkErrors: (_error, _request, reply) => {
       sendApiError(reply, new ApiError('bad_request', 'The path is malformed or too long'));

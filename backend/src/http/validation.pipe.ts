@@ -3,6 +3,8 @@ import { StandardSchemaValidationPipe } from '@nestjs/common';
 import { ApiError } from './api-error';
 
 const MAX_REPORTED_ISSUES = 5;
+/** The keys of a record are the client's own text. */
+const MAX_PATH_LENGTH = 120;
 
 export function createValidationPipe(): StandardSchemaValidationPipe {
   return new StandardSchemaValidationPipe({
@@ -11,7 +13,7 @@ export function createValidationPipe(): StandardSchemaValidationPipe {
         const keys = path.map(segment =>
           String(typeof segment === 'object' ? segment.key : segment),
         );
-        return `${keys.join('.') || 'request'}: ${message}`;
+        return `${keys.join('.').slice(0, MAX_PATH_LENGTH) || 'request'}: ${message}`;
       });
       return new ApiError('bad_request', messages.join('; '));
     },

@@ -89,5 +89,8 @@ export function loadTinyCatalogue(overrides: Record<string, object[]> = {}) {
     }));
     writeFileSync(path.join(directory, tableName, 'FR.csv'), stringify(rows, { header: true }));
   }
-  return loadCatalogue(directory);
+  const catalogue = loadCatalogue(directory);
+  // Reads the lazy tables too, so that their errors are thrown here.
+  Object.values(catalogue.tables);
+  return catalogue;
 }
