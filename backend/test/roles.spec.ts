@@ -1,7 +1,11 @@
 import { expect, test } from 'vitest';
 
 import { listContracts } from '../../dev/server/contracts';
-import { createSampleContext, createSampleRequest, formatUrl } from '../../dev/server/sample-requests';
+import {
+  createSampleContext,
+  createSampleRequest,
+  formatUrl,
+} from '../../dev/server/sample-requests';
 import { createClient } from '../../dev/server/test-user';
 import { setUpTestServer } from './support/test-server';
 
@@ -28,7 +32,10 @@ const ROLE_MATRIX = {
   findBestOrder: ANY_ACCOUNT,
   getAndroidAssociation: PUBLIC,
   getAppleAssociation: PUBLIC,
+  getCalendar: MEMBERS,
+  getCosts: MEMBERS,
   getDirections: ANY_ACCOUNT,
+  getGuidebook: MEMBERS,
   getHealth: PUBLIC,
   getInvite: INVITE_HOLDERS,
   getInvitePage: LINK_HOLDERS,
@@ -38,6 +45,8 @@ const ROLE_MATRIX = {
   getLinkPreviewImage: PUBLIC,
   getMe: ANY_ACCOUNT,
   getPassAdvice: MEMBERS,
+  getPlacesGpx: MEMBERS,
+  getPlacesKml: MEMBERS,
   getRates: ANY_ACCOUNT,
   getSharePage: LINK_HOLDERS,
   getSuggestions: ANY_ACCOUNT,
@@ -45,6 +54,7 @@ const ROLE_MATRIX = {
   getTransitNetwork: ANY_ACCOUNT,
   getTrip: MEMBERS,
   listAnonymousEstimates: ANY_ACCOUNT,
+  listAssistantExchanges: MEMBERS,
   listCheaperWays: MEMBERS,
   listCities: ANY_ACCOUNT,
   listDayTrips: ANY_ACCOUNT,
@@ -65,6 +75,9 @@ const ROLE_MATRIX = {
   restoreTrip: OWNER,
   retryEstimate: MEMBERS,
   revokeLink: OWNER,
+  // A conversation is private, and the sample exchange is the owner's.
+  saveProposalDecision: [401, 404, 404, 404, 404, OK],
+  sendAssistantMessage: MEMBERS,
   setNickname: MEMBERS,
   varyEstimate: MEMBERS,
 };
@@ -113,12 +126,18 @@ let reusedTrip;
 
 test.each(contracts)('$name answers each role as the matrix says', async contract => {
   const { context, actors } =
-    contract.method === 'DELETE' ? await createSharedTrip() : (reusedTrip ??= await createSharedTrip());
+    contract.method === 'DELETE'
+      ? await createSharedTrip()
+      : (reusedTrip ??= await createSharedTrip());
   const statuses = [];
   for (const { client, token } of ROLES.map(role => actors[role])) {
     const trip = await actors.owner.client.getTrip(context.trip.id);
     const sample = createSampleRequest(contract, { ...context, trip, token });
-    const { status } = await client.sendRequest(contract.method, formatUrl(contract, sample), sample.body);
+    const { status } = await client.sendRequest(
+      contract.method,
+      formatUrl(contract, sample),
+      sample.body,
+    );
     statuses.push(status < 300 ? OK : status);
   }
   expect(statuses).toEqual(ROLE_MATRIX[contract.name]);

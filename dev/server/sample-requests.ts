@@ -10,6 +10,7 @@ import { getSuccessfulBody, type TestUser } from './test-user';
 export interface SampleContext {
   trip: Trip;
   estimateId: string;
+  exchangeId: string;
   linkId: string;
   token: string;
   accountId: string;
@@ -24,6 +25,7 @@ export interface SampleRequest {
 const LOUVRE = { lat: 48.8606, lon: 2.3376 };
 const SACRE_COEUR = { lat: 48.8867, lon: 2.3431 };
 const REQUEST_TEXT = 'Spain and Portugal 2 weeks winter honeymoon';
+const ASSISTANT_MESSAGE = { text: 'Add the Louvre to day 2' };
 const createEmail = () => `${createId()}@example.com`;
 const createVerification = () => ({ body: { email: createEmail(), code: '12345678' } });
 
@@ -52,21 +54,24 @@ const SAMPLE_INPUTS: Record<string, (trip: Trip) => Omit<SampleRequest, 'params'
   recoverAccount: createVerification,
   redeemReceipt: () => ({ body: { kind: 'ai', platform: 'dev', receipt: `dev:${createId()}` } }),
   saveProposalDecision: () => ({ body: { status: 'rejected' } }),
-  sendAssistantMessage: () => ({ body: { text: 'Add the Louvre to day 2' } }),
+  sendAssistantMessage: () => ({ body: ASSISTANT_MESSAGE }),
   sendRecoveryCode: () => ({ body: { email: createEmail() } }),
   setNickname: () => ({ body: { nickname: '두루' } }),
   varyEstimate: ({ startDate }) => ({ body: { type: 'date', startDate } }),
   verifyEmail: createVerification,
 };
 
-/** Adds an estimate and an invite to `trip`, which must have a start date. */
+/** Adds an estimate, a proposal and an invite. `trip` needs a start date, and `owner` an AI pack. */
 export async function createSampleContext(owner: TestUser, trip: Trip): Promise<SampleContext> {
   const body = { startDate: trip.startDate, travellers: 2 };
   const { estimate } = getSuccessfulBody(
     await owner.post<{ estimate: Estimate }>(`/v1/trips/${trip.id}/estimates`, body),
   );
+  const { id: exchangeId } = getSuccessfulBody(
+    await owner.post<{ id: string }>(`/v1/trips/${trip.id}/assistant`, ASSISTANT_MESSAGE),
+  );
   const { id: linkId, token } = await owner.createLink(trip.id, { kind: 'edit' });
-  return { trip, estimateId: estimate.id, linkId, token, accountId: owner.accountId };
+  return { trip, estimateId: estimate.id, exchangeId, linkId, token, accountId: owner.accountId };
 }
 
 export function createSampleRequest(

@@ -1,6 +1,8 @@
 import { createAccount } from '@duru/core/api/accounts';
+import { sendAssistantMessage } from '@duru/core/api/assistant';
 import type { Endpoint } from '@duru/core/api/endpoint';
 import { createEstimate, listCheaperWays, varyEstimate } from '@duru/core/api/estimates';
+import { getGuidebook } from '@duru/core/api/exports';
 import { matchRoutes } from '@duru/core/api/matching';
 import { redeemReceipt } from '@duru/core/api/packs';
 import { proposeSchedule } from '@duru/core/api/scheduling';
@@ -34,9 +36,11 @@ export const ENDPOINT_RATE_LIMITS = new Map<Endpoint, RateLimitName>([
   [createAccount, 'newAccounts'],
   [createEstimate, 'computations'],
   [findBestOrder, 'computations'],
+  [getGuidebook, 'computations'],
   [listCheaperWays, 'computations'],
   [matchRoutes, 'computations'],
   [proposeSchedule, 'computations'],
   [redeemReceipt, 'computations'],
+  [sendAssistantMessage, 'computations'],
   [varyEstimate, 'computations'],
 ]);
