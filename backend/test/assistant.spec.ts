@@ -82,6 +82,14 @@ describe('proposals', () => {
     expect(before).toEqual(expect.arrayContaining(after));
   });
 
+  it('cuts the travel time of a planned day', async () => {
+    const chat = await startChat();
+    await chat.acceptReply('plan day 3');
+    const [change] = (await chat.sendMessage('less walking please')).proposal.days;
+
+    expect(change.travelMinAfter).toBeLessThan(change.travelMinBefore);
+  });
+
   it('starts a day at the time asked for', async () => {
     const { schedule } = await (await startChat()).acceptReply('3일차 11시부터 시작');
     expect(schedule[0].startTime >= '11:00').toBe(true);

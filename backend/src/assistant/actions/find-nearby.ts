@@ -98,11 +98,9 @@ export function findNearby(
     return schedulePlace(turn, { ...action, contextDay: area.day ?? null }, results);
   }
   const { point, day } = area;
-  const rows = places.map((place, index) => {
-    const distance = point && format.formatDistance(computeDistanceKm(point, place));
-    return [`${index + 1}. ${getName(place)}`, distance, getPlaceNote(turn, place)]
-      .filter(Boolean)
-      .join(' · ');
+  const rows = places.flatMap((place, index) => {
+    const distance = point ? ` · ${format.formatDistance(computeDistanceKm(point, place))}` : '';
+    return [`\n${index + 1}. ${getName(place)}${distance}`, getPlaceNote(turn, place)];
   });
   return {
     lines: [

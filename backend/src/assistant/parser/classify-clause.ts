@@ -53,8 +53,11 @@ const QUESTION_RULES: Rule[] = [
   ['booking', ({ says }) => says(questions.BOOKING)],
   ['unsupported', ({ says }) => says(questions.UNSUPPORTED, questions.FORECAST)],
   ['nearby', ({ says, hasCategory }) => hasCategory && says(questions.NEAR)],
-  ['hours', ({ says }) => says(questions.HOURS) && !says(changes.CLEAR, changes.MOVE)],
-  ['cost', ({ says }) => says(questions.COST)],
+  [
+    'hours',
+    ({ says }) => says(questions.HOURS) && !says(changes.CLEAR, changes.MOVE, questions.FREE_DAY),
+  ],
+  ['cost', ({ says }) => says(questions.COST) && !says(questions.PRICE_COMPLAINT)],
   ['directions', ({ says }) => says(questions.DIRECTIONS) && !says(/보는 ?데|\bhow about\b/)],
 ];
 
@@ -67,15 +70,14 @@ const NAMED_PLACE_RULES: Rule[] = [
   ],
   ['plan', ({ says }) => says(changes.PLAN_VERB, /\bre-?(?:plan|do)\b/)],
   ['nearby', ({ says, hasCategory }) => hasCategory && says(questions.SEARCH)],
-  [
-    'remove',
-    ({ says }) =>
-      says(changes.REMOVE) && !says(/\bmiss\b|\bdon'?t (?:skip|forget)|빼(?:지|먹지|놓지)/),
-  ],
+  ['remove', ({ says }) => says(changes.REMOVE) && !says(changes.NEGATED_REMOVE)],
   ['nearby', ({ says, hasClockTime }) => says(questions.NEAR) && !hasClockTime],
   ['about', ({ says }) => says(questions.ABOUT)],
   ['show', ({ says }) => says(questions.SHOW)],
-  ['schedule', ({ says, hasTiming }) => hasTiming || says(changes.ADD, changes.MOVE)],
+  [
+    'schedule',
+    ({ says, hasTiming }) => hasTiming || says(changes.ADD, changes.MOVE, changes.NEGATED_REMOVE),
+  ],
 ];
 
 const ROUTE_RULES: Rule[] = [
@@ -97,7 +99,7 @@ const ROUTE_RULES: Rule[] = [
   [
     'nights',
     ({ says, cityCount, dayCount, hasStyle }) =>
-      !says(changes.PLAN_VERB) &&
+      !says(changes.PLAN_VERB, changes.STAY_PLAN) &&
       (says(changes.NIGHTS) ||
         (dayCount === 0 &&
           says(changes.STAY_LENGTH) &&

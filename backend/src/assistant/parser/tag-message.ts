@@ -6,6 +6,7 @@ import { replaceNumberWords } from '../../requests/text/number-words';
 import { regex, splitList } from '../../requests/text/patterns';
 import { correctKeywords } from '../../requests/text/spelling';
 import { findSubjectMentions } from '../subjects/find-subjects';
+import { isCommonWord } from '../subjects/name-words';
 import type { Subject } from '../subjects/subject';
 import { ORDINAL, parseOrdinalIndex } from './ordinals';
 import { tagDayNames, tagDayNumbers } from './tag-days';
@@ -56,6 +57,8 @@ function tagCities(message: TaggedText, gazetteer: Gazetteer): void {
   message.tagSpans(
     findNames(text, gazetteer)
       .filter(({ destination }) => destination.kind === 'city')
+      // A common word with a particle, such as 오늘로, is not a misspelt city.
+      .filter(({ key }) => gazetteer.findExact(key) ?? ![key, key.slice(0, -1)].some(isCommonWord))
       .filter(
         ({ start, end }) =>
           mentionStarts.has(start) ||

@@ -61,8 +61,9 @@ function createKeys(wholeNames: string[][], partialNames: string[][]): NameKey[]
 }
 
 function createPlaceKeys(place: Place, city: City): NameKey[] {
+  const isFamous = place.importance >= FAMOUS_IMPORTANCE;
   // A city's aliases include its most famous sights, which must keep their own names.
-  const cityAliases = place.importance < FAMOUS_IMPORTANCE ? city.aliases : [];
+  const cityAliases = isFamous ? [] : city.aliases;
   const cityWords = [city.name, city.nameKo, ...cityAliases].flatMap(splitWords);
   const names = [place.name, place.nameKo].map(splitWords);
   const shortNames = names
@@ -77,7 +78,10 @@ function createPlaceKeys(place: Place, city: City): NameKey[] {
       ...splitList(NICKNAMES_BY_PLACE_ID[place.id] ?? '').map(splitWords),
     ],
     [
-      ...names.flatMap(words => listRuns(words, cityWords)),
+      // Two syllables of a lesser-known name are too often an ordinary word.
+      ...names
+        .flatMap(words => listRuns(words, cityWords))
+        .filter(run => isFamous || run.join('').length > MIN_KEY_LENGTH.hangul),
       ...(isDuomo ? [['duomo'], ['두오모']] : []),
     ],
   );

@@ -28,7 +28,8 @@ const ORDINARY_WORDS = new Set(
     best, near, light, kids, children, family, company, site, magic, truth, steps, village, spanish,
     french, italian, english, swiss, monday, tuesday, wednesday, thursday, friday, saturday, sunday,
     my, our, we, go, see, get, buy, up, out, one, two, three, four, five, would, does, really, ll, very, some, also, then,
-    over, where, which, while, right, still, other, their, these, those, think, maybe, may, 국립, 왕립, 현대, 역사, 중앙, 마을, 구시가,
+    over, where, which, while, right, still, other, their, these, those, think, maybe, may, 오늘, 내일, 모레,
+    국립, 왕립, 현대, 역사, 중앙, 마을, 구시가,
     투어, 여행, 일정, 시간, 자유, 휴식, 아침, 점심, 저녁, 식사, 맛집, 쇼핑, 산책, 야경, 기차, 호텔, 숙소, 공항,
     이동, 예약, 아이, 어린이, 갤러리, 도로, 마리, 병원, 계단, 스페인, 프랑스, 스위스, 영국, 독일, 네, 다`),
 );

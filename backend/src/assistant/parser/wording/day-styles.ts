@@ -14,23 +14,23 @@ export const STYLES: PatternTable<DayStyle> = [
       |close(?:r)? together|(?:less|much) (?:travel|travelling|traveling|moving|running) ?(?:around|time)?|back and forth|spread out|compact)\b
       |(?:덜 |적게 |너무 많이 )?(?:걷|걸어|걸을|걸음|도보)[^ ]*(?: ?[거게건])?(?: ?(?:좀|너무))?(?: ?(?:줄|힘들|많))?
       |(?:다리|무릎|발)[가이도]? ?(?:너무 ?)?(?:아[파프픈]|안 ?좋|불편)|휠체어|유모차|(?:동선|이동).{0,6}(?:줄|짧|적게|최소|길어|많)
-      |가까운 ?(?:곳|데)(?:끼리|위주| 위주|만)|왔다 ?갔다|거동`,
+      |가까운 ?(?:곳|데)(?:끼리|위주| 위주|만)|왔다 ?갔다|거동|물집|덜 ?(?:돌아|움직)`,
   ],
   [
     'later',
     regex`\b(?:too early|not so early|no early|later|late (?:start|morning)|start\b.*\blate|sleep(?:ing)? (?:in|late)|lie[ -]in
       |(?:lazy|slow) morning|no(?:t|thing) (?:before|until|till)|morning (?:off|free|person|people)
-      |(?:not|n'?t|hate|no)\b[^,.]*\bearly|push\b.*\bback|delay|(?:start|begin)\b.*\b(?:afternoon|after lunch)|stay in bed|hungover)\b
+      |(?:not|n'?t|hate|no)\b[^,.]*\bearly|push\b.*\bback|delay|(?:start|begin)\b.*\b(?:afternoon|after lunch)|stay in bed|hungover|alarms?)\b
       |늦잠|늦게|늦[춰추]|느지막|느즈막|천천히 ?(?:시작|출발|나[가갈])|너무 ?(?:일찍|이르|일러)|오전.{0,3}(?:쉬|비[워우])|(?:오후|점심)(?: ?때)?부터
-      |아침.{0,5}(?:자고|잘래|잠|여유|힘들|못 ?일어)|푹 ?자|일찍.{0,8}(?:못|싫|힘들)|(?:점심 ?먹고|오후에) ?(?:시작|출발|나[가갈])`,
+      |아침.{0,5}(?:자고|잘래|잠|여유|힘들|못 ?일어)|푹 ?자|알람|일찍.{0,8}(?:못|싫|힘들)|(?:점심 ?먹고|오후에) ?(?:시작|출발|나[가갈])`,
   ],
   ['earlier', /\b(?:earlier|early)\b|일찍|이르게/],
   [
     'indoors',
     regex`\b(?:indoors?|inside|rain[a-z]*|pour(?:ing)?|storm[a-z]*|snow[a-z]*|wet|showers?|drizzl[a-z]*|thunder[a-z]*|downpour|under ?cover|(?:stay|keep) dry
-      |(?:no|not|nothing|avoid|less) (?:being )?(?:outdoors?|outside)|(?:the|this) (?:heat|cold|sun)|scorching|boiling|freezing|heat ?wave|bad weather|too (?:hot|cold))\b
-      |실내|(?<![가-힣])[비눈][가이]? ?(?:많이 ?)?(?:[오온와올]|예보|소식)|우천|소나기|폭염|날씨[가]? ?(?:안 ?좋|나[쁘빠])|[덥춥]대|너무 ?[더추][워울]
-      |(?:야외|바깥|밖).{0,6}(?:빼|말|싫|피|줄)|장마|폭[우설]|한파|더위|추위|미세 ?먼지`,
+      |(?:no|not|nothing|avoid|less) (?:being )?(?:outdoors?|outside)|(?:the|this) (?:heat|cold|sun)|scorching|air[ -]?con[a-z]*|boiling|freezing|heat ?wave|bad weather|too (?:hot|cold))\b
+      |실내|(?<![가-힣])[비눈][가이]? ?(?:많이 ?)?(?:[오온와올]|예보|소식|피[할해하]|맞|내[리려린]|때문)|우천|소나기|폭염|날씨[가]? ?(?:안 ?좋|나[쁘빠])|[덥춥]대|너무 ?[더추][워울]
+      |(?:야외|바깥|밖).{0,6}(?:빼|말|싫|피|줄)|장마|시원한|에어컨|폭[우설]|한파|더위|추위|미세 ?먼지`,
   ],
   [
     'children',
@@ -48,10 +48,10 @@ export const STYLES: PatternTable<DayStyle> = [
     regex`${TOO} (?:much|many|busy|packed|full|tight|hectic|intense|heavy|rushed|crammed|ambitious|long|crowded|hard|demanding)\b
       |\b(?:light(?:er|en)?|(?:more )?(?:relax[a-z]*|chill[a-z]*|leisurely|laid[ -]back|rest|free time|breaks)|easy|easier|slow(?:er)?
       |tir(?:ed|ing)|exhaust[a-z]*|overwhelm[a-z]*|fewer|less|calm(?:er)?|gentler?|trim|(?:tone|cut|scale|dial|pare|wind|slim)\b.*\b(?:down|back)|breathing room|jet ?lag[a-z]*
-      |(?:more )?(?:down ?time|breathing space)|low[ -]key|mellow|lazy|thin out|ease|simplify|overload[a-z]*|overkill|brutal|insane|worn out|(?:is|looks like|seems like) a lot)\b
+      |(?:more )?(?:down ?time|breathing space)|low[ -]key|mellow|nap|siesta|slack|buffer|unwind|recover|lazy|thin out|ease|simplify|overload[a-z]*|overkill|marathon|keep up|gruel+ing|non-?stop|jam[ -]?packed|brutal|insane|worn out|(?:is|looks like|seems like) a lot)\b
       |(?:너무|덜|좀|넘) ?(?:빡[세센셈빡]|빽빽|타이트|많)(?!하?게)|덜 ?빡[^ ]*|빡[세센셈](?!게)|빡빡[해한]|여유|느긋|널널하게|가볍|가벼|한가하게
-      |힘들|피곤|무리|쉬엄|쉬고|쉬는|쉴|천천히|줄[여이]|덜어|편하게|지[쳐치칠]|살살|느슨
-      |과[한해하]|벅[차찬찰]|버[거겁]|부담|강행군|쓰러|죽겠|몸살|극기 ?훈련|휴식|힐링|간단하게|슬슬|헐렁하게|시차|컨디션|체력.{0,4}(?:안|없|딸)|(?:몇|\d) ?(?:개|군데|곳)만? ?빼|바[빠쁘쁜]`,
+      |힘[들드든]|피곤|무리|쉬엄|쉬고|쉬는|쉴|천천히|줄[여이]|덜어|편하게|지[쳐치칠]|살살|느슨
+      |과[한해하]|벅[차찬찰]|버[거겁]|부담|강행군|쓰러|죽겠|몸살|(?<!최)소화|감당|극기 ?훈련|휴식|낮잠|자유 ?시간|숨 ?돌|힐링|간단하게|슬슬|헐렁하게|시차|컨디션|체력.{0,4}(?:안|없|딸)|(?:몇|\d) ?(?:개|군데|곳)만? ?빼|바[빠쁘쁜]`,
   ],
   [
     'fuller',

@@ -25,7 +25,7 @@ export const UNSUPPORTED = regex`^(?:(?:and|please|pls|can|could|you|u|just) )*(
   |\b(?:visas?|passport|etias|translate|how do (?:you|i) say|exchange rate|insurance|e-?sim|sim card|refund|pickpockets?|safe|tipping|joke|airport|tap water|taxi|cab|uber|rental|luggage|toilets?|pharmacy|hospital|atm|wi-?fi|plug|adapter|embassy
   |what to (?:wear|pack))\b
   |(?:예[약매]|결제|구매|발권|주문) ?(?:좀 ?)?(?:해 ?[줘주줄]|부탁)|(?:끊어|불러) ?[줘주]|(?:항공|비행기|호텔|숙소).*(?:취소|변경|잡아)
-  |비자|여권|번역|통역|환[율전불]|보험|유심|이심|소매치기|치안|렌[터트]|공항|옷차림|택시|우버|짐 ?(?:보관|맡)|화장실|약국|와이파이|콘센트|대사관|팁 ?(?:문화|줘야)|[어말]로 ?(?:뭐|어떻게)`;
+  |비자|여권|번역|통역|환[율전불]|보험|유심|이심|소매치기|치안|렌[터트]|공항|옷차림|체크인|택시|우버|짐 ?(?:보관|맡)|화장실|약국|와이파이|콘센트|대사관|팁 ?(?:문화|줘야)|[어말]로 ?(?:뭐|어떻게)`;
 /** Unsupported unless the message also says how to change a day, or asks for a cost or a way. */
 export const OTHER_TOPIC =
   /\b(?:weather|forecast|temperature|hotels?|hostels?|flights?)\b|날씨|기온|호텔|숙소|항공/;
@@ -36,6 +36,8 @@ export const HOURS = regex`\b(?:open|opens|opening|closed|closes|closing|shuts?|
   |\b(?:what time|when|how early) can (?:we|i|you) (?:enter|get in|go in|visit)\b|(?<!\d )\bhours\b|\bclose\b(?! (?:to|by))
   |영업|운영|개장|폐장|개관|폐관|휴[관무일]|오픈|마감|관람 ?시간|입장 ?시간|닫|[열여][어나는니려고]|쉬[는어나].{0,4}(?:언제|\?|이야|인가)|몇 ?시 ?(?:까지|부터)
   |마지막 ?입장|언제까지 ?(?:해|하|입장)|P.*(?:쉬는 ?날|(?:언제|요일에?|D에?) ?쉬|D에?도 ?(?:해|하나)요?\?)`;
+
+export const FREE_DAY = /D(?:'s| is| looks) (?:wide |still |totally )?open/;
 
 export const DIRECTIONS = regex`\b(?:how|way)\b.*\b(?:get|go|reach|travel)\b.*(?:[PC]|\bthere\b)|\bdirections?\b|\bhow far\b
   |\bhow (?:long|many)\b.*\b(?:from|to (?:the )?[PC]|between)\b|\b(?:which|what) (?:metro|line|bus|train|subway|tram)
@@ -49,6 +51,9 @@ export const COST = regex`\bhow much\b(?! (?:time|walking))|\b(?:costs?|prices?|
   |\bis (?:the )?P free|\b(?:the|our|my|in) total\b
   |얼마(?!나)|얼마나 ?(?:들|드|나[와오올]|해|필요)|비용|경비|예산|가격|요금|입장료|견적|비[싸쌀]|무료|총액|돈|금액|[표켓] ?값|공짜|유료`;
 
+export const PRICE_COMPLAINT =
+  /^(?!is |will |would ).*\btoo (?:pricey|expensive)|비싸(?:네|서|니까)/;
+
 export const SHOW = regex`\bwhat(?:'?s| is| do (?:we|i) have| have (?:we|i) got)\b.*\b(?:on|planned|plan|scheduled?|happening|itinerary)\b
   |\bwhat (?:are we|am i) doing|\bwhat do (?:we|i) have|\b(?:show|list|remind)\b|\blook like\b|\b(?:when|(?:what|which) day) (?:is|are|am|do)\b
   |보여|뭐(?:였|야|지|더라|예요|에요| ?있)|뭔[가데]|확인|어떻게 ?[돼되]|일정 ?(?:좀 ?)?알려|(?:언제|며칠에) ?(?:가|였)`;
@@ -60,7 +65,7 @@ export const NEAR = regex`\b(?:near|nearby|nearest|closest|around|close (?:to|by
   |근처|주변|가까[운이]|인근|부근|근방|주위|옆에?|P ?(?:쪽|앞)`;
 
 export const SEARCH =
-  /\b(?:where|somewhere|anywhere|find|recommend|suggest|spots?|options|ideas)\b|어디|추천|찾아|알려|맛집|[을실할] ?(?:만한 ?)?(?:곳|데)|뭐 ?먹/;
+  /\b(?:where|bite|fancy|craving|somewhere|anywhere|find|recommend|suggest|spots?|options|ideas)\b|어디|추천|찾아|알려|맛집|[을실할] ?(?:만한 ?)?(?:곳|데)|뭐 ?먹|(?:보고|갔다가|끝나고|나서).*먹/;
 
 export const SIGHTS =
   /\b(?:see|do|visit|sights?|attractions?|museums?|else)\b|볼|구경|관광|명소|갈 ?만한/;
@@ -72,7 +77,7 @@ export const CATEGORIES: PatternTable<PlaceCategory> = [
     'eat',
     regex`${SNACK}|\b(?:eat|eats|food|restaurants?|lunch|dinner|breakfast|brunch|hungry|bite|meal|tapas|pizza|pasta|drinks?|bars?
       |starving|peckish|dine|dining|supper|bistros?|paella|steak|seafood|wine|beer|eater(?:y|ies))\b
-      |맛집|식당|음식|레스토랑|먹(?!고 (?!싶))|밥|식사|배고|술집|출출|마실|한잔|맛있|파스타|피자|빠에야|타파스|스테이크|브런치|(?:점심|저녁)(?! ?(?:에|먹고|후|부터|으로|때|T))`,
+      |맛집|식당|음식|레스토랑|먹(?!고 (?!싶))|밥|식사|배고|술집|출출|요기|끼니|마실|한잔|맛있|파스타|피자|빠에야|타파스|스테이크|브런치|(?:점심|저녁)(?! ?(?:에|먹고|후|부터|으로|때|T))`,
   ],
   [
     'shop',
