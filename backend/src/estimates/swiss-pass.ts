@@ -2,7 +2,7 @@ import type { Pass } from '@duru/core/api/passes';
 import { getElement, sumBy } from '@duru/core/collections';
 import type { Estimate, PassComparison } from '@duru/core/estimate/estimate';
 
-import { FULL_FARE_AGE } from '../passes/ages';
+import { FULL_FARE_AGE } from '@duru/core/trip/ages';
 import { listLegRides } from '../passes/leg-rides';
 import { listSinglePassPlans } from '../passes/pass-optimiser';
 import { priceSwissPass } from '../passes/pass-prices';

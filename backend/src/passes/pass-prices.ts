@@ -1,7 +1,8 @@
 import type { Pass } from '@duru/core/api/passes';
 import { convertToKrw, roundToHundredKrw, type Rates } from '@duru/core/money/money';
 
-import { countAges, EURAIL_AGES, hasSwissFamilyCard, SWISS_AGES } from './ages';
+import { countAges } from '@duru/core/trip/ages';
+import { EURAIL_AGES, hasSwissFamilyCard, SWISS_AGES } from './ages';
 import type { EurailPass, SwissPass } from './pass-tables';
 
 export interface PricingContext {

@@ -13,7 +13,7 @@ import { EstimatesService } from '../estimates/estimates.service';
 import { IntercityRouter } from '../legs/intercity-router';
 import { priceTripLegs } from '../legs/price-legs';
 import { RatesService } from '../rates/rates.service';
-import { listAges } from './ages';
+import { listAges } from '@duru/core/trip/ages';
 import { comparePasses } from './compare-passes';
 import { createEurailTrainFinder } from './eurail-trains';
 import { listLegRides } from './leg-rides';

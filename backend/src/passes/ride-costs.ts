@@ -6,7 +6,8 @@ import {
 } from '@duru/core/api/passes';
 import { convertToKrw, roundToHundredKrw, type Money } from '@duru/core/money/money';
 
-import { countAges, EURAIL_AGES, hasSwissFamilyCard, SWISS_AGES } from './ages';
+import { countAges } from '@duru/core/trip/ages';
+import { EURAIL_AGES, hasSwissFamilyCard, SWISS_AGES } from './ages';
 import type { PricingContext } from './pass-prices';
 
 /** What one adult pays for a ride. */

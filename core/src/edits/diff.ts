@@ -1,7 +1,12 @@
 import { groupBy } from '../collections';
-import { bookingFieldsSchema } from '../trip/booking';
-import { checklistItemFieldsSchema } from '../trip/checklist-item';
-import { expenseFieldsSchema, participantFieldsSchema } from '../trip/expense';
+import { bookingFieldsSchema, type Booking } from '../trip/booking';
+import { checklistItemFieldsSchema, type ChecklistItem } from '../trip/checklist-item';
+import {
+  expenseFieldsSchema,
+  participantFieldsSchema,
+  type Expense,
+  type Participant,
+} from '../trip/expense';
 import {
   scheduleItemFieldsSchema,
   type ScheduleItem,
@@ -153,8 +158,8 @@ function diffEntities<Entity extends { id: string }, Key extends keyof Entity>(
   return drafts;
 }
 
-function diffBookings(source: TripContent, target: TripContent): EditDraft[] {
-  return diffEntities(source.bookings, target.bookings, {
+function diffBookings(source: readonly Booking[], target: readonly Booking[]): EditDraft[] {
+  return diffEntities(source, target, {
     keys: bookingFieldsSchema.keyof().options,
     add: booking => ({
       type: 'addBooking',
@@ -169,8 +174,11 @@ function diffBookings(source: TripContent, target: TripContent): EditDraft[] {
   });
 }
 
-function diffParticipants(source: TripContent, target: TripContent): EditDraft[] {
-  return diffEntities(source.participants, target.participants, {
+export function diffParticipants(
+  source: readonly Participant[],
+  target: readonly Participant[],
+): EditDraft[] {
+  return diffEntities(source, target, {
     keys: participantFieldsSchema.keyof().options,
     add: participant => ({ type: 'addParticipant', participant }),
     update: ({ id }, changes) => ({ type: 'updateParticipant', participantId: id, changes }),
@@ -178,8 +186,8 @@ function diffParticipants(source: TripContent, target: TripContent): EditDraft[]
   });
 }
 
-function diffExpenses(source: TripContent, target: TripContent): EditDraft[] {
-  return diffEntities(source.expenses, target.expenses, {
+export function diffExpenses(source: readonly Expense[], target: readonly Expense[]): EditDraft[] {
+  return diffEntities(source, target, {
     keys: expenseFieldsSchema.keyof().options,
     add: expense => ({ type: 'addExpense', expense }),
     update: ({ id }, changes) => ({ type: 'updateExpense', expenseId: id, changes }),
@@ -187,8 +195,11 @@ function diffExpenses(source: TripContent, target: TripContent): EditDraft[] {
   });
 }
 
-function diffChecklist(source: TripContent, target: TripContent): EditDraft[] {
-  return diffEntities(source.checklist, target.checklist, {
+function diffChecklist(
+  source: readonly ChecklistItem[],
+  target: readonly ChecklistItem[],
+): EditDraft[] {
+  return diffEntities(source, target, {
     keys: checklistItemFieldsSchema.keyof().options,
     add: item => ({ type: 'addChecklistItem', item }),
     update: ({ id }, changes) => ({ type: 'updateChecklistItem', itemId: id, changes }),
@@ -215,9 +226,9 @@ export function diffTrip(
   return [
     ...drafts,
     ...diffSchedule(trip.schedule, target.schedule),
-    ...diffBookings(trip, target),
-    ...diffParticipants(trip, target),
-    ...diffExpenses(trip, target),
-    ...diffChecklist(trip, target),
+    ...diffBookings(trip.bookings, target.bookings),
+    ...diffParticipants(trip.participants, target.participants),
+    ...diffExpenses(trip.expenses, target.expenses),
+    ...diffChecklist(trip.checklist, target.checklist),
   ];
 }

@@ -15,12 +15,16 @@ export type Rates = z.infer<typeof ratesSchema>;
 export const datedRatesSchema = z.object({ date: dateSchema, rates: ratesSchema });
 export type DatedRates = z.infer<typeof datedRatesSchema>;
 
-export function convertToKrw({ amount, currency }: Money, rates: Rates): number {
+export function getRate(currency: string, rates: Rates): number {
   const rate = currency === 'KRW' ? 1 : rates[currency];
   if (rate === undefined) {
     throw new RangeError(`rates has no entry for currency ${currency}`);
   }
-  return Math.round(amount * rate);
+  return rate;
+}
+
+export function convertToKrw({ amount, currency }: Money, rates: Rates): number {
+  return Math.round(amount * getRate(currency, rates));
 }
 
 export function roundToHundredKrw(amountKrw: number): number {

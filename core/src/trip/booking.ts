@@ -104,10 +104,17 @@ export function isTransportBooking({ type }: Pick<Booking, 'type'>): boolean {
   return type === 'flight' || type === 'train' || type === 'bus' || type === 'ferry';
 }
 
-export function hasBookingFromSource(bookings: readonly Booking[], sourceKey: string): boolean {
-  return bookings.some(
+export function findBookingFromSource(
+  bookings: readonly Booking[],
+  sourceKey: string,
+): Booking | undefined {
+  return bookings.find(
     booking => booking.sourceKey === sourceKey && booking.status !== 'cancelled',
   );
+}
+
+export function hasBookingFromSource(bookings: readonly Booking[], sourceKey: string): boolean {
+  return findBookingFromSource(bookings, sourceKey) !== undefined;
 }
 
 export function compareBookings(first: Booking, second: Booking): number {

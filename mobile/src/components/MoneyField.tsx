@@ -1,4 +1,3 @@
-import { getRates } from '@duru/core/api/rates';
 import { CURRENCIES } from '@duru/core/money/currencies';
 import { convertToKrw, type Money } from '@duru/core/money/money';
 import { parseMoneyInput, toMoneyInput, type MoneyInput } from '@duru/core/money/money-input';
@@ -6,7 +5,7 @@ import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { useCachedQuery } from '../api/queries';
+import { useRates } from '../api/use-rates';
 import { useLocale } from '../i18n/use-locale';
 import { spacing } from '../theme/tokens';
 import Button from './Button';
@@ -40,7 +39,7 @@ export default function MoneyField({
 }: MoneyFieldProps) {
   const { t } = useTranslation('fields');
   const { language, getName, formatKrw, formatDateWithYear } = useLocale();
-  const datedRates = useCachedQuery(getRates, {}).data;
+  const datedRates = useRates();
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
   const money = parseMoneyInput(value);
   const { currency } = money ?? value;
@@ -51,9 +50,6 @@ export default function MoneyField({
     }
     if (savedKrw) {
       return t('money.saved', { amount: formatKrw(savedKrw) });
-    }
-    if (!datedRates?.rates[currency]) {
-      return t('money.noRate');
     }
     return t('money.converted', {
       amount: formatKrw(convertToKrw(typedMoney, datedRates.rates)),

@@ -7,6 +7,11 @@ import { useServices } from '../lib/services';
 import AssistantScreen from '../screens/assistant/AssistantScreen';
 import EditBookingScreen from '../screens/bookings/EditBookingScreen';
 import BrowseDetailScreen from '../screens/browse/BrowseDetailScreen';
+import BudgetScreen from '../screens/budget/BudgetScreen';
+import TripCheckScreen from '../screens/check/TripCheckScreen';
+import ChecklistScreen from '../screens/checklist/ChecklistScreen';
+import ExpensesScreen from '../screens/expenses/ExpensesScreen';
+import EditExpenseScreen from '../screens/expenses/EditExpenseScreen';
 import EditItemScreen from '../screens/days/EditItemScreen';
 import CityGuideScreen from '../screens/guide/CityGuideScreen';
 import ExportsScreen from '../screens/exports/ExportsScreen';
@@ -50,6 +55,11 @@ export default function RootNavigator() {
             <Stack.Screen name="Passes" component={PassesScreen} />
             <Stack.Screen name="CityGuide" component={CityGuideScreen} />
             <Stack.Screen name="EditBooking" component={EditBookingScreen} />
+            <Stack.Screen name="Budget" component={BudgetScreen} />
+            <Stack.Screen name="TripCheck" component={TripCheckScreen} />
+            <Stack.Screen name="Checklist" component={ChecklistScreen} />
+            <Stack.Screen name="Expenses" component={ExpensesScreen} />
+            <Stack.Screen name="EditExpense" component={EditExpenseScreen} />
             <Stack.Screen name="EditItem" component={EditItemScreen} />
             <Stack.Screen name="EditRoute" component={EditRouteScreen} />
             <Stack.Screen name="EditTripDetails" component={EditTripDetailsScreen} />

@@ -25,6 +25,7 @@ export type RootParams = {
   Trip: { tripId: string; panel?: TripPanelName; day?: number; month?: number };
 
   Assistant: { tripId: string; text?: string };
+  Budget: { tripId: string };
   Checklist: { tripId: string };
   Expenses: { tripId: string };
   Exports: { tripId: string };
@@ -47,6 +48,8 @@ export type RootParams = {
   };
   /** Without `itemId` it adds the user's own place to `day`, or else to Unscheduled. */
   EditItem: { tripId: string; itemId?: string; day?: number };
+  /** Without `expenseId` it adds an expense. */
+  EditExpense: { tripId: string; expenseId?: string };
   EditRoute: { tripId: string };
   RouteResults: { text: string; reopenedMatch?: MatchResult };
   EditTripDetails: { tripId: string };

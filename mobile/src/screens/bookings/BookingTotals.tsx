@@ -1,10 +1,9 @@
-import { getRates } from '@duru/core/api/rates';
 import type { Booking } from '@duru/core/trip/booking';
 import { sumBookingsKrw } from '@duru/core/trip/booking-rules';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useCachedQuery } from '../../api/queries';
+import { useRates } from '../../api/use-rates';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
@@ -18,7 +17,7 @@ interface BookingTotalsProps {
 export default function BookingTotals({ bookings }: BookingTotalsProps) {
   const { t } = useTranslation('bookings');
   const { formatKrw } = useLocale();
-  const rates = useCachedQuery(getRates, {}).data?.rates;
+  const { rates } = useRates();
   return (
     <Row wraps style={styles.totals}>
       {COUNTED_STATUSES.map(status => {

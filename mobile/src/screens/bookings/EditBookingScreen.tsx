@@ -1,4 +1,3 @@
-import { getRates } from '@duru/core/api/rates';
 import { LIMITS } from '@duru/core/limits';
 import { bookingStatusSchema, bookingTypeSchema } from '@duru/core/trip/booking';
 import { getBookingGroup } from '@duru/core/trip/booking-rules';
@@ -8,7 +7,7 @@ import { useState } from 'react';
 import { Controller, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useCachedQuery } from '../../api/queries';
+import { useRates } from '../../api/use-rates';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
 import DiscardGuard from '../../components/DiscardGuard';
@@ -31,7 +30,7 @@ import TimingFields from './TimingFields';
 function BookingForm({ trip, bookingId, ...defaults }: RootParams['EditBooking'] & { trip: Trip }) {
   const { t } = useTranslation(['bookings', 'common']);
   const editTrip = useEditTrip(trip.id);
-  const rates = useCachedQuery(getRates, {}).data?.rates;
+  const { rates } = useRates();
   const [isSaved, setIsSaved] = useState(false);
   const booking = trip.bookings.find(({ id }) => id === bookingId);
   const [initialValues] = useState(() =>

@@ -9,7 +9,7 @@ import SearchPill from '../../components/SearchPill';
 import Section from '../../components/Section';
 import { searchCities } from '../../lib/cities';
 import { spacing } from '../../theme/tokens';
-import BrowseList from './BrowseList';
+import ScreenList from '../../components/ScreenList';
 import GuideCard from './GuideCard';
 
 const renderCard = ({ item }: { item: City }) => <GuideCard city={item} />;
@@ -19,7 +19,7 @@ export default function GuideList() {
   const [text, setText] = useState('');
   const query = text.trim();
   return (
-    <BrowseList
+    <ScreenList
       data={searchCities(query).filter(city => city.hasGuide)}
       keyExtractor={city => city.id}
       renderItem={renderCard}

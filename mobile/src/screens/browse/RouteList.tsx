@@ -11,7 +11,7 @@ import LoadingState from '../../components/LoadingState';
 import Text from '../../components/Text';
 import { spacing } from '../../theme/tokens';
 import BrowseCard from './BrowseCard';
-import BrowseList from './BrowseList';
+import ScreenList from '../../components/ScreenList';
 import FilterChips from './FilterChips';
 import { useBrowseItems, type BrowseSource } from './use-browse-items';
 
@@ -58,7 +58,7 @@ export default function RouteList({ source, filters, onFiltersChange }: RouteLis
   };
 
   return (
-    <BrowseList
+    <ScreenList
       data={query.data}
       renderItem={renderCard}
       refreshing={query.isRefetching}

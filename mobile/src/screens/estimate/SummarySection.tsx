@@ -9,6 +9,7 @@ import Column from '../../components/Column';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import ShareLinkButton from '../share/ShareLinkButton';
+import BudgetRow from '../budget/BudgetRow';
 import Breakdown from './Breakdown';
 import CheaperWaysRow from './CheaperWaysRow';
 import OutOfDateNotice from './OutOfDateNotice';
@@ -37,6 +38,7 @@ export default function SummarySection({ trip, estimate, onRequestNew }: Summary
         })}
       </Text>
       <Column gap="sm">
+        <BudgetRow trip={trip} estimate={estimate} />
         <ActionRow
           icon="calendar-outline"
           title={t('changeDateOrParty')}

@@ -9,6 +9,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import { useAppNavigation } from '../../navigation/routes';
+import TripCheckRow from '../check/TripCheckRow';
 import type { TripPanelProps } from '../trip/trip-panel';
 import RouteTimeline from './RouteTimeline';
 
@@ -32,6 +33,7 @@ export default function RoutePanel({ trip }: TripPanelProps) {
         trailing={<Icon name="create-outline" color="secondary" />}
         onPress={() => navigation.navigate('EditTripDetails', { tripId })}
       />
+      <TripCheckRow trip={trip} />
       <Row>
         <Text variant="subtitle" role="heading" grows>
           {t('common:stops', { count: stops.length })}

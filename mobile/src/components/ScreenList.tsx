@@ -1,11 +1,11 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 
-import ListGap from '../../components/ListGap';
-import { useBottomInset } from '../../navigation/bottom-inset';
-import { spacing } from '../../theme/tokens';
+import ListGap from './ListGap';
+import { useBottomInset } from '../navigation/bottom-inset';
+import { spacing } from '../theme/tokens';
 
-/** A filtered list that fills the tab and ends above the tab pill. */
-export default function BrowseList<Item>(props: FlashListProps<Item>) {
+/** A list that fills a `Screen` and ends above the home bar or the tab pill. */
+export default function ScreenList<Item>(props: FlashListProps<Item>) {
   const paddingBottom = useBottomInset() + spacing.lg;
   return (
     <FlashList

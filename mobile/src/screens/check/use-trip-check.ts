@@ -1,0 +1,32 @@
+import { checkTrip } from '@duru/core/checks/check-trip';
+import { countSchengenDays } from '@duru/core/checks/entry-checks';
+import type { Trip } from '@duru/core/trip/trip';
+import { useMemo } from 'react';
+
+import { useScheduledPlaces } from '../../api/use-scheduled-places';
+import { bundledHolidays } from '../../generated/catalogue';
+import { findCountry, getCity } from '../../lib/cities';
+import { useTrips } from '../../store/trip-hooks';
+import { useLocalDate } from '../home/use-local-date';
+
+export function useTripCheck(trip: Trip) {
+  const today = useLocalDate();
+  const trips = useTrips();
+  const { findPlace, ...guideStatus } = useScheduledPlaces(trip);
+  const result = useMemo(() => {
+    const otherTrips = trips.filter(({ id }) => id !== trip.id);
+    const context = {
+      today,
+      otherTrips,
+      holidays: bundledHolidays,
+      findPlace,
+      findCountry,
+      getCity,
+    };
+    return {
+      findings: checkTrip(trip, context),
+      schengenDayCount: countSchengenDays(trip, context),
+    };
+  }, [findPlace, today, trip, trips]);
+  return { ...result, ...guideStatus };
+}
