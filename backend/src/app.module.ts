@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 
+import { AccountDataModule } from './accounts/account-data.module';
 import { AccountsModule } from './accounts/accounts.module';
 import { AssistantModule } from './assistant/assistant.module';
 import { BrowseModule } from './browse/browse.module';
@@ -15,6 +16,7 @@ import { PacksModule } from './packs/packs.module';
 import { PassesModule } from './passes/passes.module';
 import { PlansModule } from './plans/plans.module';
 import { RatesModule } from './rates/rates.module';
+import { RecoveryModule } from './recovery/recovery.module';
 import { SchedulingModule } from './scheduling/scheduling.module';
 import { SharePagesModule } from './share-pages/share-pages.module';
 import { SharingModule } from './sharing/sharing.module';
@@ -27,6 +29,7 @@ import { EntitlementsModule } from './entitlements/entitlements.module';
 
 @Module({
   imports: [
+    AccountDataModule,
     AccountsModule,
     AssistantModule,
     BrowseModule,
@@ -43,6 +46,7 @@ import { EntitlementsModule } from './entitlements/entitlements.module';
     PassesModule,
     PlansModule,
     RatesModule,
+    RecoveryModule,
     RequestsModule,
     SchedulingModule,
     SharePagesModule,

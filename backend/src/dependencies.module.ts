@@ -5,6 +5,7 @@ import { Clock } from './clock';
 import { Database } from './database/database';
 import { FlightProvider } from './flights/flight-provider';
 import { LodgingProvider } from './lodgings/lodging-provider';
+import { Mailer } from './mail/mailer';
 import { RECEIPT_VERIFIERS, type ReceiptVerifiers } from './packs/receipt-verifier';
 import { RATE_LIMITS, type RateLimits } from './rate-limits/rate-limits';
 import { SETTINGS, type Settings } from './settings/settings';
@@ -18,6 +19,8 @@ export interface ServerDependencies {
   clock: Clock;
   flightProvider: FlightProvider;
   lodgingProvider: LodgingProvider;
+  /** Null when no mail server is set. */
+  mailer: Mailer | null;
   receiptVerifiers: ReceiptVerifiers;
 }
 
@@ -32,6 +35,7 @@ export class DependenciesModule {
       { provide: Clock, useValue: dependencies.clock },
       { provide: FlightProvider, useValue: dependencies.flightProvider },
       { provide: LodgingProvider, useValue: dependencies.lodgingProvider },
+      { provide: Mailer, useValue: dependencies.mailer },
       { provide: RECEIPT_VERIFIERS, useValue: dependencies.receiptVerifiers },
       { provide: Database, useFactory: () => new Database(dependencies.settings.DATABASE_URL) },
       WorkerPool,

@@ -4,6 +4,7 @@ import type { ServerDependencies } from './dependencies.module';
 import { createCatalogueFlightProvider } from './flights/catalogue-flight-provider';
 import { loadFlightTimetable } from './flights/flight-timetable';
 import { createCatalogueLodgingProvider } from './lodgings/catalogue-lodging-provider';
+import { createSmtpMailer } from './mail/smtp-mailer';
 import { createStoreVerifiers } from './packs/store-verifiers';
 import { DEFAULT_RATE_LIMITS } from './rate-limits/rate-limits';
 import type { Settings } from './settings/settings';
@@ -17,6 +18,7 @@ export function createProductionDependencies(settings: Settings): ServerDependen
     clock: systemClock,
     flightProvider: createCatalogueFlightProvider(loadFlightTimetable(catalogue)),
     lodgingProvider: createCatalogueLodgingProvider(catalogue),
+    mailer: createSmtpMailer(settings),
     receiptVerifiers: createStoreVerifiers(settings),
   };
 }

@@ -15,6 +15,19 @@ export async function openTrip(page, user, trip, panelLabel) {
   }
 }
 
+export function openTab(page, label) {
+  return page.getByRole('tab', { name: label, exact: true }).click();
+}
+
+/** Starts on Home. */
+export async function renameTrip(page, trip, title) {
+  await page.getByRole('button', { name: `Options for ${trip.title}` }).click();
+  await page.getByRole('button', { name: 'Rename' }).click();
+  await page.getByLabel('Trip name').fill(title);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: `Options for ${title}` }).waitFor();
+}
+
 export async function openTripTool(page, toolLabel) {
   await page.getByRole('button', { name: /^(Trip tools|여행 도구)$/ }).click();
   await page

@@ -19,7 +19,7 @@ export class AccountsRepository {
   async findAccount(accountId: string): Promise<Account | undefined> {
     const [account] = await this.database.query<Account>(
       `SELECT id, created_at AS "createdAt", free_ai_used AS "freeAiUsed",
-              free_estimate_used AS "freeEstimateUsed"
+              free_estimate_used AS "freeEstimateUsed", email
        FROM accounts WHERE id = $1`,
       [accountId],
     );

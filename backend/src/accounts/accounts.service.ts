@@ -5,8 +5,8 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock';
 import { ApiError } from '../http/api-error';
 import { AccountsRepository } from './accounts.repository';
-import type { Caller } from './caller';
-import { createToken, hashToken } from './tokens';
+import { createAccountGoneError, type Caller } from './caller';
+import { createToken, hashToken, parseBearerToken } from './tokens';
 
 @Injectable()
 export class AccountsService {
@@ -22,6 +22,7 @@ export class AccountsService {
       createdAt: this.clock.getNow().toISOString(),
       freeAiUsed: false,
       freeEstimateUsed: false,
+      email: null,
     };
     await this.repository.insertAccount(account, hashToken(token));
     return { token, account };
@@ -30,13 +31,13 @@ export class AccountsService {
   async getAccount(accountId: string): Promise<Account> {
     const account = await this.repository.findAccount(accountId);
     if (!account) {
-      throw new ApiError('unauthorized', 'The account no longer exists');
+      throw createAccountGoneError();
     }
     return account;
   }
 
   async authenticate(authorizationHeader: string | undefined): Promise<Caller> {
-    const token = authorizationHeader?.match(/^Bearer +(\S+)$/i)?.[1];
+    const token = parseBearerToken(authorizationHeader);
     const caller =
       token && (await this.repository.findCaller(hashToken(token), this.clock.getNow()));
     if (!caller) {

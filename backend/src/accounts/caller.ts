@@ -2,6 +2,8 @@ import type { PackKind } from '@duru/core/api/packs';
 import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 
+import { ApiError } from '../http/api-error';
+
 /** The authenticated account behind a request. */
 export interface Caller {
   accountId: string;
@@ -17,3 +19,8 @@ export const CurrentCaller = createParamDecorator(
   (_data: unknown, context: ExecutionContext) =>
     context.switchToHttp().getRequest<AuthenticatedRequest>().caller,
 );
+
+/** Not a 401, which would sign the phone out: after a merge its token is valid for another account. */
+export function createAccountGoneError(): ApiError {
+  return new ApiError('unavailable', 'The account was merged or deleted during this request');
+}

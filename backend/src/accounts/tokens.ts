@@ -8,3 +8,8 @@ export function createToken(): string {
 export function hashToken(token: string): Buffer {
   return hash('sha256', token, 'buffer');
 }
+
+/** Returns an empty string when `authorizationHeader` has no bearer token. */
+export function parseBearerToken(authorizationHeader: string | undefined): string {
+  return authorizationHeader?.match(/^Bearer +(\S+)$/i)?.[1] ?? '';
+}

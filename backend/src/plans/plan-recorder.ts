@@ -42,7 +42,7 @@ export class PlanRecorder implements OnModuleInit {
     });
   }
 
-  private recordPlans(accountId: string): Promise<void> {
+  recordPlans(accountId: string): Promise<void> {
     return this.database.runTransaction(async transaction => {
       const routes = await this.repository.lockOwnedRoutes(transaction, accountId);
       const plans = routes.map(plan => ({

@@ -24,6 +24,6 @@ import { SuggestionsController } from './suggestions.controller';
         new CityGraph(catalogue.tables.cities, router),
     },
   ],
-  exports: [CityGraph, PlanIndex, PlansRepository],
+  exports: [CityGraph, PlanIndex, PlanRecorder, PlansRepository],
 })
 export class PlansModule {}

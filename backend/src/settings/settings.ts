@@ -43,6 +43,9 @@ const settingsSchema = z.object({
   GOOGLE_PLAY_PACKAGE_NAME: z.string().optional(),
   GOOGLE_PLAY_LICENCE_KEY: z.string().optional(),
 
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().includes('@').optional(),
+
   RATES_FILE: z.string().optional(),
   FREE_DAILY_CAP: z.coerce.number().int().min(0).max(1_000_000_000).default(500),
 });

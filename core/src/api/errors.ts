@@ -2,6 +2,7 @@
 export const ERROR_STATUSES = {
   bad_request: 400,
   invalid_receipt: 400,
+  invalid_code: 400,
   unauthorized: 401,
   pack_required: 402,
   owner_only: 403,

@@ -37,7 +37,9 @@ export function createCachedQuery<E extends Endpoint>(
         cacheKey,
         endpoint.response as z.ZodType<ResponseOf<E>>,
       );
-      if (cached && queryClient.getQueryData(queryKey) === undefined) {
+      // The prefetcher calls this with no query state, and must not leave the data in memory.
+      const state = queryClient.getQueryState(queryKey);
+      if (cached && state && state.data === undefined) {
         queryClient.setQueryData(queryKey, cached.data, { updatedAt: 0 });
       }
       const response = await api.revalidate(endpoint, request, cached);

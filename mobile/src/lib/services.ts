@@ -2,10 +2,12 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createContext, use } from 'react';
 
 import { ApiClient } from '../api/client';
+import { Prefetcher } from '../api/prefetcher';
 import { createQueryClient } from '../api/query-client';
 import { ResponseCache } from '../api/response-cache';
 import type { Platform } from '../platform/platform';
 import type { KeyValueStorage } from '../store/key-value-storage';
+import { createPriorityStorage } from '../store/priority-storage';
 import { Session } from '../store/session';
 import { SyncSocket } from '../store/sync-socket';
 import { TripStorage } from '../store/trip-storage';
@@ -22,11 +24,13 @@ export function createServices(platform: Platform) {
     getToken: () => session.getToken(),
     onUnauthorized: token => {
       if (token === session.getToken()) {
-        void session.signOut();
+        session.signOut().catch(console.warn);
       }
     },
   });
-  const tripStore = new TripStore(new TripStorage(storage), createEditContext);
+  const responseCache = new ResponseCache(storage);
+  const tripStorage = new TripStorage(createPriorityStorage(storage, responseCache));
+  const tripStore = new TripStore(tripStorage, createEditContext);
   const tripSync = new TripSync({ api, store: tripStore, createEditContext });
   return {
     platform,
@@ -41,7 +45,8 @@ export function createServices(platform: Platform) {
       sync: tripSync,
     }),
     queryClient: createQueryClient(),
-    responseCache: new ResponseCache(storage),
+    responseCache,
+    prefetcher: new Prefetcher(responseCache),
   };
 }
 

@@ -1,8 +1,10 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { listOfflineQueries } from '../api/offline-queries';
 import { loadLanguage } from '../i18n/language';
 import { watchInviteLinks } from '../screens/join/use-invite-links';
+import { watchAccountMerge } from '../store/session-merge';
 import { eraseStudioDraft } from '../store/studio-draft';
 import { watchConnectivity } from './connectivity';
 import type { Services } from './services';
@@ -10,24 +12,28 @@ import { watchTripFiles } from './trip-files';
 import { watchLiveEdits } from './watch-live-edits';
 import { watchPurchases } from './watch-purchases';
 
-async function loadStoredState({ platform, session, storage, tripStore }: Services): Promise<void> {
-  const [credentials] = await Promise.all([
-    platform.secureStorage.readCredentials(),
+export function loadStoredState({
+  platform,
+  session,
+  storage,
+  tripStore,
+}: Services): Promise<void> {
+  return session.loadCredentials([
     loadLanguage(storage, platform.settings.deviceLocale),
     tripStore.loadTrips(),
   ]);
-  session.state.setState({ isLoaded: true, credentials });
 }
 
 async function eraseAccountData({
   platform,
+  prefetcher,
   queryClient,
   responseCache,
   storage,
   tripStore,
   tripSync,
 }: Services): Promise<void> {
-  await tripSync.stop();
+  await Promise.all([tripSync.stop(), prefetcher.stop()]);
   for (const { trip } of tripStore.listEntries()) {
     tripStore.removeTrip(trip.id);
   }
@@ -40,10 +46,11 @@ async function eraseAccountData({
 
 /** Loads stored state and keeps trips in sync. Returns a function that stops it all. */
 export function startServices(services: Services): () => void {
-  const { platform, session, tripSync } = services;
+  const { platform, prefetcher, session, tripStore, tripSync } = services;
   const syncWhenTrue = (isAvailable: boolean) => {
     if (isAvailable) {
       tripSync.syncInBackground();
+      prefetcher.schedulePass();
     }
   };
   const appStateSubscription = AppState.addEventListener('change', state => {
@@ -52,6 +59,9 @@ export function startServices(services: Services): () => void {
   const cleanups = [
     () => appStateSubscription.remove(),
     () => void tripSync.stop(),
+    () => void prefetcher.stop(),
+    tripStore.state.subscribe(() => prefetcher.schedulePass()),
+    watchAccountMerge(services),
     watchConnectivity(platform.settings.apiUrl),
     watchInviteLinks(),
     watchLiveEdits(services),
@@ -62,6 +72,7 @@ export function startServices(services: Services): () => void {
     session.state.subscribe(({ credentials }, previousState) => {
       if (credentials) {
         tripSync.start();
+        prefetcher.start(() => listOfflineQueries(services));
       } else if (previousState.credentials) {
         void eraseAccountData(services);
       }

@@ -16,6 +16,9 @@ import EditItemScreen from '../screens/days/EditItemScreen';
 import CityGuideScreen from '../screens/guide/CityGuideScreen';
 import ExportsScreen from '../screens/exports/ExportsScreen';
 import GuidebookScreen from '../screens/guidebook/GuidebookScreen';
+import AboutScreen from '../screens/me/AboutScreen';
+import DeletedTripsScreen from '../screens/me/DeletedTripsScreen';
+import RecoveryScreen from '../screens/me/RecoveryScreen';
 import PacksScreen from '../screens/packs/PacksScreen';
 import JoinScreen from '../screens/join/JoinScreen';
 import PassesScreen from '../screens/passes/PassesScreen';
@@ -23,6 +26,7 @@ import DayPreviewScreen from '../screens/preview/DayPreviewScreen';
 import RouteResultsScreen from '../screens/results/RouteResultsScreen';
 import EditTripDetailsScreen from '../screens/route/EditTripDetailsScreen';
 import ShareScreen from '../screens/share/ShareScreen';
+import LoadErrorScreen from '../screens/start/LoadErrorScreen';
 import StartScreen from '../screens/start/StartScreen';
 import EditRouteScreen from '../screens/studio/EditRouteScreen';
 import TripScreen from '../screens/trip/TripScreen';
@@ -34,7 +38,7 @@ import TabNavigator from './TabNavigator';
 const Stack = createNativeStackNavigator<RootParams>();
 
 export default function RootNavigator() {
-  const { isLoaded, credentials } = useStore(useServices().session.state);
+  const { isLoaded, hasLoadError, credentials } = useStore(useServices().session.state);
   if (!isLoaded) {
     return <View style={styles.launch} />;
   }
@@ -60,6 +64,9 @@ export default function RootNavigator() {
             <Stack.Screen name="Checklist" component={ChecklistScreen} />
             <Stack.Screen name="Expenses" component={ExpensesScreen} />
             <Stack.Screen name="EditExpense" component={EditExpenseScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="DeletedTrips" component={DeletedTripsScreen} />
+            <Stack.Screen name="ProtectTrips" component={RecoveryScreen} />
             <Stack.Screen name="EditItem" component={EditItemScreen} />
             <Stack.Screen name="EditRoute" component={EditRouteScreen} />
             <Stack.Screen name="EditTripDetails" component={EditTripDetailsScreen} />
@@ -67,7 +74,10 @@ export default function RootNavigator() {
             <Stack.Screen name="DayPreview" component={DayPreviewScreen} />
           </>
         ) : (
-          <Stack.Screen name="Start" component={StartScreen} />
+          <>
+            <Stack.Screen name="Start" component={hasLoadError ? LoadErrorScreen : StartScreen} />
+            <Stack.Screen name="RecoverTrips" component={RecoveryScreen} />
+          </>
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,5 +1,8 @@
+import { isTripUnderWay } from '@duru/core/trip/trip-clock';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useServices } from '../lib/services';
+import { createTripClock } from '../lib/trip-clock';
 import AdviceWatcher from '../screens/advice/AdviceWatcher';
 import BrowseScreen from '../screens/browse/BrowseScreen';
 import HomeScreen from '../screens/home/HomeScreen';
@@ -15,10 +18,16 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export default function TabNavigator() {
   useOpenPendingInvite();
+  const isTravelling = useServices()
+    .tripStore.listEntries()
+    .some(
+      ({ stored, trip }) => stored.status === 'active' && isTripUnderWay(trip, createTripClock()),
+    );
   return (
     <>
       <AdviceWatcher />
       <Tab.Navigator
+ initialRouteName={isTravelling ? 'Today' : 'Home'}
         tabBar={props => <TabPill {...props} />}
         screenLayout={renderScreenLayout}
         screenOptions={{ headerShown: false, freezeOnBlur: true }}>

@@ -21,6 +21,7 @@ export type TabParams = {
 
 export type RootParams = {
   Start: undefined;
+  RecoverTrips: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Trip: { tripId: string; panel?: TripPanelName; day?: number; month?: number };
 
@@ -33,6 +34,11 @@ export type RootParams = {
   Passes: { tripId: string };
   Share: { tripId: string };
   TripCheck: { tripId: string };
+
+  About: undefined;
+  DeletedTrips: undefined;
+  /** `email` is the address that already protects the account. */
+  ProtectTrips: { email?: string | null };
 
   BrowseDetail: { item: BrowseItem };
   CityGuide: { cityId: string; tripId?: string; day?: number; placeId?: string };

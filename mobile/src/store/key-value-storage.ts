@@ -20,3 +20,8 @@ export async function readJson<Value>(
     return null;
   }
 }
+
+/** An upper bound: every character outside ASCII counts three bytes, as Hangul does. */
+export function estimateUtf8Bytes(text: string): number {
+  return text.length + 2 * text.replace(/[ -~]+/g, '').length;
+}

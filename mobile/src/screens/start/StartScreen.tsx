@@ -8,13 +8,16 @@ import Button from '../../components/Button';
 import Column from '../../components/Column';
 import FocusedStatusBar from '../../components/FocusedStatusBar';
 import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
 import { showErrorToast } from '../../lib/error-message';
 import { useServices } from '../../lib/services';
+import { useAppNavigation } from '../../navigation/routes';
 import { colors, spacing } from '../../theme/tokens';
 import StartMap from './StartMap';
 
 export default function StartScreen() {
   const { t } = useTranslation('start');
+  const navigation = useAppNavigation();
   const { session } = useServices();
   const accountCreation = useApiMutation(createAccount, {
     onSuccess: ({ account, token }) => session.signIn({ accountId: account.id, token }),
@@ -49,6 +52,11 @@ export default function StartScreen() {
           <Text variant="caption" color="onShellMuted" isCentered>
             {t('privacy')}
           </Text>
+          <Touchable style={styles.link} onPress={() => navigation.navigate('RecoverTrips')}>
+            <Text variant="strong" color="onShellMuted" isCentered>
+              {t('recover')}
+            </Text>
+          </Touchable>
         </Column>
       </ScrollView>
     </SafeAreaView>
@@ -58,5 +66,6 @@ export default function StartScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.shell },
   content: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xxl, padding: spacing.xxl },
+  link: { justifyContent: 'center' },
   picture: { flex: 1, minHeight: 260, marginHorizontal: -spacing.xxl, marginVertical: -spacing.xl },
 });
