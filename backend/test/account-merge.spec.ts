@@ -39,6 +39,18 @@ test('the packs of both accounts are kept', async () => {
   expect(packs.map(pack => pack.kind).sort()).toEqual(['ai', 'self']);
 });
 
+test('a chat is kept', async () => {
+  const { newPhone, mergeAccounts } = await createPhones();
+  const trip = await newPhone.createTrip();
+  await newPhone.buyPack('ai');
+  await newPhone.post(`/v1/trips/${trip.id}/assistant`, { text: 'Hello' });
+
+  await mergeAccounts();
+
+  const { records } = (await newPhone.get('/v1/me/export')).body;
+  expect(records.assistant_exchanges).toMatchObject([{ text: 'Hello' }]);
+});
+
 test('a free use that either account spent stays spent', async () => {
   const { oldPhone, newPhone, mergeAccounts } = await createPhones();
   await oldPhone.post('/v1/routes/match', { text: 'Italy 7 days' });

@@ -1,10 +1,11 @@
-import { createAccount } from '@duru/core/api/accounts';
+import { createAccount, exportAccount } from '@duru/core/api/accounts';
 import { sendAssistantMessage } from '@duru/core/api/assistant';
 import type { Endpoint } from '@duru/core/api/endpoint';
 import { createEstimate, listCheaperWays, varyEstimate } from '@duru/core/api/estimates';
 import { getGuidebook } from '@duru/core/api/exports';
 import { matchRoutes } from '@duru/core/api/matching';
 import { redeemReceipt } from '@duru/core/api/packs';
+import { recoverAccount, sendRecoveryCode, verifyEmail } from '@duru/core/api/recovery';
 import { proposeSchedule } from '@duru/core/api/scheduling';
 import { findBestOrder } from '@duru/core/api/studio';
 
@@ -34,7 +35,11 @@ export const RATE_LIMITS = Symbol('RateLimits');
 /** The limit that a call counts against besides `addressRequests` and `accountRequests`. */
 export const ENDPOINT_RATE_LIMITS = new Map<Endpoint, RateLimitName>([
   [createAccount, 'newAccounts'],
+  [recoverAccount, 'recovery'],
+  [sendRecoveryCode, 'recovery'],
+  [verifyEmail, 'recovery'],
   [createEstimate, 'computations'],
+  [exportAccount, 'computations'],
   [findBestOrder, 'computations'],
   [getGuidebook, 'computations'],
   [listCheaperWays, 'computations'],

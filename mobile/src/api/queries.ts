@@ -42,10 +42,11 @@ export function createCachedQuery<E extends Endpoint>(
       if (cached && state && state.data === undefined) {
         queryClient.setQueryData(queryKey, cached.data, { updatedAt: 0 });
       }
+      const writeResponse = responseCache.prepareWrite(cacheKey);
       const response = await api.revalidate(endpoint, request, cached);
       if (response !== cached) {
         // A full disk must not hide a response that did arrive.
-        await responseCache.write(cacheKey, response).catch(console.warn);
+        await writeResponse(response).catch(console.warn);
       }
       return response.data;
     },

@@ -62,6 +62,16 @@ test('a response that is no longer retained can be evicted', async () => {
   expect(await listStoredKeys(cache)).toEqual(['b', 'c']);
 });
 
+test('a slow response does not replace a newer one', async () => {
+  const cache = createCache();
+  const writeSlowResponse = cache.prepareWrite('a');
+  await writeKeys(cache, 'a');
+
+  await writeSlowResponse({ data: 'stale', etag: null });
+
+  expect(await cache.read('a', z.string())).toEqual(RESPONSE);
+});
+
 test('the capacity is counted in bytes', async () => {
   const cache = createCache();
 

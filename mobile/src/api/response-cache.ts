@@ -31,6 +31,8 @@ export class ResponseCache {
   /** By cache key, least recently used first. */
   private entries = new Map<string, Entry>();
   private ranks = new Map<string, number>();
+  private readonly writtenSequenceNumbers = new Map<string, number>();
+  private lastSequenceNumber = 0;
   private lastTask: Promise<unknown> | null = null;
 
   constructor(storage: KeyValueStorage, capacityBytes = CAPACITY_BYTES) {
@@ -47,27 +49,19 @@ export class ResponseCache {
     return readJson(this.storage, KEY_PREFIX + key, schema);
   }
 
-  /** Stores nothing when that would evict a response that is needed more. */
-  write(key: string, response: TaggedResponse<unknown>): Promise<void> {
-    return this.enqueueTask(async () => {
-      const value = JSON.stringify(response);
-      const entry = {
-        sizeBytes: estimateUtf8Bytes(key + value),
-        rank: this.ranks.get(key) ?? UNRANKED,
-        checkedAtMs: Date.now(),
-      };
-      const candidates = [...this.entries].filter(([otherKey]) => otherKey !== key);
-      candidates.push([key, entry]);
-      const totalBytes = sumBy(candidates, ([, { sizeBytes }]) => sizeBytes);
-      const evictedKeys = selectEvictedKeys(candidates, totalBytes - this.capacityBytes);
-      if (evictedKeys.includes(key)) {
-        return;
+  /** Call it before a request. The returned function skips the write if a newer one came first. */
+  prepareWrite(key: string): (response: TaggedResponse<unknown>) => Promise<void> {
+    const sequenceNumber = ++this.lastSequenceNumber;
+    return async response => {
+      if (sequenceNumber > (this.writtenSequenceNumbers.get(key) ?? 0)) {
+        this.writtenSequenceNumbers.set(key, sequenceNumber);
+        await this.storeResponse(key, response);
       }
-      await this.removeEntries(evictedKeys);
-      const index = JSON.stringify([...this.entries, [key, entry]]);
-      await this.storage.setMany({ [KEY_PREFIX + key]: value, [INDEX_KEY]: index });
-      this.putMostRecent(key, entry);
-    });
+    };
+  }
+
+  write(key: string, response: TaggedResponse<unknown>): Promise<void> {
+    return this.prepareWrite(key)(response);
   }
 
   /** Names the responses that trips need, most needed first. All others are evicted before them. */
@@ -100,6 +94,29 @@ export class ResponseCache {
       this.entries.clear();
       this.ranks.clear();
       await this.storage.removeMany([INDEX_KEY, ...(await this.listStorageKeys())]);
+    });
+  }
+
+  /** Stores nothing when that would evict a response that is needed more. */
+  private storeResponse(key: string, response: TaggedResponse<unknown>): Promise<void> {
+    return this.enqueueTask(async () => {
+      const value = JSON.stringify(response);
+      const entry = {
+        sizeBytes: estimateUtf8Bytes(key + value),
+        rank: this.ranks.get(key) ?? UNRANKED,
+        checkedAtMs: Date.now(),
+      };
+      const candidates = [...this.entries].filter(([otherKey]) => otherKey !== key);
+      candidates.push([key, entry]);
+      const totalBytes = sumBy(candidates, ([, { sizeBytes }]) => sizeBytes);
+      const evictedKeys = selectEvictedKeys(candidates, totalBytes - this.capacityBytes);
+      if (evictedKeys.includes(key)) {
+        return;
+      }
+      await this.removeEntries(evictedKeys);
+      const index = JSON.stringify([...this.entries, [key, entry]]);
+      await this.storage.setMany({ [KEY_PREFIX + key]: value, [INDEX_KEY]: index });
+      this.putMostRecent(key, entry);
     });
   }
 
@@ -136,16 +153,12 @@ export class ResponseCache {
 
   private updateEntries(getChanges: (key: string) => Partial<Entry>): Promise<void> {
     this.entries.forEach((entry, key) => Object.assign(entry, getChanges(key)));
-    return this.saveIndex();
+    return this.storage.setItem(INDEX_KEY, JSON.stringify([...this.entries]));
   }
 
   private async removeEntries(keys: readonly string[]): Promise<void> {
     await this.storage.removeMany(keys.map(key => KEY_PREFIX + key));
     keys.forEach(key => this.entries.delete(key));
-  }
-
-  private saveIndex(): Promise<void> {
-    return this.storage.setItem(INDEX_KEY, JSON.stringify([...this.entries]));
   }
 }
 

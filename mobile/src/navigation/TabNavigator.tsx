@@ -27,7 +27,7 @@ export default function TabNavigator() {
     <>
       <AdviceWatcher />
       <Tab.Navigator
- initialRouteName={isTravelling ? 'Today' : 'Home'}
+        initialRouteName={isTravelling ? 'Today' : 'Home'}
         tabBar={props => <TabPill {...props} />}
         screenLayout={renderScreenLayout}
         screenOptions={{ headerShown: false, freezeOnBlur: true }}>

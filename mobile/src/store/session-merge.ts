@@ -1,11 +1,12 @@
 import { getMe } from '@duru/core/api/accounts';
+import { findMember } from '@duru/core/trip/trip';
 
 import type { Services } from '../lib/services';
 import type { TripEntry } from './trip-store';
 
 function lacksMember({ stored }: TripEntry, accountId: string): boolean {
   const { status, snapshot } = stored;
-  return status === 'active' && !snapshot.members.some(member => member.accountId === accountId);
+  return status === 'active' && !findMember(snapshot, accountId);
 }
 
 /**
