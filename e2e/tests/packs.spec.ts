@@ -1,7 +1,14 @@
 import { getFormatter } from '@duru/core/format/formatter';
 
 import { createUser } from '../../dev/server/test-user';
-import { expandDrawer, getFutureDate, openTrip, openTripTool } from '../support/actions';
+import {
+  captureScreen,
+  expandDrawer,
+  getFutureDate,
+  openApp,
+  openTrip,
+  openTripTool,
+} from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { createPlannedTrip } from '../support/planned-trip';
 
@@ -35,6 +42,23 @@ function listReminderBodies(page) {
     JSON.parse(localStorage.getItem('duru.reminders')).map(({ body }) => body),
   );
 }
+
+test('acceptance 10: a pack bought today expires in 365 days and cannot be renewed', async ({
+  page,
+  user,
+}) => {
+  await openApp(page, user);
+  await page.getByRole('tab', { name: 'Me', exact: true }).click();
+  await page.getByRole('button', { name: /^Packs/ }).click();
+
+  await page.getByRole('button', { name: 'Buy Self Pack' }).click();
+
+  await expect(page.getByTestId('active-pack')).toContainText(
+    `Expires ${formatDateWithYear(getFutureDate(365))}`,
+  );
+  await expect(page.getByRole('button', { name: /renew/i })).toHaveCount(0);
+  await captureScreen(page, 'packs');
+});
 
 test('buying a pack returns to the screen that needed it, with its advice', async ({
   page,
