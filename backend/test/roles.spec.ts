@@ -42,6 +42,7 @@ const ROLE_MATRIX = {
   getLatestEstimate: MEMBERS,
   getLatestMatch: ANY_ACCOUNT,
   getLeg: ANY_ACCOUNT,
+  getFallbackFont: PUBLIC,
   getLinkPreviewImage: PUBLIC,
   getMe: ANY_ACCOUNT,
   getPassAdvice: MEMBERS,

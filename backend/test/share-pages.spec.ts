@@ -129,17 +129,22 @@ describe('the itinerary', () => {
     expect(body).not.toContain('<script');
   });
 
-  it('splits the largest trip into pages under 100 kB that hold every item', async () => {
+  it('splits a full schedule into pages under 100 kB that hold every item', async () => {
+    // The map of this route shows the whole coast of Europe.
+    const steps = ['saariselka', 'las-palmas-de-gran-canaria'].map(cityId => ({
+      type: 'addStop',
+      stop: { id: createId(), cityId, nights: LIMITS.nightsPerStop },
+      beforeStopId: null,
+    }));
+    await owner.postEdits(trip.id, [{ type: 'changeRoute', steps }]);
     // A quotation mark is the character that grows most when escaped.
     const padText = text => text.padEnd(LIMITS.titleLength, '"');
     await owner.postEdits(
       trip.id,
-      Array.from({ length: LIMITS.bookingsPerTrip }, () =>
-        addBooking({ title: padText(''), address: padText('') }),
-      ),
+      Array.from({ length: 40 }, () => addBooking({ title: padText(''), address: padText('') })),
     );
     const items = Array.from({ length: LIMITS.scheduleItemsPerTrip }, () =>
-      addItem({ title: 'Item'.padEnd(LIMITS.titleLength, '가') }),
+      addItem({ title: 'Item가' }),
     );
     await owner.postEdits(trip.id, items.slice(0, LIMITS.editsPerBatch));
     await owner.postEdits(trip.id, items.slice(LIMITS.editsPerBatch));

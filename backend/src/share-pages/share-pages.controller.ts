@@ -1,9 +1,11 @@
 import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 
 import type { ParamsOf, QueryOf } from '@duru/core/api/endpoint';
 import {
   getAndroidAssociation,
   getAppleAssociation,
+  getFallbackFont,
   getInvitePage,
   getLinkPreviewImage,
   getSharePage,
@@ -19,6 +21,8 @@ import { negotiateLanguage } from './negotiate-language';
 import { SharePagesService } from './share-pages.service';
 import { CONTENT_SECURITY_POLICY } from './styles';
 
+const FALLBACK_FONT = 'pretendard/dist/web/static/woff2-subset/Pretendard-Regular.subset.woff2';
+const ASSET_CACHE_CONTROL = 'public, max-age=86400';
 const PAGE_HEADERS = {
   'content-security-policy': CONTENT_SECURITY_POLICY,
   // A stored copy would outlive the link's revocation.
@@ -61,9 +65,15 @@ export class SharePagesController {
   }
 
   @Route(getLinkPreviewImage)
-  @Header('cache-control', 'public, max-age=86400')
+  @Header('cache-control', ASSET_CACHE_CONTROL)
   getLinkPreviewImage(): Promise<Buffer> {
     return readFile(resolveBackendPath('assets', 'link-preview.png'));
+  }
+
+  @Route(getFallbackFont)
+  @Header('cache-control', ASSET_CACHE_CONTROL)
+  getFallbackFont(): Promise<Buffer> {
+    return readFile(createRequire(import.meta.url).resolve(FALLBACK_FONT));
   }
 
   @Route(getAppleAssociation)

@@ -1,11 +1,21 @@
 import { hash } from 'node:crypto';
 
+import { getFallbackFont } from '@duru/core/api/share-pages';
+
+const SYSTEM_FONTS =
+  'Pretendard,-apple-system,"Apple SD Gothic Neo","Malgun Gothic","Noto Sans CJK KR"';
+
+// Every phone has a Korean font. A computer downloads this one only if it has none.
+const FALLBACK_FONT_STYLES = `
+@font-face{font-family:Hangul;src:url(${getFallbackFont.path});unicode-range:U+3131-318E,U+AC00-D7A3}
+@media(hover:hover){body{font-family:${SYSTEM_FONTS},Hangul,sans-serif}}`;
+
 // The palette is the app's. Print swaps the dark map for a light one.
 export const STYLES = `
 :root{--shell:#05080D;--on-shell:#FFF;--muted:#B4B8BF;--land:#1F2226;--line:#484D55;--district:#33363C;--park:#21402F;--route:#7DB1FF}
 *{box-sizing:border-box;margin:0;padding:0}
 html{background:var(--shell)}
-body{display:flex;flex-direction:column;max-width:600px;min-height:100vh;margin:auto;color:#111827;font:16px/1.45 Pretendard,-apple-system,"Apple SD Gothic Neo",system-ui,sans-serif;word-break:keep-all;overflow-wrap:anywhere}
+body{display:flex;flex-direction:column;max-width:600px;min-height:100vh;margin:auto;color:#111827;font:16px/1.45 ${SYSTEM_FONTS},sans-serif;word-break:keep-all;overflow-wrap:anywhere}
 a{display:inline-flex;align-items:center;justify-content:center;min-width:44px;min-height:44px;color:inherit}
 ol{list-style:none}
 header{color:var(--on-shell)}
@@ -25,7 +35,7 @@ h3{padding-top:8px;font-size:15px}
 small,.hint,footer{display:block;color:#626977;font-size:14px;font-weight:400}
 li{align-items:baseline;padding:8px 0;break-inside:avoid}
 li>div{flex:1;font-weight:600}
-.leading{flex:none;width:4.3em;color:#4B5563;font-size:14px;font-variant-numeric:tabular-nums}
+.leading{flex:none;width:4.8em;color:#4B5563;font-size:14px;font-variant-numeric:tabular-nums}
 .trailing{flex:none;text-align:right;font-weight:600}
 .highlighted{margin:4px -10px;padding:10px;border-radius:12px;background:#EFF6FF}
 mark{padding:2px 8px;border-radius:8px;background:#ECFDF5;color:#047857;font-size:12px;white-space:nowrap}
@@ -43,6 +53,8 @@ circle{fill:var(--on-shell);stroke:var(--shell);stroke-width:2}
 .badge{fill:var(--shell);stroke:none;text-anchor:middle}
 path{color:var(--line)}
 .water{color:var(--shell)}.land{color:var(--land)}.district{color:var(--district)}.park{color:var(--park)}.route{color:var(--route)}.scale{color:var(--muted)}
+${FALLBACK_FONT_STYLES}
+@page{margin:14mm}
 @media print{
 :root{--shell:#FFF;--on-shell:#111827;--muted:#4B5563;--land:#F3F4F6;--line:#B4B8BF;--district:#D1D5DB;--park:#A7D9BC;--route:#2563EB}
 body{display:block;max-width:none;font-size:11pt}
@@ -56,6 +68,7 @@ li{padding:3px 0}
 export const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
   `style-src 'sha256-${hash('sha256', STYLES, 'base64')}'`,
+  "font-src 'self'",
   "base-uri 'none'",
   "form-action 'none'",
   "frame-ancestors 'none'",

@@ -32,6 +32,14 @@ export const getLinkPreviewImage = {
   contentType: 'image/png',
 } satisfies Endpoint;
 
+export const getFallbackFont = {
+  method: 'GET',
+  path: '/hangul.woff2',
+  summary: 'The font that share pages use on a computer with no Korean font',
+  isPublic: true,
+  contentType: 'font/woff2',
+} satisfies Endpoint;
+
 export const getAppleAssociation = {
   method: 'GET',
   path: '/.well-known/apple-app-site-association',

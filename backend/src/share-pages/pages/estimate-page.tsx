@@ -93,9 +93,14 @@ function renderLegs(context: PageContext, { legs, choices }: Estimate) {
           const { kind, durationMin, fareKrw } = getChosenLegOption(leg, choices);
           return (
             <ListRow
-              leading={formatDate(leg.date)}
               title={`${getCityName(leg.fromCityId)} → ${getCityName(leg.toCityId)}`}
-              details={[joinDetails([messages.type[kind], formatDuration(durationMin)])]}
+              details={[
+                joinDetails([
+                  formatDate(leg.date),
+                  messages.type[kind],
+                  formatDuration(durationMin),
+                ]),
+              ]}
               price={formatKrw(fareKrw)}
             />
           );

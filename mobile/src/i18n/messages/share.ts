@@ -21,7 +21,7 @@ export default defineMessages({
     section: { edit: 'Plan together', view: 'View only' },
     link: {
       invite: {
-        title: 'Edit invite',
+        title: 'Invite link',
         summary: 'Anyone with this invite can join in the app, and see and edit the whole trip.',
         create: 'Invite companions',
         message: 'Plan “{{title}}” with me on Duru',

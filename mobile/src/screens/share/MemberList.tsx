@@ -41,7 +41,7 @@ export default function MemberList({ trip }: MemberListProps) {
     if (member.accountId === accountId) {
       return (
         <IconButton
-          icon="pencil-outline"
+          icon="create-outline"
           label={t('nickname.edit')}
           onPress={() => setMemberToRename(member)}
         />
