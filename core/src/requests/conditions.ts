@@ -30,6 +30,8 @@ export const conditionsSchema = z.object({
   countries: countryListSchema,
   /** The part of `countries` that only `region` implies. A route may skip these. */
   optionalCountries: countryListSchema,
+  /** The part of `countries` asked for in their own right. A route goes beyond their named cities. */
+  namedCountries: countryListSchema,
   cities: cityListSchema,
   /** Ids of parts of a country, such as Andalusia. */
   areas: cityListSchema,

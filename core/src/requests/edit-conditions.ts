@@ -24,14 +24,15 @@ export function removeDestination(
 ): Conditions {
   const { countries, optionalCountries, firstCity, lastCity } = conditions;
   if (id === conditions.region) {
-    const namedCountries = countries.filter(code => !optionalCountries.includes(code));
-    return { ...conditions, region: null, countries: namedCountries, optionalCountries: [] };
+    const requiredCountries = countries.filter(code => !optionalCountries.includes(code));
+    return { ...conditions, region: null, countries: requiredCountries, optionalCountries: [] };
   }
   const keepsCity = (cityId: string) => cityId !== id && findCity(cityId)?.country !== id;
   return {
     ...conditions,
     countries: removeValue(countries, id),
     optionalCountries: removeValue(optionalCountries, id),
+    namedCountries: removeValue(conditions.namedCountries, id),
     excludeCountries: removeValue(conditions.excludeCountries, id),
     excludeCities: removeValue(conditions.excludeCities, id),
     areas: conditions.areas.filter(areaId => areaId !== id && findArea(areaId)?.country !== id),
@@ -61,6 +62,7 @@ export function addDestination(
     optionalCountries: removeValue(conditions.optionalCountries, country),
     excludeCountries: removeValue(conditions.excludeCountries, country),
     excludeCities: removeValue(conditions.excludeCities, id),
+    ...(kind === 'country' && { namedCountries: addValue(conditions.namedCountries, id) }),
     ...(kind === 'area' && { areas: addValue(conditions.areas, id) }),
     ...(kind === 'city' && { cities: addValue(conditions.cities, id) }),
     ...(role !== 'include' && { [role]: id }),

@@ -11,6 +11,9 @@ export const STAY_MARK = '@';
 const PARTIAL_CUE =
   /포함|꼭|필수|위주|중심|\b(?:incl[a-z]*|must|especially|definitely|and the|with)\b/;
 
+/** All that stands between a place and its country in an address. */
+const ADDRESS_SEPARATOR = /^[\s,(:-]*(?:in|의)?\s*$/;
+
 function listUnique<T>(values: readonly T[]): T[] {
   return [...new Set(values)];
 }
@@ -33,6 +36,28 @@ function isNarrowed(
   return inner.length > 0 && !inner.some(({ before, after }) => PARTIAL_CUE.test(before + after));
 }
 
+/** `프랑스 파리` and `Paris, France` only say where the city is. */
+function isAddressPart(country: Mention, index: number, mentions: readonly Mention[]): boolean {
+  const isAddressOf = (inner: Mention | undefined, separator: string) =>
+    inner !== undefined &&
+    isWithin(inner.destination, country.destination) &&
+    ADDRESS_SEPARATOR.test(separator) &&
+    !PARTIAL_CUE.test(inner.after);
+  return (
+    isAddressOf(mentions[index - 1], country.before) ||
+    isAddressOf(mentions[index + 1], country.after)
+  );
+}
+
+function listNamedCountries(included: readonly Mention[]): string[] {
+  return included
+    .filter(
+      (mention, index) =>
+        mention.destination.kind === 'country' && !isAddressPart(mention, index, included),
+    )
+    .flatMap(({ destination }) => destination.countries);
+}
+
 function maskMentions(text: string, mentions: readonly Mention[], included: readonly Mention[]) {
   const isStay = (mention: Mention) =>
     mention === included.find(({ destination }) => destination === mention.destination) &&
@@ -53,22 +78,23 @@ export function extractPlaces(text: string, gazetteer: Gazetteer) {
   const routeEnds = findRouteEnds(included);
 
   const regions = destinations.filter(({ kind }) => kind === 'region');
-  const namedCountries = destinations
+  const requiredCountries = destinations
     .filter(({ kind }) => kind !== 'region')
     .flatMap(({ countries }) => countries);
   const excludeCountries = excluded
     .filter(({ cityIds }) => cityIds.length === 0)
     .flatMap(({ countries }) => countries)
-    .filter(code => !namedCountries.includes(code));
+    .filter(code => !requiredCountries.includes(code));
   const optionalCountries = regions
     .filter(region => !isNarrowed(region, included, Object.values(routeEnds)))
     .flatMap(({ countries }) => countries)
-    .filter(code => !namedCountries.includes(code) && !excludeCountries.includes(code));
+    .filter(code => !requiredCountries.includes(code) && !excludeCountries.includes(code));
 
   return {
     conditions: {
-      countries: listUnique([...namedCountries, ...optionalCountries]),
+      countries: listUnique([...requiredCountries, ...optionalCountries]),
       optionalCountries: listUnique(optionalCountries),
+      namedCountries: listUnique(listNamedCountries(included)),
       cities: listIds(destinations, 'city'),
       areas: listIds(destinations, 'area'),
       excludeCountries: listUnique(excludeCountries),
