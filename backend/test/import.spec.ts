@@ -60,7 +60,8 @@ describe('importing plans', () => {
     ['row 3: stops is empty', `${CLEAN_CSV}2,,,`],
     ['row 3: same id as row 2', `${CLEAN_CSV}1,rome:2,,`],
     ['row 3: 5 cells, but 4 columns', `${CLEAN_CSV}2,rome:2,,,family`],
-    ['no header row has the required columns: stops', 'id,route\n1,rome:2'],
+    ['the file has no rows below the header', 'id,stops\n'],
+    ['the header lacks required columns: stops', 'id,route\n1,rome:2'],
     ['the header has column stops twice', 'stops,Stops\nrome:2,paris:2'],
     ['the file is not UTF-8', Buffer.from('stops\nZürich:2', 'latin1')],
     ['the file is not UTF-8', Buffer.from(CLEAN_CSV, 'utf16le')],
@@ -130,6 +131,8 @@ describe('importing places', () => {
 
   test.each([
     ['a clean file', CLEAN_CSV],
+    ['exponents', CLEAN_CSV.replace('12.5', '1.25E+01')],
+    ['full-width digits', CLEAN_CSV.replace('12.5', '１２．５')],
     ['decimal commas', CLEAN_CSV.replaceAll(',', ';').replaceAll('.', ',')],
   ])('reads %s', async (_name, content) => {
     await runImport(placesImporter, content);

@@ -12,7 +12,7 @@ import { createReferenceCell } from './cells';
 import { countryRow, createCityRow } from './geography-rows';
 import { createLodgingRow, createPlaceRow, createTicketRow } from './guide-rows';
 import { LazyTable } from './lazy-table';
-import { createUniqueKeyCheck, readTable, readTables } from './read-table';
+import { createDuplicateCheck, readTable, readTables } from './read-table';
 import {
   createConnectionRow,
   createCuratedRouteRow,
@@ -33,14 +33,19 @@ function summarizeTickets(tickets: Ticket[]): string {
     .join('; ');
 }
 
-function readOptionalTable<Row>(filePath: string, rowSchema: z.ZodType<Row>, getKey: (row: Row) => string): Row[] {
-  return existsSync(filePath) ? readTable(filePath, rowSchema.superRefine(createUniqueKeyCheck(getKey))) : [];
+function readOptionalTable<Row>(
+  filePath: string,
+  rowSchema: z.ZodType<Row>,
+  getKey: (row: Row) => string,
+): Row[] {
+  return existsSync(filePath) ? readTable(filePath, rowSchema, createDuplicateCheck(getKey)) : [];
 }
 
 /** A row starts with its place id, `<cityId>.<slug>`, so the files need no parsing for this. */
 function scanGuideCityIds(directory: string): string[] {
   return readdirSync(directory).flatMap(
-    fileName => readFileSync(path.join(directory, fileName), 'latin1').match(/^[a-z0-9-]+(?=\.)/gm) ?? [],
+    fileName =>
+      readFileSync(path.join(directory, fileName), 'latin1').match(/^[a-z0-9-]+(?=\.)/gm) ?? [],
   );
 }
 
@@ -50,7 +55,8 @@ export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catal
 
   const countries = readTable(
     resolvePath('countries.csv'),
-    countryRow.superRefine(createUniqueKeyCheck(country => country.code)),
+    countryRow,
+    createDuplicateCheck(country => country.code),
   );
   const getCountry = (code: string) => {
     const country = countries.find(candidate => candidate.code === code);
@@ -74,12 +80,19 @@ export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catal
     operators.map(operator => operator.id),
   );
 
+  // Compiling a schema costs more than parsing a small file, so files share schemas.
+  const lodgingRow = createLodgingRow(cityIdCell);
+  const connectionRow = createConnectionRow(cityIdCell, operatorIdCell);
+  const routeRow = createCuratedRouteRow(cityIdCell);
+
   const places = new LazyTable(code => {
     const rowSchema = createPlaceRow(cityIdCell, getCountry(code).currency);
-    return readOptionalTable(resolvePath(`places/${code}.csv`), rowSchema, getId).sort(compareByImportance);
+    return readOptionalTable(resolvePath(`places/${code}.csv`), rowSchema, getId).sort(
+      compareByImportance,
+    );
   });
   const lodgings = new LazyTable(code =>
-    readOptionalTable(resolvePath(`lodgings/${code}.csv`), createLodgingRow(cityIdCell), getNameInCity),
+    readOptionalTable(resolvePath(`lodgings/${code}.csv`), lodgingRow, getNameInCity),
   );
   const tickets = readTables(
     resolvePath('tickets'),
@@ -108,14 +121,10 @@ export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catal
     },
     tickets,
     operators,
-    connections: readTables(
-      resolvePath('connections'),
-      () => createConnectionRow(cityIdCell, operatorIdCell),
-      getConnectionKey,
-    ),
+    connections: readTables(resolvePath('connections'), () => connectionRow, getConnectionKey),
     routes: readTables(
       resolvePath('routes'),
-      () => createCuratedRouteRow(cityIdCell),
+      () => routeRow,
       route => route.title,
     ),
   };

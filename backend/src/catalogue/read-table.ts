@@ -10,59 +10,64 @@ function toCamelCase(columnName: string): string {
 
 function readRecords(filePath: string): string[][] {
   try {
-    return parse(readFileSync(filePath), { bom: true });
+    return parse(readFileSync(filePath), { bom: true, record_delimiter: ['\n', '\r\n'] });
   } catch (error) {
     throw new Error(`${filePath}: ${String(error)}`, { cause: error });
   }
 }
 
+/** Returns the cause when `row` is invalid. */
+type RowCheck<Row> = (row: Row) => string | undefined;
+
+/** The check rejects a row whose key it has already seen. */
+export function createDuplicateCheck<Row>(getKey: (row: Row) => string): RowCheck<Row> {
+  const seenKeys = new Set<string>();
+  return row => {
+    const key = getKey(row);
+    const isDuplicate = seenKeys.has(key);
+    seenKeys.add(key);
+    return isDuplicate ? `duplicate of ${key}` : undefined;
+  };
+}
+
 /** Reads a CSV file whose snake_case columns match `rowSchema`'s camelCase keys. */
-export function readTable<Row>(filePath: string, rowSchema: z.ZodType<Row>): Row[] {
+export function readTable<Row>(
+  filePath: string,
+  rowSchema: z.ZodType<Row>,
+  checkRow?: RowCheck<Row>,
+): Row[] {
   const [header = [], ...records] = readRecords(filePath);
   const keys = header.map(toCamelCase);
+  const formatIssue = ({ path: [key], message }: z.core.$ZodIssue) =>
+    typeof key === 'string' ? `${header[keys.indexOf(key)] ?? key}: ${message}` : message;
   return records.map((record, recordIndex) => {
     const cells = keys.map((key, index) => [key, record[index] || undefined]);
     const result = rowSchema.safeParse(Object.fromEntries(cells));
-    if (!result.success) {
-      const causes = result.error.issues.map(issue => {
-        const key = issue.path[0]?.toString();
-        return key ? `${header[keys.indexOf(key)] ?? key}: ${issue.message}` : issue.message;
-      });
-      throw new Error(`${filePath}, row ${recordIndex + 2}: ${causes.join('; ')}`);
+    const cause = result.success
+      ? checkRow?.(result.data)
+      : result.error.issues.map(formatIssue).join('; ');
+    if (!result.success || cause) {
+      throw new Error(`${filePath}, row ${recordIndex + 2}: ${cause}`);
     }
     return result.data;
   });
 }
 
-/** A refinement that rejects a row whose key it has already seen. */
-export function createUniqueKeyCheck<Row>(getKey: (row: Row) => string) {
-  const seenKeys = new Set<string>();
-  return (row: Row, context: z.RefinementCtx) => {
-    const key = getKey(row);
-    if (seenKeys.has(key)) {
-      context.addIssue(`duplicate of ${key}`);
-    }
-    seenKeys.add(key);
-  };
-}
-
 /**
- * Reads every CSV file in `directory`. `createRowSchema` gets the file's name without `.csv`.
+ * Reads every CSV file in `directory`. `getRowSchema` gets the file's name without `.csv`.
  * No two rows may have the same `getKey`.
  */
 export function readTables<Row>(
   directory: string,
-  createRowSchema: (baseName: string) => z.ZodType<Row>,
+  getRowSchema: (baseName: string) => z.ZodType<Row>,
   getKey: (row: NoInfer<Row>) => string,
 ): Row[] {
-  const checkUniqueKey = createUniqueKeyCheck(getKey);
+  const checkDuplicate = createDuplicateCheck(getKey);
   return readdirSync(directory)
     .filter(fileName => fileName.endsWith('.csv'))
     .sort()
-    .flatMap(fileName =>
-      readTable(
-        path.join(directory, fileName),
-        createRowSchema(path.basename(fileName, '.csv')).superRefine(checkUniqueKey),
-      ),
-    );
+    .flatMap(fileName => {
+      const rowSchema = getRowSchema(path.basename(fileName, '.csv'));
+      return readTable(path.join(directory, fileName), rowSchema, checkDuplicate);
+    });
 }

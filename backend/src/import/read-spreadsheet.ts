@@ -46,22 +46,31 @@ function parseRecords(text: string, delimiter: string): string[][] {
 
 /** The header is the first row that names every required column. It determines the delimiter. */
 function parseTable(text: string, requiredColumnNames: string[]) {
-  const isHeader = (cells: string[]) =>
-    requiredColumnNames.every(name => cells.map(toColumnKey).includes(toColumnKey(name)));
-  const headerLine = text
+  const listMissingNames = (cells: string[]) =>
+    requiredColumnNames.filter(name => !cells.map(toColumnKey).includes(toColumnKey(name)));
+  const { line: headerLine, missingNames } = text
     .split('\n', MAX_HEADER_ROW)
-    .find(line => isHeader(line.split(/[",;\t|]/)));
-  const delimiter = DELIMITERS.find(candidate => headerLine?.includes(candidate)) ?? ',';
-  const records = headerLine ? parseRecords(text, delimiter) : [];
-  const headerIndex = records.findIndex(isHeader);
+    .map(line => ({ line, missingNames: listMissingNames(line.split(/[",;\t|]/)) }))
+    .reduce((best, next) => (next.missingNames.length < best.missingNames.length ? next : best));
+  if (missingNames.length > 0) {
+    throw new Error(`the header lacks required columns: ${missingNames.join(', ')}`);
+  }
+  const records = parseRecords(
+    text,
+    DELIMITERS.find(delimiter => headerLine.includes(delimiter)) ?? ',',
+  );
+  const headerIndex = records.findIndex(cells => listMissingNames(cells).length === 0);
   const header = records[headerIndex];
   if (!header) {
-    throw new Error(`no header row has the required columns: ${requiredColumnNames.join(', ')}`);
+    throw new Error('the header mixes delimiters');
   }
   const dataRows = records
     .map((cells, index) => ({ cells, rowNumber: index + 1 }))
     .slice(headerIndex + 1)
     .filter(({ cells }) => cells.some(Boolean) && cells.join() !== header.join());
+  if (dataRows.length === 0) {
+    throw new Error('the file has no rows below the header');
+  }
   return { header, dataRows };
 }
 

@@ -106,7 +106,7 @@ export const placeSchema = z.object({
   bookAhead: z.enum(['recommended', 'required']).nullable(),
   note: z.string().nullable(),
   noteKo: z.string().nullable(),
-  /** The source that confirmed the name and position, or `model` when unchecked. */
+  /** The source that confirmed the name and position, or `model` or `import` when unchecked. */
   source: z.string(),
 });
 export type Place = z.infer<typeof placeSchema>;

@@ -35,7 +35,7 @@ export default function PlaceDetail({ place, plannedItem, footer, onLocate }: Pl
   const locale = useLocale();
   const note = getPlaceNote(place, locale);
   const positionStatus =
-    place.source === 'model'
+    place.source === 'model' || place.source === 'import'
       ? t('positionUnchecked')
       : t('positionChecked', { source: SOURCE_NAMES[place.source] ?? place.source });
 
