@@ -4,6 +4,7 @@ import path from 'node:path';
 import { stringify } from 'csv-stringify/sync';
 
 import { loadCatalogue } from '../../src/catalogue/load-catalogue';
+import { preloadGuides } from '../../src/catalogue/preload-guides';
 import { resolveBackendPath } from '../../src/paths';
 import { createTemporaryDirectory } from './temporary-directory';
 
@@ -75,7 +76,7 @@ const DEFAULT_ROWS = {
 export const LYON = { id: 'lyon', name: 'Lyon', lat: 45.76, lon: 4.83 };
 
 /** Loads a two-city catalogue. `overrides` lists a table's rows, each as changes to its default row. */
-export function loadTinyCatalogue(overrides: Record<string, object[]> = {}) {
+export async function loadTinyCatalogue(overrides: Record<string, object[]> = {}) {
   const directory = createTemporaryDirectory();
   copyFileSync(resolveBackendPath('data', 'countries.csv'), path.join(directory, 'countries.csv'));
   for (const tableName of [...Object.keys(DEFAULT_ROWS), 'tickets', 'transit']) {
@@ -90,7 +91,6 @@ export function loadTinyCatalogue(overrides: Record<string, object[]> = {}) {
     writeFileSync(path.join(directory, tableName, 'FR.csv'), stringify(rows, { header: true }));
   }
   const catalogue = loadCatalogue(directory);
-  // Reads the lazy tables too, so that their errors are thrown here.
-  Object.values(catalogue.tables);
+  await preloadGuides(catalogue);
   return catalogue;
 }
