@@ -7,7 +7,7 @@ import {
   formatUrl,
 } from '../../dev/server/sample-requests';
 import { createClient } from '../../dev/server/test-user';
-import { setUpTestServer } from './support/test-server';
+import { setUpRecoveryServer } from './support/recovery';
 
 const OK = 'ok';
 
@@ -28,7 +28,9 @@ const ROLE_MATRIX = {
   createEstimate: MEMBERS,
   createLink: OWNER,
   createTrip: ANY_ACCOUNT,
+  deleteAccount: ANY_ACCOUNT,
   deleteTrip: OWNER,
+  exportAccount: ANY_ACCOUNT,
   findBestOrder: ANY_ACCOUNT,
   getAndroidAssociation: PUBLIC,
   getAppleAssociation: PUBLIC,
@@ -71,6 +73,8 @@ const ROLE_MATRIX = {
   parseRequest: ANY_ACCOUNT,
   postEdits: MEMBERS,
   proposeSchedule: MEMBERS,
+  // No role replaces the mailed code.
+  recoverAccount: [400, 400, 400, 400, 400, 400],
   redeemReceipt: ANY_ACCOUNT,
   removeMember: OWNER,
   restoreTrip: OWNER,
@@ -79,11 +83,13 @@ const ROLE_MATRIX = {
   // A conversation is private, and the sample exchange is the owner's.
   saveProposalDecision: [401, 404, 404, 404, 404, OK],
   sendAssistantMessage: MEMBERS,
+  sendRecoveryCode: PUBLIC,
   setNickname: MEMBERS,
   varyEstimate: MEMBERS,
+  verifyEmail: [401, 400, 400, 400, 400, 400],
 };
 
-const server = setUpTestServer();
+const { server } = await setUpRecoveryServer();
 const contracts = await listContracts();
 
 /** Every account holds a pack, so that only its role decides what it may do. */
