@@ -1,4 +1,4 @@
-import { captureScreen, openTab } from '../support/actions';
+import { captureScreen } from '../support/actions';
 import { HOTEL, openToday, setParisTime } from '../support/current-trip';
 import { expect, test } from '../support/fixtures';
 
