@@ -56,7 +56,7 @@ test('acceptance 10: a pack bought today expires in 365 days and cannot be renew
   await expect(page.getByTestId('active-pack')).toContainText(
     `Expires ${formatDateWithYear(getFutureDate(365))}`,
   );
-  await expect(page.getByRole('button', { name: /renew/i })).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /renew|Buy Self Pack/i })).toHaveCount(0);
   await captureScreen(page, 'packs');
 });
 

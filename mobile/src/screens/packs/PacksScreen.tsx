@@ -1,4 +1,4 @@
-import { PACK_VALIDITY_DAYS, type PackKind } from '@duru/core/api/packs';
+import { hasActivePack, PACK_VALIDITY_DAYS, type PackKind } from '@duru/core/api/packs';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '../../api/account-queries';
@@ -21,6 +21,14 @@ export default function PacksScreen({ navigation, route }: ScreenProps<'Packs'>)
   const packs = useMe().data?.packs ?? [];
   const requiredKind = route.params?.requiredKind;
   const kinds: PackKind[] = requiredKind === 'ai' ? ['ai', 'self'] : ['self', 'ai'];
+  // With `requiredKind`, the server has just asked for a pack, whatever the cached list says.
+  const isRedundant = (kind: PackKind) =>
+    !requiredKind &&
+    hasActivePack(
+      packs.filter(pack => pack.estimatesLeft !== 0),
+      kind,
+      new Date(),
+    );
   const returnIfUnlocked = (grantedKind: PackKind) => {
     const isUnlocked = requiredKind === 'self' || requiredKind === grantedKind;
     if (isUnlocked && navigation.isFocused()) {
@@ -47,7 +55,9 @@ export default function PacksScreen({ navigation, route }: ScreenProps<'Packs'>)
       <Text variant="lead">{t('terms', { days: PACK_VALIDITY_DAYS })}</Text>
       {kinds.map(kind => (
         <PackOffer key={kind} kind={kind}>
-          {billing && <BuyButton billing={billing} kind={kind} onGranted={returnIfUnlocked} />}
+          {billing && !isRedundant(kind) && (
+            <BuyButton billing={billing} kind={kind} onGranted={returnIfUnlocked} />
+          )}
         </PackOffer>
       ))}
       <Text variant="caption">{t('free')}</Text>
