@@ -136,6 +136,29 @@ describe('the native map', () => {
     expect(commands.animateCamera.mock.lastCall[0].altitude).toBeCloseTo(4000);
   });
 
+  test('zooms in twice, though Apple Maps reports no animated move', () => {
+    renderMap();
+    fireMapEvent('mapReady');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Zoom in' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Zoom in' }));
+
+    const [[firstCamera], [secondCamera]] = commands.animateCamera.mock.calls;
+    expect(secondCamera.zoom).toBeCloseTo(firstCamera.zoom + 1);
+  });
+
+  test("restores the user's camera when the native view is created again", async () => {
+    renderMap();
+    fireMapEvent('mapReady');
+    const camera = { center: { latitude: 45, longitude: 7 }, altitude: 8000, pitch: 0, heading: 0 };
+    commands.getCamera.mockResolvedValueOnce(camera);
+    await act(async () => fireMapEvent('regionChangeComplete'));
+
+    fireMapEvent('mapReady');
+
+    expect(commands.setCamera).toHaveBeenLastCalledWith(camera);
+  });
+
   test('stops repainting a marker after its first paint', () => {
     renderMap();
 

@@ -41,6 +41,14 @@ function registerShutdownTimeout(fastify: FastifyInstance): void {
   });
 }
 
+/** Without this, iOS keeps each response on disk, where it outlives a deleted trip or account. */
+function registerDefaultCacheControl(fastify: FastifyInstance): void {
+  fastify.addHook('onRequest', (_request, reply, done) => {
+    void reply.header('cache-control', 'no-store');
+    done();
+  });
+}
+
 function refuseRouteSchema(): never {
   throw new Error("Fastify route schemas are disabled; validate with the contract's zod schema");
 }
@@ -62,6 +70,7 @@ export function createHttpAdapter(settings: Settings): FastifyAdapter {
   };
   const adapter = new FastifyAdapter({ ...options, skipMiddie: true });
   const fastify = adapter.getInstance<FastifyInstance>();
+  registerDefaultCacheControl(fastify);
   registerJsonBodyParser(fastify);
   registerRequestLog(fastify);
   registerShutdownTimeout(fastify);

@@ -1,13 +1,19 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { pushStatusBarEntry } from '../store/status-bar-store';
 
 interface FocusedStatusBarProps {
   isOverDark: boolean;
 }
 
-/** Covered screens stay mounted, so only the focused one may set the status bar. */
+/**
+ * Sets the status bar while its screen is focused. The navigator applies the style, because
+ * React Native's `StatusBar` calls an API that does nothing from iOS 27.
+ */
 export default function FocusedStatusBar({ isOverDark }: FocusedStatusBarProps) {
-  return useIsFocused() ? (
-    <StatusBar barStyle={isOverDark ? 'light-content' : 'dark-content'} />
-  ) : null;
+  useFocusEffect(
+    useCallback(() => pushStatusBarEntry({ style: isOverDark ? 'light' : 'dark' }), [isOverDark]),
+  );
+  return null;
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { spacing } from '../theme/tokens';
 import Field, { type FieldProps } from './Field';
@@ -30,9 +30,16 @@ export default function PickerField({
   const { t } = useTranslation();
   const { label } = fieldProps;
   const text = valueText ?? placeholder;
+
+  // Otherwise the keyboard returns when the picker closes, and the form scrolls back to its input.
+  function openPicker() {
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Field {...fieldProps}>
-      <Touchable aria-label={`${label}: ${text}`} style={styles.button} onPress={onPress}>
+      <Touchable aria-label={`${label}: ${text}`} style={styles.button} onPress={openPicker}>
         <Icon name={icon} size={18} color="secondary" />
         <Text variant="lead" color={valueText ? 'heading' : 'secondary'}>
           {text}

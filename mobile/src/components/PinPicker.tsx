@@ -1,16 +1,17 @@
 import type { Coordinates } from '@duru/core/geo/distance';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getCity } from '../lib/cities';
 import { colors, sizes, spacing } from '../theme/tokens';
 import Button from './Button';
+import FocusedStatusBar from './FocusedStatusBar';
 import IconButton from './IconButton';
 import type { MapProps } from './map/map-types';
 import MapView from './map/MapView';
+import ModalLayer from './ModalLayer';
 import Row from './Row';
 import TitlePill from './TitlePill';
 
@@ -53,37 +54,26 @@ export default function PinPicker({ initialPin, cityId, onConfirm, onDismiss }: 
   );
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={t('pin.label')}
-      onRequestClose={onDismiss}>
-      <GestureHandlerRootView style={styles.screen}>
-        <MapView {...mapProps} />
-        <Row style={[styles.floating, { top }]}>
-          <IconButton
-            variant="floating"
-            icon="close"
-            label={t('common:close')}
-            onPress={onDismiss}
-          />
-          <TitlePill title={t('pin.instruction')} />
-        </Row>
-        {pin && (
-          <Button
-            variant="onShell"
-            label={t('pin.confirm')}
-            style={[styles.floating, { bottom }]}
-            onPress={() => onConfirm(pin)}
-          />
-        )}
-      </GestureHandlerRootView>
-    </Modal>
+    <ModalLayer label={t('pin.label')} style={styles.screen} onClose={onDismiss}>
+      <FocusedStatusBar isOverDark />
+      <MapView {...mapProps} />
+      <Row style={[styles.floating, { top }]}>
+        <IconButton variant="floating" icon="close" label={t('common:close')} onPress={onDismiss} />
+        <TitlePill title={t('pin.instruction')} />
+      </Row>
+      {pin && (
+        <Button
+          variant="onShell"
+          label={t('pin.confirm')}
+          style={[styles.floating, { bottom }]}
+          onPress={() => onConfirm(pin)}
+        />
+      )}
+    </ModalLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.shell },
+  screen: { overflow: 'hidden', backgroundColor: colors.shell },
   floating: { position: 'absolute', left: spacing.lg, right: spacing.lg },
 });

@@ -31,10 +31,14 @@ export default function Screen({
   isScrollable = true,
   children,
 }: ScreenProps) {
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const bottomPadding = { paddingBottom: useBottomInset() + spacing.lg };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard may cover pinned padding that clears the home bar, but no part of a form.
+      keyboardVerticalOffset={isScrollable && !footer ? 0 : -bottom}
+      style={[styles.screen, { paddingTop: top }]}>
       <FocusedStatusBar isOverDark={false} />
       <Row gap="xs" style={[styles.header, !hasBackButton && styles.indentedHeader]}>
         {hasBackButton && <BackButton />}

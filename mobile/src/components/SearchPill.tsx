@@ -24,6 +24,8 @@ export default function SearchPill({ label, trailing, ...props }: SearchPillProp
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.secondary}
+        // Android would wrap a long placeholder.
+        numberOfLines={1}
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}

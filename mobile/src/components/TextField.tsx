@@ -17,6 +17,8 @@ export default function TextField({ label, hint, error, trailing, ...props }: Te
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.secondary}
+        // iOS scrolls a form to a multiline input only if that input does not scroll by itself.
+        scrollEnabled={!props.multiline}
         style={[styles.input, props.multiline && styles.multiline]}
         {...props}
       />

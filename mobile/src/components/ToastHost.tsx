@@ -1,10 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, useId } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardVisible } from '../lib/use-is-keyboard-visible';
 import { getTabPillOffset } from '../navigation/bottom-inset';
-import { hideToast, useToastStore } from '../store/toast-store';
+import { hideToast, registerToastHost, useHostedToast } from '../store/toast-store';
 import { colors, radii, shadows, sizes, spacing } from '../theme/tokens';
 import Button from './Button';
 import Text from './Text';
@@ -12,9 +13,21 @@ import Text from './Text';
 const DISPLAY_MS = 3500;
 const DISPLAY_WITH_ACTION_MS = 7000;
 
-export default function ToastHost() {
-  const toast = useToastStore(state => state.toast);
-  const bottom = getTabPillOffset(useSafeAreaInsets().bottom) + sizes.tabBar + spacing.md;
+interface ToastHostProps {
+  isInModal?: boolean;
+}
+
+export default function ToastHost({ isInModal }: ToastHostProps) {
+  const hostId = useId();
+  const toast = useHostedToast(hostId);
+  const insets = useSafeAreaInsets();
+  // A keyboard would hide a toast at the bottom, and there it would cover a sheet's buttons.
+  const position =
+    useIsKeyboardVisible() || isInModal
+      ? { top: insets.top + spacing.md }
+      : { bottom: getTabPillOffset(insets.bottom) + sizes.tabBar + spacing.md };
+
+  useEffect(() => registerToastHost(hostId), [hostId]);
 
   useEffect(() => {
     if (!toast) {
@@ -34,7 +47,7 @@ export default function ToastHost() {
       role="alert"
       entering={FadeIn}
       pointerEvents="box-none"
-      style={[styles.toast, isError && styles.error, { bottom }]}>
+      style={[styles.toast, isError && styles.error, position]}>
       <Text color="onShell" grows>
         {message}
       </Text>

@@ -1,6 +1,6 @@
 import { getHealth } from '@duru/core/api/health';
 import NetInfo from '@react-native-community/netinfo';
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 /** Feeds NetInfo into `onlineManager`. Returns a function that stops watching. */
@@ -12,9 +12,21 @@ export function watchConnectivity(apiUrl: string): () => void {
     useNativeReachability: false,
   });
   // Null means unknown, which is not offline.
-  return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    onlineManager.setOnline(isConnected !== false && isInternetReachable !== false);
+  const unsubscribeFromNetwork = NetInfo.addEventListener(
+    ({ isConnected, isInternetReachable }) => {
+      onlineManager.setOnline(isConnected !== false && isInternetReachable !== false);
+    },
+  );
+  // iOS reports no change of network to a suspended app, and fails a probe that it interrupted.
+  const unsubscribeFromFocus = focusManager.subscribe(isFocused => {
+    if (isFocused) {
+      NetInfo.refresh().catch(console.warn);
+    }
   });
+  return () => {
+    unsubscribeFromNetwork();
+    unsubscribeFromFocus();
+  };
 }
 
 export function useIsOnline(): boolean {

@@ -30,6 +30,7 @@ import LoadErrorScreen from '../screens/start/LoadErrorScreen';
 import StartScreen from '../screens/start/StartScreen';
 import EditRouteScreen from '../screens/studio/EditRouteScreen';
 import TripScreen from '../screens/trip/TripScreen';
+import { useStatusBarStyle } from '../store/status-bar-store';
 import { colors } from '../theme/tokens';
 import type { RootParams } from './routes';
 import { renderScreenLayout } from './ScreenErrorBoundary';
@@ -39,12 +40,16 @@ const Stack = createNativeStackNavigator<RootParams>();
 
 export default function RootNavigator() {
   const { isLoaded, hasLoadError, credentials } = useStore(useServices().session.state);
+  const statusBarStyle = useStatusBarStyle();
   if (!isLoaded) {
     return <View style={styles.launch} />;
   }
   return (
     <NavigationContainer theme={DarkTheme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack.Navigator
+        // From iOS 26 a swipe anywhere goes back by default, which takes pans from the maps.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false, statusBarStyle }}
+        screenLayout={renderScreenLayout}>
         {credentials ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

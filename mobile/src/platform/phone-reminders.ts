@@ -1,4 +1,5 @@
 import notifee, {
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -24,7 +25,13 @@ async function scheduleReminder({ id, tripId, title, body, timestamp }: Reminder
       title,
       body,
       data: { tripId },
-      android: { channelId: CHANNEL_ID, smallIcon: 'logo', pressAction: { id: 'default' } },
+      android: {
+        channelId: CHANNEL_ID,
+        smallIcon: 'ic_notification',
+        pressAction: { id: 'default' },
+        style: { type: AndroidStyle.BIGTEXT, text: body },
+      },
+      ios: { sound: 'default' },
     },
     // Without `alarmManager`, Android needs no exact-alarm permission.
     { type: TriggerType.TIMESTAMP, timestamp },

@@ -17,6 +17,9 @@ import Touchable from '../Touchable';
 const POSITIONS = ['low', 'middle', 'high'] as const;
 export type DrawerPosition = (typeof POSITIONS)[number];
 
+/** Only a vertical drag moves the drawer, so sideways lists and swipes in it keep their touches. */
+const ACTIVE_OFFSET_Y: [number, number] = [-8, 8];
+
 export interface DrawerHandle {
   snapTo(position: DrawerPosition): void;
 }
@@ -72,6 +75,7 @@ export default function Drawer({
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}
+      activeOffsetY={ACTIVE_OFFSET_Y}
       animationConfigs={spring}
       // By default the sheet is one accessibility element, which hides its content on iOS.
       accessible={false}

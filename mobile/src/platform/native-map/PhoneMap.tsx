@@ -4,7 +4,7 @@ import { LINE_STROKES, traceLine } from '@duru/core/map/line-shapes';
 import { containsPoint, projectCoordinates } from '@duru/core/map/projection';
 import { layOutSymbols } from '@duru/core/map/symbol-layout';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import MapView, { Polyline, type MapPressEvent } from 'react-native-maps';
 import useLatestCallback from 'use-latest-callback';
 
@@ -26,6 +26,11 @@ import SymbolMarker from './SymbolMarker';
 const MOUNTED_VIEW_COUNT = 2;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
+/** Android takes a dash pattern in pixels, though it takes the stroke's width in points. */
+function convertDashLength(length: number): number {
+  return Platform.OS === 'android' ? PixelRatio.getPixelSizeForLayoutSize(length) : length;
+}
+
 /** Apple Maps on iOS and Google Maps on Android. */
 export default function PhoneMap({
   ref,
@@ -39,20 +44,24 @@ export default function PhoneMap({
   onMapPress,
 }: MapRendererProps) {
   const mapRef = useRef<MapView>(null);
-  const [isReady, setIsReady] = useState(false);
+  // A hidden screen's native map is destroyed, and its replacement reports that it is ready too.
+  const [readyCount, setReadyCount] = useState(0);
+  const isReady = readyCount > 0;
   const [initialCamera] = useState(() => convertToNativeCamera(camera, viewport.height));
-  const requestedCamera = useRef(initialCamera);
+  const latestCamera = useRef(initialCamera);
   const handleSymbolPress = useLatestCallback(onSymbolPress);
 
   useImperativeHandle(ref, () => ({
     moveCamera(target, durationMs) {
-      requestedCamera.current = convertToNativeCamera(target, viewport.height);
+      latestCamera.current = convertToNativeCamera(target, viewport.height);
       // `animateCamera` reads a duration of 0 as 500 ms.
       if (isReady && durationMs === 0) {
-        mapRef.current?.setCamera(requestedCamera.current);
+        mapRef.current?.setCamera(latestCamera.current);
       } else if (isReady) {
-        mapRef.current?.animateCamera(requestedCamera.current, { duration: durationMs });
+        mapRef.current?.animateCamera(latestCamera.current, { duration: durationMs });
       }
+      // Apple Maps reports no region change after `animateCamera`.
+      onCameraChange(target);
     },
   }));
 
@@ -68,15 +77,18 @@ export default function PhoneMap({
 
   // Padding is set only on a ready map and shifts its centre, so the camera is set after it.
   useEffect(() => {
-    if (isReady) {
-      mapRef.current?.setCamera(requestedCamera.current);
+    if (readyCount > 0) {
+      mapRef.current?.setCamera(latestCamera.current);
     }
-  }, [isReady]);
+  }, [readyCount]);
 
   function reportCamera() {
     mapRef.current
       ?.getCamera()
-      .then(nativeCamera => onCameraChange(convertFromNativeCamera(nativeCamera, viewport.height)))
+      .then(nativeCamera => {
+        latestCamera.current = nativeCamera;
+        onCameraChange(convertFromNativeCamera(nativeCamera, viewport.height));
+      })
       .catch(console.warn);
   }
 
@@ -99,8 +111,8 @@ export default function PhoneMap({
       showsPointsOfInterests={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onMapReady={() => setIsReady(true)}
-      onRegionChangeComplete={reportCamera}
+      onMapReady={() => setReadyCount(count => count + 1)}
+      onRegionChangeComplete={isReady ? reportCamera : undefined}
       onPress={handlePress}>
       {lines
         .filter(line => line.points.length > 1)
@@ -110,7 +122,8 @@ export default function PhoneMap({
             coordinates={traceLine(line).map(convertToLatLng)}
             strokeColor={line.color ?? mapColors[line.kind]}
             strokeWidth={LINE_STROKES[line.kind].strokeWidth}
-            lineDashPattern={LINE_STROKES[line.kind].dash}
+            lineCap="round"
+            lineDashPattern={LINE_STROKES[line.kind].dash?.map(convertDashLength)}
           />
         ))}
       {symbols

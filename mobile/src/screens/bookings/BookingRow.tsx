@@ -11,6 +11,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { useLocale } from '../../i18n/use-locale';
+import { showErrorToast } from '../../lib/error-message';
 import { useAppNavigation } from '../../navigation/routes';
 import { useEditTrip } from '../../store/trip-hooks';
 import AdviceBadge from '../advice/AdviceBadge';
@@ -92,7 +93,7 @@ function BookingRow({ booking, isOutsideTrip }: BookingRowProps) {
           isCompact
           icon="open-outline"
           label={t('openSite')}
-          onPress={() => void Linking.openURL(url)}
+          onPress={() => void Linking.openURL(url).catch(showErrorToast)}
         />
       )}
     </Card>

@@ -6,10 +6,13 @@ import type { CityBackdrop, MapLine } from '@duru/core/map/map-content';
 import type { Point } from '@duru/core/map/projection';
 import { createDotShape, hasPath } from '@duru/core/map/shape';
 import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import ShapePaths from '../ShapePaths';
+
+/** The phone draws an SVG into one bitmap, which at a pixel ratio of 3.5 would take about 60 MB. */
+const MAX_PIXEL_RATIO = 2;
 
 /** `x` and `y` are the canvas's centre within the parent view. */
 interface GroundImageProps extends Point {
@@ -38,11 +41,12 @@ export default memo(function GroundImage({
     createDotShape(canvas, 'dot', dots),
     ...buildLineShapes(canvas, lines),
   ].filter(hasPath);
-  const width = canvas.width / magnification;
-  const height = canvas.height / magnification;
+  const scale = magnification * Math.max(1, PixelRatio.get() / MAX_PIXEL_RATIO);
+  const width = canvas.width / scale;
+  const height = canvas.height / scale;
   const frame = { left: x - width / 2, top: y - height / 2, width, height };
   return (
-    <View aria-hidden style={[styles.image, frame, { transform: [{ scale: magnification }] }]}>
+    <View aria-hidden style={[styles.image, frame, { transform: [{ scale }] }]}>
       <Svg width={width} height={height} viewBox={`0 0 ${canvas.width} ${canvas.height}`}>
         <ShapePaths shapes={baseShapes} />
         <ShapePaths shapes={contentShapes} />

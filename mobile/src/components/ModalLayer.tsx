@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { Modal, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+
+import ToastHost from './ToastHost';
+
+const FADE_IN: CSSAnimationProperties = {
+  animationName: { from: { opacity: 0 } },
+  animationDuration: 180,
+};
+
+interface ModalLayerProps {
+  label: string;
+  onClose: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/**
+ * A full-screen layer that is open while mounted. Its content fades in, not the native modal:
+ * while one modal animates, iOS ignores a request to present or dismiss another.
+ */
+export default function ModalLayer({ label, onClose, style, children }: ModalLayerProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}>
+      {/* A modal is a separate window, outside the app's gesture root and above its toasts. */}
+      <GestureHandlerRootView>
+        <Animated.View style={[styles.layer, FADE_IN, style]} onAccessibilityEscape={onClose}>
+          {children}
+        </Animated.View>
+        <ToastHost isInModal />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1 },
+});
