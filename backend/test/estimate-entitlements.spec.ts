@@ -35,10 +35,16 @@ async function getMe(user) {
   return (await user.get('/v1/me')).body;
 }
 
-async function postSimultaneously(user, count: number, request: object): Promise<number[]> {
+async function postSimultaneously(
+  user,
+  count: number,
+  createRequest = () => ({ ...ESTIMATE_REQUEST, id: createId() }),
+): Promise<number[]> {
   const trip = await user.createTrip();
   const responses = await Promise.all(
-    Array.from({ length: count }, () => user.post(`/v1/trips/${trip.id}/estimates`, request)),
+    Array.from({ length: count }, () =>
+      user.post(`/v1/trips/${trip.id}/estimates`, createRequest()),
+    ),
   );
   return responses.map(response => response.status).sort();
 }
@@ -47,7 +53,7 @@ describe('charging', () => {
   it('answers 402 to a second request without a pack', async () => {
     const { user, estimatesPath } = await createPricedTrip(server);
 
-    const { status, body } = await user.post(estimatesPath, ESTIMATE_REQUEST);
+    const { status, body } = await user.post(estimatesPath, { ...ESTIMATE_REQUEST, travellers: 3 });
 
     expect([status, body.code]).toEqual([402, 'pack_required']);
   });
@@ -60,19 +66,35 @@ describe('charging', () => {
     expect(body.estimate).toEqual(estimate);
   });
 
+  it('returns the same estimate when a request without an id is resent', async () => {
+    const { user, estimate, estimatesPath } = await createPricedTrip(server);
+
+    const { body } = await user.post(estimatesPath, ESTIMATE_REQUEST);
+
+    expect(body.estimate).toEqual(estimate);
+  });
+
+  it('does not take the same request for a changed route as a resend', async () => {
+    const { user, trip, estimatesPath } = await createPricedTrip(server);
+    const step = { type: 'setStopNights', stopId: trip.stops[0].id, nights: 9 };
+    await user.postEdits(trip.id, [{ type: 'changeRoute', steps: [step] }]);
+
+    expect((await user.post(estimatesPath, ESTIMATE_REQUEST)).status).toBe(402);
+  });
+
   it("does not reveal another trip's estimate through its id", async () => {
     const { estimate } = await createPricedTrip(server);
 
-    const statuses = await postSimultaneously(await server.createUser(), 1, {
+    const statuses = await postSimultaneously(await server.createUser(), 1, () => ({
       ...ESTIMATE_REQUEST,
       id: estimate.id,
-    });
+    }));
 
     expect(statuses).toEqual([404]);
   });
 
   it('grants one free estimate to simultaneous requests', async () => {
-    const statuses = await postSimultaneously(await server.createUser(), 4, ESTIMATE_REQUEST);
+    const statuses = await postSimultaneously(await server.createUser(), 4);
 
     expect(statuses).toEqual([201, 402, 402, 402]);
   });
@@ -80,7 +102,7 @@ describe('charging', () => {
   it('charges simultaneous resends once', async () => {
     const request = { ...ESTIMATE_REQUEST, id: createId() };
 
-    expect(await postSimultaneously(await server.createUser(), 3, request)).toEqual([
+    expect(await postSimultaneously(await server.createUser(), 3, () => request)).toEqual([
       201, 201, 201,
     ]);
   });
@@ -89,7 +111,7 @@ describe('charging', () => {
     const user = await server.createUser();
     await user.buyPack('self');
 
-    const statuses = await postSimultaneously(user, 25, ESTIMATE_REQUEST);
+    const statuses = await postSimultaneously(user, 25);
 
     expect(statuses).toEqual([...Array(21).fill(201), ...Array(4).fill(402)]);
   });

@@ -7,6 +7,7 @@ import {
   createLodgingBooking,
 } from '@duru/core/estimate/option-bookings';
 import { createId } from '@duru/core/ids';
+import { getLocalTime } from '@duru/core/time/zoned-time';
 import { describe, expect, it } from 'vitest';
 
 import { Catalogue } from '../src/catalogue/catalogue';
@@ -25,6 +26,20 @@ describe('a new estimate', () => {
     const estimate = await priceRoute('london:2 prague:2 budapest:2 oslo:2 reykjavik:2');
 
     expect(estimateSchema.parse(estimate)).toEqual(estimate);
+  });
+
+  it('offers no flight that lands too late for the transfer to the first stop', async () => {
+    const { flights } = await priceRoute('zermatt:2 paris:3');
+
+    const landingTimes = flights.map(flight => getLocalTime(flight.outbound.arriveAt));
+    expect(landingTimes.filter(time => time > '18:30')).toEqual([]);
+  });
+
+  it('offers no flight that leaves too early for the transfer from the last stop', async () => {
+    const { flights } = await priceRoute('paris:3 zermatt:2');
+
+    const takeOffTimes = flights.map(flight => getLocalTime(flight.returnAt));
+    expect(takeOffTimes.filter(time => time < '12:00')).toEqual([]);
   });
 
   it('totals the cheapest flight, the cheapest lodgings and the legs', async () => {

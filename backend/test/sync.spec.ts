@@ -49,6 +49,24 @@ describe("a companion's phone", () => {
     expect(getEntry().trip).toMatchObject({ title: 'Third', schedule: [{ title: 'Orsay' }] });
   });
 
+  it.each([
+    ['snapshot', stored => delete stored.snapshot.stops],
+    ['edit', stored => stored.queue.unshift({ type: 'unknown' })],
+  ])('sends the queue of a stored trip with an unreadable %s', async (_part, corruptValue) => {
+    addNote();
+    const stored = structuredClone(getEntry().stored);
+    corruptValue(stored);
+    phone.disk.set(`trip:${tripId}`, JSON.stringify(stored));
+
+    await phone.restartApp();
+    await syncPhone();
+
+    expect(getEntry().stored).toMatchObject({
+      status: 'active',
+      snapshot: { schedule: [{ title: 'Louvre', note: 'Early' }] },
+    });
+  });
+
   it('keeps a rejected edit with the title of its target', async () => {
     addNote();
     await owner.postEdits(tripId, [{ type: 'removeScheduleItem', itemId }]);

@@ -89,6 +89,20 @@ test('Undo puts a removed item back in its position', async ({ page, user }) => 
   await expect(getEntries(page)).toHaveText([/Louvre Museum/, /Eiffel Tower/]);
 });
 
+test('a pin can be set by searching, without tapping the map', async ({ page, user }) => {
+  await openDays(page, user);
+  await page.getByRole('button', { name: 'Add my own place' }).click();
+  await page.getByRole('button', { name: /^Location: / }).click();
+
+  await page.getByRole('button', { name: 'Find a nearby place' }).click();
+  await page.getByLabel('Search Paris').fill('eiffel');
+  await page.getByRole('button', { name: /^Eiffel Tower/ }).click();
+  await captureScreen(page, 'pin-search');
+  await page.getByRole('button', { name: 'Use this location' }).click();
+
+  await expect(page.getByRole('button', { name: /^Location: 48\.858/ })).toBeVisible();
+});
+
 test('an own place is saved with its pin, time and note', async ({ page, user }) => {
   const trip = await openDays(page, user);
 

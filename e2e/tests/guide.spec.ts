@@ -99,3 +99,17 @@ test('a guide that was opened once can be read offline after a restart', async (
 
   await expect(getPlaceCard(page, 'Eiffel Tower')).toBeVisible();
 });
+
+test('moving the map lists the places in view first', async ({ page, user }) => {
+  await openParisGuide(page, user);
+  const firstCard = page.getByTestId('place-card').first();
+  await expect(firstCard).toContainText('Eiffel Tower');
+
+  for (let count = 0; count < 2; count++) {
+    await page.getByRole('button', { name: 'Zoom in' }).click();
+  }
+
+  await expect(getPlaceCard(page, 'Eiffel Tower')).not.toBeInViewport();
+  await expect(getPlaceCard(page, 'Louvre Museum')).toBeInViewport();
+  await captureScreen(page, 'guide-moved');
+});

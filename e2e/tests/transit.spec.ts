@@ -72,6 +72,26 @@ test('directions survive a restart without the server', async ({ page, user }) =
   await expect(getLineOneButton(page)).toBeVisible();
 });
 
+test('a day edited offline keeps its other directions after a restart', async ({ page, user }) => {
+  const trip = await openDay(page, user);
+  await getLineOneButton(page).waitFor();
+  await page.route('**/v1/**', route => route.abort());
+  await expandDrawer(page);
+  await page
+    .getByRole('button', { name: /Palais-Royal/ })
+    .last()
+    .click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Remove/ })
+    .click();
+  await expect(page.getByTestId('day-entry')).toHaveCount(2);
+
+  await openTrip(page, user, trip, 'Days');
+
+  await expect(getLineOneButton(page)).toBeVisible();
+});
+
 test('a city without a network shows a labelled straight line', async ({ page, user }) => {
   const items = [
     { title: 'Market square', lat: 47.562, lon: 13.649 },

@@ -15,7 +15,7 @@ import { Injectable } from '@nestjs/common';
 import { Catalogue } from '../catalogue/catalogue';
 import { AirportFinder } from '../flights/airport-finder';
 import { FlightProvider, type AirportPair } from '../flights/flight-provider';
-import { selectFlights } from '../flights/select-flights';
+import { listConnectingOffers, selectFlights } from '../flights/select-flights';
 import { IntercityRouter } from '../legs/intercity-router';
 import { LodgingProvider } from '../lodgings/lodging-provider';
 import { logger } from '../logging/logger';
@@ -55,7 +55,7 @@ export class EstimatePricer {
   ): Promise<Estimate> {
     const nearestPairs = this.listAirportPairs(estimate);
     const airportPairs = preferredAirports ? [preferredAirports, ...nearestPairs] : nearestPairs;
-    const [{ airports, flights }, lodgings] = await Promise.all([
+    const [{ airports, offers }, lodgings] = await Promise.all([
       this.searchFlights(estimate, airportPairs),
       this.searchLodgings(estimate),
     ]);
@@ -65,6 +65,7 @@ export class EstimatePricer {
       rates: estimate.rates,
       today: getDateInZone(estimate.createdAt, KOREA_TIME_ZONE),
     });
+    const flights = offers ? selectFlights(listConnectingOffers(offers, legs)) : UNAVAILABLE;
     return this.deriveFigures({ ...estimate, flights, lodgings, legs });
   }
 
@@ -84,13 +85,13 @@ export class EstimatePricer {
       for (const airports of airportPairs) {
         const offers = await this.flightProvider.searchFlights({ ...airports, startDate, endDate });
         if (offers.length >= OPTION_COUNT) {
-          return { airports, flights: selectFlights(offers) };
+          return { airports, offers };
         }
       }
     } catch (error) {
       logger.warn(`flight provider failed: ${String(error)}`);
     }
-    return { airports: getElement(airportPairs, 0), flights: UNAVAILABLE };
+    return { airports: getElement(airportPairs, 0), offers: null };
   }
 
   private async searchLodgings(estimate: UnpricedEstimate): Promise<Estimate['lodgings']> {

@@ -3,8 +3,8 @@ import type { createEstimate } from '@duru/core/api/estimates';
 import { getElement } from '@duru/core/collections';
 import { DEFAULT_CHOICES, isUnavailable, type Estimate } from '@duru/core/estimate/estimate';
 import { applyRoomSettings } from '@duru/core/estimate/total';
-import { createId } from '@duru/core/ids';
-import { getDateInZone } from '@duru/core/time/zoned-time';
+import { createDerivedId } from '@duru/core/ids';
+import { getDateInZone, KOREA_TIME_ZONE } from '@duru/core/time/zoned-time';
 import type { TripContent } from '@duru/core/trip/trip';
 import { Injectable } from '@nestjs/common';
 
@@ -61,11 +61,12 @@ export class EstimatesService {
     trip: TripContent,
     request: EstimateRequest,
   ): Promise<Estimate> {
-    const existing = request.id && (await this.repository.findEstimate(trip.id, request.id));
+    const id = request.id ?? this.deriveEstimateId(caller, trip, request);
+    const existing = await this.repository.findEstimate(trip.id, id);
     if (existing) {
       return applyRoomSettings(existing, trip);
     }
-    const estimate = await this.priceTrip(trip, request);
+    const estimate = await this.priceTrip(trip, { ...request, id });
     const isInserted = await this.database.runTransaction(async transaction => {
       if (!(await this.repository.insertEstimate(transaction, estimate, caller.accountId))) {
         return false;
@@ -101,9 +102,21 @@ export class EstimatesService {
     return getDateInZone(this.clock.getNow(), timeZone);
   }
 
+  /** Without a client-made id, the same inputs on the same KST day count as a resend. */
+  private deriveEstimateId(
+    { accountId }: Caller,
+    { id, stops, tripType }: TripContent,
+    { startDate, travellers }: EstimateRequest,
+  ): string {
+    const today = getDateInZone(this.clock.getNow(), KOREA_TIME_ZONE);
+    return createDerivedId(
+      JSON.stringify([accountId, id, stops, tripType, startDate, travellers, today]),
+    );
+  }
+
   private async priceTrip(
     trip: TripContent,
-    { id = createId(), startDate, travellers }: EstimateRequest,
+    { id, startDate, travellers }: Required<EstimateRequest>,
   ): Promise<Estimate> {
     const today = this.getEarliestStartDate(trip);
     if (startDate < today) {

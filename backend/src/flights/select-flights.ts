@@ -1,11 +1,24 @@
-import { getElement } from '@duru/core/collections';
+import { getElement, sumBy } from '@duru/core/collections';
+import { computeTransferOverrunMin } from '@duru/core/estimate/airport-transfers';
 import { OPTION_COUNT } from '@duru/core/estimate/estimate';
-import { getFlightMinutes, type FlightOption } from '@duru/core/estimate/options';
+import { getFlightMinutes, type FlightOption, type Leg } from '@duru/core/estimate/options';
 
 import type { FlightOffer } from './flight-provider';
 
 /** What the balanced option pays to save a minute. */
 const KRW_PER_MINUTE = 500;
+
+/** The offers that leave time for the airport transfers in `legs`, or else the nearest three. */
+export function listConnectingOffers(
+  offers: readonly FlightOffer[],
+  legs: readonly Leg[],
+): FlightOffer[] {
+  const getOverrunMin = (offer: FlightOffer) =>
+    sumBy(legs, leg => computeTransferOverrunMin(offer, leg));
+  return offers
+    .toSorted((first, second) => getOverrunMin(first) - getOverrunMin(second))
+    .filter((offer, index) => index < OPTION_COUNT || getOverrunMin(offer) === 0);
+}
 
 /** The cheapest offer first, then the fastest and the best balance of the two, by price. */
 export function selectFlights(offers: readonly FlightOffer[]): FlightOption[] {

@@ -17,7 +17,11 @@ export const createEstimate = {
   status: 201,
   params: tripParams,
   body: z.object({
-    id: idSchema.optional().describe('Resending an id returns its estimate and uses nothing up'),
+    id: idSchema
+      .optional()
+      .describe(
+        'Resending an id returns its estimate and uses nothing up. Without one, so do the same inputs on the same KST day',
+      ),
     startDate: dateSchema,
     travellers: travellersSchema,
   }),

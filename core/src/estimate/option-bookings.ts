@@ -4,6 +4,7 @@ import { getLocalizedName, type Language } from '../language';
 import { convertToKrw, roundToHundredKrw } from '../money/money';
 import { addMinutes, createZonedTime } from '../time/zoned-time';
 import type { Booking, NewBooking } from '../trip/booking';
+import { AIRPORT_CHECK_IN_MIN, AIRPORT_EXIT_MIN, LATEST_CHECK_IN_TIME } from './airport-transfers';
 import { getChosenFlight, type LodgingStay } from './choices';
 import type { Estimate } from './estimate';
 import {
@@ -27,12 +28,9 @@ export interface BookingContext {
 }
 
 const CHECK_IN_TIME = '15:00';
-const LATEST_CHECK_IN_TIME = '23:30';
 const CHECK_OUT_TIME = '11:00';
 const DAY_DEPARTURE_TIME = '09:00';
 const NIGHT_DEPARTURE_TIME = '21:00';
-const AIRPORT_EXIT_MIN = 90;
-const AIRPORT_CHECK_IN_MIN = 180;
 
 /** The flight out and the flight back, each with half of the party's fare. */
 export function createFlightBookings(

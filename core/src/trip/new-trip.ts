@@ -28,9 +28,8 @@ export type NewTrip = z.infer<typeof newTripSchema>;
 
 export const DEFAULT_TRAVELLERS = 2;
 
-/** @throws EditRejectedError when the stops or the start date break a trip rule. */
-export function createTripContent(newTrip: NewTrip, context: EditContext): TripContent {
-  const emptyTrip: TripContent = {
+export function createEmptyContent(newTrip: Omit<NewTrip, 'stops' | 'startDate'>): TripContent {
+  return {
     id: newTrip.id ?? createId(),
     title: newTrip.title,
     travellers: newTrip.travellers ?? DEFAULT_TRAVELLERS,
@@ -49,7 +48,11 @@ export function createTripContent(newTrip: NewTrip, context: EditContext): TripC
     expenses: [],
     checklist: [],
   };
+}
+
+/** @throws EditRejectedError when the stops or the start date break a trip rule. */
+export function createTripContent(newTrip: NewTrip, context: EditContext): TripContent {
   const stops = newTrip.stops.map(stop => ({ ...stop, id: stop.id ?? createId() }));
-  const trip = replaceStops(emptyTrip, stops, context);
+  const trip = replaceStops(createEmptyContent(newTrip), stops, context);
   return newTrip.startDate ? setStartDate(trip, { startDate: newTrip.startDate }, context) : trip;
 }

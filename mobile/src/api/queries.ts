@@ -66,6 +66,25 @@ export async function setCachedQueryData<E extends Endpoint>(
   await responseCache.write(hashKey(queryKey), { data, etag: null }).catch(console.warn);
 }
 
+/** Loads the stored responses of `endpoint` whose request passes `isNeeded`, without the server. */
+export async function readStoredResponses<E extends Endpoint>(
+  { responseCache }: Services,
+  endpoint: E,
+  isNeeded: (request: RequestOf<E>) => boolean,
+): Promise<[RequestOf<E>, ResponseOf<E>][]> {
+  const schema = endpoint.response as z.ZodType<ResponseOf<E>>;
+  const responses: [RequestOf<E>, ResponseOf<E>][] = [];
+  for (const cacheKey of await responseCache.listKeys()) {
+    const [path, request] = JSON.parse(cacheKey) as [string, RequestOf<E>];
+    const cached =
+      path === endpoint.path && isNeeded(request) && (await responseCache.read(cacheKey, schema));
+    if (cached) {
+      responses.push([request, cached.data]);
+    }
+  }
+  return responses;
+}
+
 export function useCachedQuery<E extends Endpoint>(
   endpoint: E,
   request: RequestOf<E>,

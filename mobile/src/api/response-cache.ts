@@ -82,6 +82,10 @@ export class ResponseCache {
     return this.enqueueTask(() => Promise.resolve(this.entries.get(key)));
   }
 
+  listKeys(): Promise<string[]> {
+    return this.enqueueTask(() => Promise.resolve([...this.entries.keys()]));
+  }
+
   /** Evicts the least needed responses until `byteCount` is freed or none is left. */
   releaseSpace(byteCount: number): Promise<void> {
     return this.enqueueTask(() =>

@@ -12,6 +12,7 @@ import IconButton from './IconButton';
 import type { MapProps } from './map/map-types';
 import MapView from './map/MapView';
 import ModalLayer from './ModalLayer';
+import PlacePicker from './PlacePicker';
 import Row from './Row';
 import TitlePill from './TitlePill';
 
@@ -32,25 +33,27 @@ interface PinPickerProps {
   onDismiss: () => void;
 }
 
-/** A full-screen map on which a tap places a pin. It is open while mounted. */
+/** A full-screen map on which a tap or a search places a pin. It is open while mounted. */
 export default function PinPicker({ initialPin, cityId, onConfirm, onDismiss }: PinPickerProps) {
   const { t } = useTranslation(['fields', 'common']);
   const safeArea = useSafeAreaInsets();
   const top = safeArea.top + spacing.md;
   const bottom = safeArea.bottom + spacing.lg;
   const [pin, setPin] = useState(initialPin);
+  const [isSearching, setIsSearching] = useState(false);
+  const [focusedPin, setFocusedPin] = useState(initialPin);
   const mapProps = useMemo<MapProps>(
     () => ({
       markers: pin
         ? [{ id: 'pin', kind: 'numbered', badge: '•', label: t('pin.here'), ...pin }]
         : [],
-      focus: initialPin ? [initialPin] : listCentreCorners(getCity(cityId)),
+      focus: focusedPin ? [focusedPin] : listCentreCorners(getCity(cityId)),
       cityId,
       canLocateUser: true,
       insets: { top: top + sizes.searchPill, bottom: bottom + sizes.field },
       onMapPress: setPin,
     }),
-    [bottom, cityId, initialPin, pin, t, top],
+    [bottom, cityId, focusedPin, pin, t, top],
   );
 
   return (
@@ -60,6 +63,12 @@ export default function PinPicker({ initialPin, cityId, onConfirm, onDismiss }: 
       <Row style={[styles.floating, { top }]}>
         <IconButton variant="floating" icon="close" label={t('common:close')} onPress={onDismiss} />
         <TitlePill title={t('pin.instruction')} />
+        <IconButton
+          variant="floating"
+          icon="search"
+          label={t('pin.search')}
+          onPress={() => setIsSearching(true)}
+        />
       </Row>
       {pin && (
         <Button
@@ -67,6 +76,17 @@ export default function PinPicker({ initialPin, cityId, onConfirm, onDismiss }: 
           label={t('pin.confirm')}
           style={[styles.floating, { bottom }]}
           onPress={() => onConfirm(pin)}
+        />
+      )}
+      {isSearching && (
+        <PlacePicker
+          title={t('pin.search')}
+          cityId={cityId}
+          onSelect={({ lat, lon }) => {
+            setPin({ lat, lon });
+            setFocusedPin({ lat, lon });
+          }}
+          onClose={() => setIsSearching(false)}
         />
       )}
     </ModalLayer>

@@ -18,8 +18,11 @@ export const storedTripSchema = z.object({
   rejected: z.array(z.object({ edit: editSchema, reason: rejectionReasonSchema })),
   /** By edit id, the title of what it refers to: by the time it is refused, that may be gone. */
   targetTitles: z.record(z.string(), z.string().optional()).default({}),
-  /** `deleting` waits for the server. A revocation waits for the user to dismiss its notice. */
-  status: z.enum(['active', 'deleting', ...revocationSchema.options]),
+  /**
+   * `deleting` waits for the server, and `damaged` for the server's copy of an unreadable snapshot.
+   * A revocation waits for the user to dismiss its notice.
+   */
+  status: z.enum(['active', 'deleting', 'damaged', ...revocationSchema.options]),
 });
 export type StoredTrip = z.infer<typeof storedTripSchema>;
 

@@ -50,6 +50,14 @@ it('keeps the connection while heartbeats arrive', () => {
   expect(sockets[0].close).not.toHaveBeenCalled();
 });
 
+it('syncs at every third heartbeat, in case a notification was lost', () => {
+  sync.syncInBackground.mockClear();
+  for (let count = 0; count < 7; count++) {
+    receiveMessage({ type: 'heartbeat' });
+  }
+  expect(sync.syncInBackground).toHaveBeenCalledTimes(2);
+});
+
 it('reconnects when heartbeats stop', () => {
   vi.advanceTimersByTime(3 * HEARTBEAT_INTERVAL_MS);
   expect(sockets[0].close).toHaveBeenCalled();

@@ -11,6 +11,8 @@ import type { TripSync } from './trip-sync';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 2.5 * HEARTBEAT_INTERVAL_MS;
+/** A server that dies between a commit and its NOTIFY reports nothing, so the app also polls. */
+const HEARTBEATS_PER_POLL = 3;
 
 interface SyncSocketOptions {
   apiUrl: string;
@@ -32,6 +34,7 @@ export class SyncSocket {
   private readonly options: SyncSocketOptions;
   private readonly retryTimer = new RetryTimer(() => this.connect());
   private socket: WebSocket | null = null;
+  private heartbeatCount = 0;
   private idleTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(options: SyncSocketOptions) {
@@ -73,6 +76,8 @@ export class SyncSocket {
       this.options.sync.syncInBackground();
     } else if (message?.type === 'trip') {
       this.options.sync.syncTripInBackground(message.tripId, message.version);
+    } else if (message?.type === 'heartbeat' && ++this.heartbeatCount % HEARTBEATS_PER_POLL === 0) {
+      this.options.sync.syncInBackground();
     }
   }
 

@@ -10,12 +10,12 @@ import type { Edit } from '@duru/core/edits/edit';
 import type { EditContext } from '@duru/core/edits/edit-context';
 import { applyEdits } from '@duru/core/edits/reducer';
 import type { Rejection } from '@duru/core/edits/rejection';
-import { createTripContent } from '@duru/core/trip/new-trip';
+import { createEmptyContent } from '@duru/core/trip/new-trip';
 import type { Trip } from '@duru/core/trip/trip';
 
 import { hasErrorCode } from '../api/api-error';
 import type { ApiClient } from '../api/client';
-import { createStoredTrip, isRevoked, type StoredTrip } from './stored-trip';
+import { createStoredTrip, type StoredTrip } from './stored-trip';
 import type { TripStore } from './trip-store';
 
 export interface SyncContext {
@@ -41,7 +41,7 @@ function acknowledgeEdits(
   store.updateStored(trip.id, stored => ({
     snapshot: trip,
     creation: null,
-    status: isRevoked(stored) ? 'active' : stored.status,
+    status: stored.status === 'deleting' ? 'deleting' : 'active',
     queue: stored.queue.filter(edit => !processedEditIds.includes(edit.id)),
     rejected: [
       ...stored.rejected,
@@ -86,19 +86,15 @@ async function pushEdits(
 }
 
 /** Erases the trip's plans. Its title, route and unsent edits stay for the notice to the user. */
-function revokeTrip(
-  { store, createEditContext }: SyncContext,
-  tripId: string,
-  status: Revocation,
-): void {
+function revokeTrip({ store }: SyncContext, tripId: string, status: Revocation): void {
   if (store.findEntry(tripId)?.stored.status === 'deleting') {
     store.removeTrip(tripId);
     return;
   }
   store.updateStored(tripId, ({ snapshot }) => {
     const { id, title, stops } = snapshot;
-    const emptyContent = createTripContent({ id, title, stops }, createEditContext());
-    return { status, snapshot: { ...snapshot, ...emptyContent, members: [], version: 0 } };
+    const emptyContent = createEmptyContent({ id, title });
+    return { status, snapshot: { ...snapshot, ...emptyContent, stops, members: [], version: 0 } };
   });
 }
 

@@ -1,4 +1,5 @@
 import { readJson, type KeyValueStorage } from './key-value-storage';
+import { salvagedTripSchema } from './salvage-trip';
 import { storedTripSchema, type StoredTrip } from './stored-trip';
 
 const KEY_PREFIX = 'trip:';
@@ -14,10 +15,11 @@ export class TripStorage {
     this.storage = storage;
   }
 
-  /** Skips an unreadable trip; the next sync fetches it again. */
+  /** Skips a trip of which nothing can be salvaged; the next sync fetches it again. */
   async readTrips(): Promise<StoredTrip[]> {
     const keys = (await this.storage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX));
-    const trips = await Promise.all(keys.map(key => readJson(this.storage, key, storedTripSchema)));
+    const schema = storedTripSchema.or(salvagedTripSchema);
+    const trips = await Promise.all(keys.map(key => readJson(this.storage, key, schema)));
     return trips.filter(trip => trip !== null);
   }
 

@@ -8,6 +8,7 @@ import type { Trip } from '@duru/core/trip/trip';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
+import { isPlaceholder } from './salvage-trip';
 import { createStoredTrip, type StoredTrip } from './stored-trip';
 import type { TripStorage } from './trip-storage';
 
@@ -138,10 +139,8 @@ export class TripStore {
   }
 
   private createEntry(stored: StoredTrip): TripEntry {
-    return {
-      stored,
-      trip: applyEdits(stored.snapshot, stored.queue, this.createEditContext()).trip,
-    };
+    const edits = isPlaceholder(stored.snapshot) ? [] : stored.queue;
+    return { stored, trip: applyEdits(stored.snapshot, edits, this.createEditContext()).trip };
   }
 
   private putEntry(entry: TripEntry): void {

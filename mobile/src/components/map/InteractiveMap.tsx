@@ -7,6 +7,7 @@ import MapControls from './MapControls';
 import ScaleBar from './ScaleBar';
 import { useMapCamera } from './use-map-camera';
 import { useUserPosition } from './use-user-position';
+import { useVisibleMarkers } from './use-visible-markers';
 import VectorMap from './vector/VectorMap';
 import type { Viewport } from './viewport';
 
@@ -21,11 +22,10 @@ export default function InteractiveMap({ viewport, ...content }: InteractiveMapP
   const { NativeMap } = usePlatform();
   const isOnline = useIsOnline();
   const Renderer = NativeMap && isOnline ? NativeMap : VectorMap;
-  const { rendererRef, camera, setCamera, zoomBy, zoomToCluster, showPosition } = useMapCamera(
-    content,
-    viewport,
-  );
+  const { rendererRef, camera, setCamera, isAtTarget, zoomBy, zoomToCluster, showPosition } =
+    useMapCamera(content, viewport);
   const { userPosition, locateUser } = useUserPosition(showPosition);
+  useVisibleMarkers(content, isAtTarget ? null : camera, viewport);
 
   function handleSymbolPress(symbol: MapSymbol) {
     if (symbol.kind === 'cluster') {

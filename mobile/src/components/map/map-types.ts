@@ -23,6 +23,8 @@ export interface MapContent {
   canLocateUser?: boolean;
   onMarkerPress?: (markerId: string) => void;
   onMapPress?: (coordinates: Coordinates) => void;
+  /** Gets the markers in view after the user has moved the map, and null once it is back at `focus`. */
+  onVisibleMarkersChange?: (markerIds: string[] | null) => void;
 }
 
 export interface MapProps extends MapContent {

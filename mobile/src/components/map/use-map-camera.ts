@@ -22,6 +22,10 @@ const MAX_ANIMATED_DISTANCE = 900;
 const MAX_CLUSTER_ZOOM_CHANGE = 2;
 const USER_POSITION_ZOOM = 14;
 
+function hasCameraMoved(from: Camera, to: Camera): boolean {
+  return measureCameraDistance(from, to) > 1 || Math.abs(from.zoom - to.zoom) > 0.1;
+}
+
 /** Follows `focus` or `flight`, and offers the moves that buttons and clusters make. */
 export function useMapCamera({ focus, cityId, flight }: MapContent, viewport: Viewport) {
   const rendererRef = useRef<MapRendererHandle>(null);
@@ -55,9 +59,7 @@ export function useMapCamera({ focus, cityId, flight }: MapContent, viewport: Vi
     // Moving the drawer refits the map, unless the user has taken the camera elsewhere.
     const isResize =
       viewport !== previous.viewport && measureCameraDistance(previous.target, target) === 0;
-    const hasUserMoved =
-      measureCameraDistance(previous.target, camera) > 1 ||
-      Math.abs(previous.target.zoom - camera.zoom) > 0.1;
+    const hasUserMoved = hasCameraMoved(previous.target, camera);
     if (!shallow(previous.target, target) && !(isResize && hasUserMoved)) {
       moveCamera(target, flight?.durationMs);
     }
@@ -68,6 +70,7 @@ export function useMapCamera({ focus, cityId, flight }: MapContent, viewport: Vi
     rendererRef,
     camera,
     setCamera,
+    isAtTarget: !hasCameraMoved({ x, y, zoom, pitch }, camera),
     zoomBy: (zoomChange: number) => moveCamera({ ...camera, zoom: camera.zoom + zoomChange }),
     zoomToCluster: (members: readonly Coordinates[]) => {
       const maxZoom = camera.zoom + MAX_CLUSTER_ZOOM_CHANGE;

@@ -52,6 +52,8 @@ export default defineMessages({
       priceUnit: 'return, each',
       nonStop: 'Non-stop',
       via: 'via {{hub}}',
+      landsLate: 'Lands late: you may not reach {{city}} that night.',
+      leavesEarly: 'Leaves early: you may have to leave {{city}} the day before.',
     },
     lodging: {
       hostel: 'Hostel',
@@ -156,6 +158,8 @@ export default defineMessages({
       priceUnit: '1인 왕복',
       nonStop: '직항',
       via: '{{hub}} 경유',
+      landsLate: '늦게 도착해서 그날 {{city}}까지 가기 어려울 수 있어요.',
+      leavesEarly: '일찍 출발해서 {{city}}에서 전날 떠나야 할 수 있어요.',
     },
     lodging: {
       hostel: '호스텔',

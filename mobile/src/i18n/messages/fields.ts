@@ -13,7 +13,8 @@ export default defineMessages({
     pin: {
       label: 'Location',
       placeholder: 'Place a pin on the map',
-      instruction: 'Tap the map to place the pin',
+      instruction: 'Tap the map',
+      search: 'Find a nearby place',
       here: 'Here',
       confirm: 'Use this location',
     },
@@ -30,7 +31,8 @@ export default defineMessages({
     pin: {
       label: '위치',
       placeholder: '지도에 핀 꽂기',
-      instruction: '지도를 눌러 핀을 꽂아 주세요',
+      instruction: '지도를 눌러 주세요',
+      search: '가까운 장소로 찾기',
       here: '여기',
       confirm: '이 위치로 하기',
     },

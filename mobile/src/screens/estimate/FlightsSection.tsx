@@ -14,6 +14,7 @@ import OptionCard from './OptionCard';
 import OptionHeading from './OptionHeading';
 import type { EstimateSectionProps } from './section-props';
 import SiteLink from './SiteLink';
+import TransferWarnings from './TransferWarnings';
 import UnavailablePart from './UnavailablePart';
 
 export default function FlightsSection({ trip, estimate }: EstimateSectionProps) {
@@ -57,6 +58,7 @@ export default function FlightsSection({ trip, estimate }: EstimateSectionProps)
           fromCode={inbound.airport.code}
           toCode={INCHEON.code}
         />
+        <TransferWarnings flight={flight} legs={estimate.legs} />
       </OptionCard>
     );
   }

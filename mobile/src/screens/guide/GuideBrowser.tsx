@@ -37,7 +37,7 @@ interface GuideBrowserProps {
   ref?: Ref<GuideBrowserHandle>;
 }
 
-/** The map and the list show the same places. The selected one is centred and listed first. */
+/** The map and the list show the same places. The selected one is listed first, then those in view. */
 function GuideBrowser({ city, trip, onOpenPlace, onAddPlace, onOpenCity, ref }: GuideBrowserProps) {
   const { t } = useTranslation(['guide', 'search']);
   const cityName = useLocale().getName(city);
@@ -46,16 +46,30 @@ function GuideBrowser({ city, trip, onOpenPlace, onAddPlace, onOpenCity, ref }: 
   const [tab, setTab] = useState<GuideTab>('see');
   const [searchText, setSearchText] = useState('');
   const [selectedPlace, setSelectedPlace] = useState<Place>();
+  const [visiblePlaceIds, setVisiblePlaceIds] = useState<string[] | null>(null);
   const isSearching = searchText !== '';
 
   const { query, places, shownPlaces } = useGuidePlaces(city.id, tab, searchText);
-  const listedPlaces = useMemo(
+  const mappedPlaces = useMemo(
     () => (selectedPlace ? [...new Set([selectedPlace, ...shownPlaces])] : shownPlaces),
     [selectedPlace, shownPlaces],
   );
+  const listedPlaces = useMemo(() => {
+    const visiblePlaces = mappedPlaces.filter(
+      place => place === selectedPlace || visiblePlaceIds?.includes(place.id),
+    );
+    return [...new Set([...visiblePlaces, ...mappedPlaces])];
+  }, [mappedPlaces, selectedPlace, visiblePlaceIds]);
 
+  const followMap = useCallback((placeIds: string[] | null) => {
+    setVisiblePlaceIds(placeIds);
+    if (placeIds) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, []);
   const resetList = useCallback((firstPlace?: Place) => {
     setSelectedPlace(firstPlace);
+    setVisiblePlaceIds(null);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, []);
   const selectPlace = useCallback(
@@ -71,7 +85,7 @@ function GuideBrowser({ city, trip, onOpenPlace, onAddPlace, onOpenCity, ref }: 
     [places, resetList],
   );
   useImperativeHandle(ref, () => ({ selectPlace }), [selectPlace]);
-  const mapContent = useGuideMapContent(city, listedPlaces, selectedPlace, selectPlace);
+  const mapContent = useGuideMapContent(city, mappedPlaces, selectedPlace, selectPlace, followMap);
 
   const header = (
     <>

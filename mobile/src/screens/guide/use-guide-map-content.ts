@@ -17,12 +17,13 @@ function listFocusPoints(city: City, places: readonly Place[]): readonly Coordin
   return centralPlaces.length > places.length / 2 ? centralPlaces : places;
 }
 
-/** `onPlacePress` must be memoised. */
+/** Both callbacks must be memoised. */
 export function useGuideMapContent(
   city: City,
   places: readonly Place[],
   selectedPlace: Place | undefined,
   onPlacePress: (placeId: string) => void,
+  onVisibleMarkersChange: MapContent['onVisibleMarkersChange'],
 ): MapContent {
   const { getName } = useLocale();
   return useMemo(
@@ -40,7 +41,8 @@ export function useGuideMapContent(
       cityId: city.id,
       canLocateUser: true,
       onMarkerPress: onPlacePress,
+      onVisibleMarkersChange,
     }),
-    [city, getName, onPlacePress, places, selectedPlace],
+    [city, getName, onPlacePress, onVisibleMarkersChange, places, selectedPlace],
   );
 }
