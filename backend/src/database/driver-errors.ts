@@ -4,6 +4,7 @@ export class DatabaseUnavailableError extends Error {}
 
 /** SQLSTATE: connection exception, insufficient resources, operator intervention, read-only. */
 const OUTAGE_CODE_PATTERN = /^(08|53|57|25006)/;
+const UNIQUE_VIOLATION = '23505';
 
 /** For a failure to connect, whatever its cause. The message never includes the address's password. */
 export function createUnavailableError(error: unknown): DatabaseUnavailableError {
@@ -21,4 +22,12 @@ export function translateDriverError(error: unknown): unknown {
       ? error.severity === 'FATAL' || OUTAGE_CODE_PATTERN.test(error.code ?? '')
       : !(error instanceof TypeError);
   return isOutage ? createUnavailableError(error) : error;
+}
+
+/** A `catch` handler that turns a statement's unique violation into an empty result. */
+export function ignoreUniqueViolation(error: unknown): never[] {
+  if (error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION) {
+    return [];
+  }
+  throw error;
 }

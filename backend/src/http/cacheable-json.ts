@@ -2,6 +2,8 @@ import { hash } from 'node:crypto';
 
 import type { FastifyReply } from 'fastify';
 
+export const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
+
 /** A response that is serialised once and revalidated by ETag. */
 export class CacheableJson {
   private readonly body: Buffer;
@@ -18,7 +20,7 @@ export class CacheableJson {
     if (reply.request.headers['if-none-match']?.includes(this.etag)) {
       void reply.status(304).send();
     } else {
-      void reply.type('application/json; charset=utf-8').send(this.body);
+      void reply.type(JSON_CONTENT_TYPE).send(this.body);
     }
   }
 }

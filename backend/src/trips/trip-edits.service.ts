@@ -4,6 +4,7 @@ import type { BodyOf, ResponseOf } from '@duru/core/api/endpoint';
 import type { postEdits } from '@duru/core/api/trips';
 import type { Edit } from '@duru/core/edits/edit';
 import { applyEdits } from '@duru/core/edits/reducer';
+import { findMember } from '@duru/core/trip/trip';
 import { Injectable } from '@nestjs/common';
 
 import type { Caller } from '../accounts/caller';
@@ -12,14 +13,14 @@ import { Catalogue } from '../catalogue/catalogue';
 import { ApiError } from '../http/api-error';
 import { presentTrip } from './present-trip';
 import { TripEvents } from './trip-events';
-import { TripsRepository } from './trips.repository';
+import { TripRecordsRepository, type ProcessedEdit, type TripRecord } from './trip-records.repository';
 import { TripsService } from './trips.service';
 
 type EditBatch = BodyOf<typeof postEdits>;
 type BatchResult = ResponseOf<typeof postEdits>;
 
-function selectUnprocessedEdits(edits: Edit[], processedEditIds: string[]): Edit[] {
-  const seenIds = new Set(processedEditIds);
+function selectUnprocessedEdits(edits: Edit[], processedEdits: ProcessedEdit[]): Edit[] {
+  const seenIds = new Set(processedEdits.map(({ editId }) => editId));
   return edits.filter(edit => {
     const isNew = !seenIds.has(edit.id);
     seenIds.add(edit.id);
@@ -31,22 +32,38 @@ function selectUnprocessedEdits(edits: Edit[], processedEditIds: string[]): Edit
 export class TripEditsService {
   constructor(
     private readonly trips: TripsService,
-    private readonly repository: TripsRepository,
+    private readonly records: TripRecordsRepository,
     private readonly events: TripEvents,
     private readonly catalogue: Catalogue,
   ) {}
 
   async applyBatch(caller: Caller, tripId: string, batch: EditBatch): Promise<BatchResult> {
-    const record = await this.trips.getRecord(caller, tripId);
-    const processedEdits = await this.repository.listProcessedEdits(
-      tripId,
-      record.version,
-      batch.edits.map(edit => edit.id),
-    );
-    const processedEditIds = processedEdits.map(({ editId }) => editId);
-    const rejected = processedEdits.flatMap(({ rejection }) => rejection ?? []);
-    const edits = selectUnprocessedEdits(batch.edits, processedEditIds);
+    let result = await this.attemptOnCachedRecord(caller, tripId, batch);
+    // An attempt fails only when another request committed first, which the next attempt sees.
+    while (!result) {
+      const record = await this.trips.getRecord(caller, tripId);
+      const processedEdits = await this.records.listProcessedEdits(record, batch.edits.map(edit => edit.id));
+      result = await this.attemptBatch(caller, record, batch, processedEdits);
+    }
+    return result;
+  }
 
+  /** Assumes that the cache is current and every edit is new. The commit verifies both. */
+  private attemptOnCachedRecord(caller: Caller, tripId: string, batch: EditBatch) {
+    const record = this.records.findCachedRecord(tripId);
+    return record?.version === batch.version && findMember(record, caller.accountId)
+      ? this.attemptBatch(caller, record, batch, [])
+      : undefined;
+  }
+
+  private async attemptBatch(
+    caller: Caller,
+    record: TripRecord,
+    batch: EditBatch,
+    processedEdits: ProcessedEdit[],
+  ): Promise<BatchResult | undefined> {
+    const rejected = processedEdits.flatMap(({ rejection }) => rejection ?? []);
+    const edits = selectUnprocessedEdits(batch.edits, processedEdits);
     if (edits.length === 0) {
       return { version: record.version, rejected, trip: presentTrip(record, caller) };
     }
@@ -54,7 +71,7 @@ export class TripEditsService {
       const message = `version ${batch.version} is stale; the trip is at version ${record.version}`;
       throw new ApiError('stale_version', message, {
         trip: presentTrip(record, caller),
-        processedEditIds,
+        processedEditIds: processedEdits.map(({ editId }) => editId),
         rejected,
       });
     }
@@ -70,21 +87,19 @@ export class TripEditsService {
       content.bookings === record.content.bookings
         ? record.adviceDates
         : computeAdviceDates(content.bookings, this.catalogue);
-    const changes = { content, adviceDates };
-    if (!(await this.repository.commitEdits(changes, record.version, outcomes, context.now))) {
-      // Another request committed first. The second pass sees its version and cannot get here.
-      return this.applyBatch(caller, tripId, batch);
+    const changes = { content, adviceDates, updatedAt: context.now.toISOString() };
+    const savedRecord = await this.records.commitEdits(record, changes, outcomes);
+    if (!savedRecord) {
+      return undefined;
     }
 
-    const version = record.version + 1;
-    const savedRecord = { ...record, ...changes, version, updatedAt: context.now.toISOString() };
     const trip = presentTrip(savedRecord);
     await this.events.publish({ type: 'edited', trip, previousContent: record.content });
     const hasNewAdvice = caller.packKind && !isDeepStrictEqual(adviceDates, record.adviceDates);
     // A client that replayed a skipped or filled edit as it sent it would diverge.
     const isReplayable = batch.edits.every((edit, index) => edit === filledEdits[index]);
     return {
-      version,
+      version: savedRecord.version,
       rejected: [...rejected, ...rejections],
       trip: hasNewAdvice || !isReplayable ? presentTrip(savedRecord, caller) : undefined,
     };

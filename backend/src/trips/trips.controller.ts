@@ -8,10 +8,12 @@ import {
   postEdits,
   restoreTrip,
 } from '@duru/core/api/trips';
-import { Body, Controller } from '@nestjs/common';
+import { Body, Controller, Header } from '@nestjs/common';
 
 import { CurrentCaller, type Caller } from '../accounts/caller';
+import { JSON_CONTENT_TYPE } from '../http/cacheable-json';
 import { Route } from '../http/route.decorator';
+import { serializeTripResponse } from './present-trip';
 import { TripDeletionService } from './trip-deletion.service';
 import { TripEditsService } from './trip-edits.service';
 import { TripId } from './trip-id.decorator';
@@ -26,8 +28,9 @@ export class TripsController {
   ) {}
 
   @Route(listTrips)
-  listTrips(@CurrentCaller() caller: Caller): Promise<ResponseOf<typeof listTrips>> {
-    return this.trips.listTrips(caller);
+  @Header('content-type', JSON_CONTENT_TYPE)
+  listTrips(@CurrentCaller() caller: Caller): Promise<string> {
+    return this.trips.readTripListJson(caller);
   }
 
   @Route(createTrip)
@@ -39,11 +42,12 @@ export class TripsController {
   }
 
   @Route(getTrip)
+  @Header('content-type', JSON_CONTENT_TYPE)
   async getTrip(
     @CurrentCaller() caller: Caller,
     @TripId() tripId: string,
-  ): Promise<ResponseOf<typeof getTrip>> {
-    return { trip: await this.trips.getTrip(caller, tripId) };
+  ): Promise<Buffer> {
+    return serializeTripResponse(await this.trips.getRecord(caller, tripId), caller);
   }
 
   @Route(postEdits)

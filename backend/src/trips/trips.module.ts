@@ -3,13 +3,14 @@ import { Module } from '@nestjs/common';
 import { TripDeletionService } from './trip-deletion.service';
 import { TripEditsService } from './trip-edits.service';
 import { TripEvents } from './trip-events';
+import { TripRecordsRepository } from './trip-records.repository';
 import { TripsController } from './trips.controller';
 import { TripsRepository } from './trips.repository';
 import { TripsService } from './trips.service';
 
 @Module({
   controllers: [TripsController],
-  providers: [TripsRepository, TripsService, TripEditsService, TripDeletionService, TripEvents],
+  providers: [TripsRepository, TripRecordsRepository, TripsService, TripEditsService, TripDeletionService, TripEvents],
   exports: [TripsService, TripEvents],
 })
 export class TripsModule {}

@@ -1,34 +1,16 @@
 import type { Revocation } from '@duru/core/api/trips';
-import type { Rejection } from '@duru/core/edits/rejection';
+import { getElement } from '@duru/core/collections';
 import type { Trip, TripContent, TripSummary } from '@duru/core/trip/trip';
 import { Injectable } from '@nestjs/common';
 
-import type { AdviceDates } from '../advice/advice-dates';
 import { Database } from '../database/database';
 
 type TripHeader = Pick<Trip, 'ownerId' | 'version' | 'updatedAt'>;
 type StoredSummary = Omit<TripSummary, keyof TripHeader>;
 
-export interface TripRecord extends TripHeader, Pick<Trip, 'members'> {
-  content: TripContent;
-  adviceDates: AdviceDates;
-}
+export const HEADER_COLUMNS = `trip.owner_id AS "ownerId", trip.version, trip.updated_at AS "updatedAt"`;
 
-export interface ProcessedEdit {
-  editId: string;
-  rejection: Rejection | null;
-}
-
-const HEADER_COLUMNS = `trip.owner_id AS "ownerId", trip.version, trip.updated_at AS "updatedAt"`;
-const RECORD_COLUMNS = `${HEADER_COLUMNS}, trip.content, trip.advice_dates AS "adviceDates",
-  (SELECT json_agg(json_build_object(
-            'tripId', trip_id, 'accountId', account_id,
-            'role', CASE WHEN account_id = trip.owner_id THEN 'owner' ELSE 'editor' END,
-            'nickname', nickname, 'joinedAt', joined_at)
-          ORDER BY account_id = trip.owner_id DESC, joined_at)
-   FROM trip_members WHERE trip_id = trip.id) AS members`;
-
-function serializeSummary(content: TripContent): string {
+export function serializeSummary(content: TripContent): string {
   const { id, title, startDate, travellers, tripType, season, stops } = content;
   const summary: StoredSummary = { id, title, startDate, travellers, tripType, season, stops };
   return JSON.stringify(summary);
@@ -50,34 +32,21 @@ export class TripsRepository {
     );
   }
 
-  /** Finds a trip that is not deleted and that `accountId` is a member of. */
-  async findTrip(tripId: string, accountId: string): Promise<TripRecord | undefined> {
-    const [record] = await this.database.query<TripRecord>(
-      `SELECT ${RECORD_COLUMNS}
-       FROM trips trip JOIN trip_members caller ON caller.trip_id = trip.id
-       WHERE trip.id = $1 AND caller.account_id = $2 AND trip.deleted_at IS NULL`,
-      [tripId, accountId],
-    );
-    return record;
-  }
-
-  async findTripById(tripId: string): Promise<TripRecord | undefined> {
-    const [record] = await this.database.query<TripRecord>(
-      `SELECT ${RECORD_COLUMNS} FROM trips trip WHERE trip.id = $1 AND trip.deleted_at IS NULL`,
-      [tripId],
-    );
-    return record;
-  }
-
-  async listSummaries(accountId: string): Promise<TripSummary[]> {
-    const rows = await this.database.query<TripHeader & { summary: StoredSummary }>(
-      `SELECT ${HEADER_COLUMNS}, trip.summary
-       FROM trip_members member JOIN trips trip ON trip.id = member.trip_id
-       WHERE member.account_id = $1 AND trip.deleted_at IS NULL
-       ORDER BY trip.updated_at DESC`,
+  /** The whole `listTrips` response. Each stored summary is extended as text, without parsing it. */
+  async readTripListJson(accountId: string): Promise<string> {
+    const rows = await this.database.query<{ json: string }>(
+      `SELECT format('{"trips":[%s],"revoked":[%s]}',
+         (SELECT string_agg(
+                   format('{"ownerId":"%s","version":%s,"updatedAt":"%s",%s', owner_id, version,
+                     to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+                     substr(summary::text, 2)),
+                   ',' ORDER BY updated_at DESC)
+          FROM trip_members JOIN trips ON id = trip_id WHERE account_id = $1 AND deleted_at IS NULL),
+         (SELECT string_agg(json_build_object('tripId', trip_id, 'reason', reason)::text, ',')
+          FROM trip_revocations WHERE account_id = $1)) AS json`,
       [accountId],
     );
-    return rows.map(({ summary, ...header }) => ({ ...summary, ...header }));
+    return getElement(rows, 0).json;
   }
 
   async listDeletedSummaries(ownerId: string): Promise<(TripSummary & { deletedAt: string })[]> {
@@ -99,51 +68,12 @@ export class TripsRepository {
     return row?.count ?? 0;
   }
 
-  listRevocations(accountId: string): Promise<{ tripId: string; reason: Revocation }[]> {
-    return this.database.query(
-      'SELECT trip_id AS "tripId", reason FROM trip_revocations WHERE account_id = $1',
-      [accountId],
+  async findRevocation(accountId: string, tripId: string): Promise<Revocation | undefined> {
+    const [row] = await this.database.query<{ reason: Revocation }>(
+      'SELECT reason FROM trip_revocations WHERE account_id = $1 AND trip_id = $2',
+      [accountId, tripId],
     );
-  }
-
-  /** Ignores edits after `version`, so that the result matches a trip read just before. */
-  listProcessedEdits(tripId: string, version: number, editIds: string[]): Promise<ProcessedEdit[]> {
-    return this.database.query(
-      `SELECT edit_id AS "editId", rejection FROM processed_edits
-       WHERE trip_id = $1 AND edit_id = ANY($2) AND version <= $3`,
-      [tripId, editIds, version],
-    );
-  }
-
-  /** Stores the content and its edit ids atomically. Returns false if `baseVersion` is stale. */
-  async commitEdits(
-    { content, adviceDates }: Pick<TripRecord, 'content' | 'adviceDates'>,
-    baseVersion: number,
-    edits: ProcessedEdit[],
-    now: Date,
-  ): Promise<boolean> {
-    const rows = await this.database.query(
-      `WITH trip AS (
-         UPDATE trips
-         SET version = version + 1, content = $3, summary = $4, updated_at = $5, advice_dates = $7
-         WHERE id = $1 AND version = $2 AND deleted_at IS NULL RETURNING id, version
-       ), recorded AS (
-         INSERT INTO processed_edits (trip_id, edit_id, version, rejection)
-         SELECT trip.id, edit."editId", trip.version, edit.rejection
-         FROM trip, json_to_recordset($6) AS edit("editId" uuid, rejection json)
-       )
-       SELECT 1 FROM trip`,
-      [
-        content.id,
-        baseVersion,
-        JSON.stringify(content),
-        serializeSummary(content),
-        now,
-        JSON.stringify(edits),
-        JSON.stringify(adviceDates),
-      ],
-    );
-    return rows.length > 0;
+    return row?.reason;
   }
 
   async markDeleted(tripId: string, now: Date): Promise<void> {

@@ -1,9 +1,7 @@
-import type { ResponseOf } from '@duru/core/api/endpoint';
-import type { listTrips } from '@duru/core/api/trips';
 import type { EditContext } from '@duru/core/edits/edit-context';
 import { LIMITS } from '@duru/core/limits';
 import { createTripContent, type NewTrip } from '@duru/core/trip/new-trip';
-import type { Trip } from '@duru/core/trip/trip';
+import { findMember, type Trip } from '@duru/core/trip/trip';
 import { Injectable } from '@nestjs/common';
 
 import type { Caller } from '../accounts/caller';
@@ -12,12 +10,14 @@ import { Clock } from '../clock';
 import { ApiError } from '../http/api-error';
 import { presentTrip } from './present-trip';
 import { TripEvents } from './trip-events';
-import { TripsRepository, type TripRecord } from './trips.repository';
+import { TripRecordsRepository, type TripRecord } from './trip-records.repository';
+import { TripsRepository } from './trips.repository';
 
 @Injectable()
 export class TripsService {
   constructor(
     private readonly repository: TripsRepository,
+    private readonly records: TripRecordsRepository,
     private readonly events: TripEvents,
     private readonly catalogue: Catalogue,
     private readonly clock: Clock,
@@ -27,18 +27,14 @@ export class TripsService {
     return { now: this.clock.getNow(), findCity: cityId => this.catalogue.findCity(cityId) };
   }
 
-  async listTrips({ accountId }: Caller): Promise<ResponseOf<typeof listTrips>> {
-    const [trips, revoked] = await Promise.all([
-      this.repository.listSummaries(accountId),
-      this.repository.listRevocations(accountId),
-    ]);
-    return { trips, revoked };
+  readTripListJson({ accountId }: Caller): Promise<string> {
+    return this.repository.readTripListJson(accountId);
   }
 
   async createTrip(caller: Caller, newTrip: NewTrip): Promise<Trip> {
     const existingRecord =
-      newTrip.id && (await this.repository.findTrip(newTrip.id, caller.accountId));
-    if (existingRecord) {
+      newTrip.id && (await this.records.findRecord(newTrip.id));
+    if (existingRecord && findMember(existingRecord, caller.accountId)) {
       return presentTrip(existingRecord, caller);
     }
     if ((await this.repository.countOwnedTrips(caller.accountId)) >= LIMITS.tripsPerAccount) {
@@ -68,17 +64,16 @@ export class TripsService {
 
   /** Checks no membership: the caller must have checked a share link instead. */
   async findSharedTrip(tripId: string): Promise<Trip | undefined> {
-    const record = await this.repository.findTripById(tripId);
+    const record = await this.records.findRecord(tripId);
     return record && presentTrip(record);
   }
 
   async getRecord({ accountId }: Caller, tripId: string): Promise<TripRecord> {
-    const record = await this.repository.findTrip(tripId, accountId);
-    if (record) {
+    const record = await this.records.findRecord(tripId);
+    if (record && findMember(record, accountId)) {
       return record;
     }
-    const revocations = await this.repository.listRevocations(accountId);
-    const reason = revocations.find(revocation => revocation.tripId === tripId)?.reason;
+    const reason = await this.repository.findRevocation(accountId, tripId);
     throw new ApiError(reason ?? 'not_found', `Trip ${tripId} is not available to this account`);
   }
 }
