@@ -12,8 +12,11 @@ CREATE TABLE packs (
 CREATE INDEX ON packs (account_id);
 
 CREATE TABLE free_slot_counters (
-  kst_date date PRIMARY KEY,
-  account_count integer NOT NULL
+  kst_date date NOT NULL,
+  -- A client address, or 'all' for the day's total.
+  scope text NOT NULL,
+  account_count integer NOT NULL,
+  PRIMARY KEY (kst_date, scope)
 );
 
 ALTER TABLE accounts ADD COLUMN free_slot_date date;

@@ -6,16 +6,17 @@ import { createServer } from '../src/create-server';
 import { DEFAULT_RATE_LIMITS } from '../src/rate-limits/rate-limits';
 import { setUpTestServer } from './support/test-server';
 
-const rateLimits = {
-  ...DEFAULT_RATE_LIMITS,
+const requests = {
+  ...DEFAULT_RATE_LIMITS.requests,
   addressRequests: { subject: 'address', requestCount: 30, windowSeconds: 600, batchSize: 10 },
   accountRequests: { subject: 'account', requestCount: 12, windowSeconds: 600, batchSize: 4 },
   computations: { subject: 'account', requestCount: 1, windowSeconds: 600, batchSize: 1 },
   newAccounts: { subject: 'address', requestCount: 3, windowSeconds: 600, batchSize: 1 },
 };
+const rateLimits = { ...DEFAULT_RATE_LIMITS, requests };
 
 const proxiedServer = setUpTestServer({
-  environment: { TRUSTED_PROXIES: 'loopback' },
+  environment: { TRUSTED_PROXIES: 'loopback', FREE_DAILY_CAP: '20' },
   dependencies: { rateLimits },
 });
 /** Shares the database, and trusts no proxy. */
@@ -92,4 +93,12 @@ test('requests with invalid tokens count against their address', async () => {
   const tokens = Array.from({ length: 31 }, (_, index) => `guess-${index}`);
   const statuses = await listStatuses(tokens, token => sendFrom('192.0.2.7', { token, path: '/v1/trips' }));
   expect(statuses.slice(-2)).toEqual([401, 429]);
+});
+
+test('one address can take only a tenth of the daily cap', async () => {
+  const request = { method: 'POST', path: '/v1/routes/match', body: { text: 'Italy 7 nights' } };
+  const statuses = await listStatuses([...Array(3).fill('192.0.2.8'), '192.0.2.9'], async address =>
+    sendFrom(address, { ...request, token: await createToken(address) }),
+  );
+  expect(statuses).toEqual([200, 200, 429, 200]);
 });

@@ -88,3 +88,20 @@ describe('deleting', () => {
     expect((await user.post(`/v1/trips/${trip.id}/restore`)).body.code).toBe('deleted');
   });
 });
+
+test('a purged id that another account reuses shows nothing of the earlier trip', async () => {
+  const [firstOwner, secondOwner] = [await server.createUser(), await server.createUser()];
+  const { id } = await firstOwner.createTrip({ title: 'First' });
+  await server.database.query('DELETE FROM trips WHERE id = $1', [id]);
+
+  expect((await secondOwner.createTrip({ id, title: 'Second' })).title).toBe('Second');
+  expect((await firstOwner.get(`/v1/trips/${id}`)).status).toBe(404);
+});
+
+test('simultaneous requests that share a lookup each get their own trip', async () => {
+  const owners = await Promise.all(Array.from({ length: 8 }, server.createUser));
+  const trips = await Promise.all(owners.map(owner => owner.createTrip()));
+  const readTrips = await Promise.all(owners.map((owner, index) => owner.getTrip(trips[index].id)));
+
+  expect(readTrips.map(trip => trip.ownerId)).toEqual(owners.map(owner => owner.accountId));
+});

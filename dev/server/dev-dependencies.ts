@@ -17,11 +17,11 @@ const DEV_REQUEST_LIMIT = 100_000_000;
 
 /** Requests are still counted, so benchmarks include that cost. */
 function raiseRateLimits(limits: RateLimits): RateLimits {
-  const entries = Object.entries(limits).map(([name, limit]) => [
+  const entries = Object.entries(limits.requests).map(([name, limit]) => [
     name,
     { ...limit, requestCount: DEV_REQUEST_LIMIT },
   ]);
-  return Object.fromEntries(entries) as RateLimits;
+  return { requests: Object.fromEntries(entries) as RateLimits['requests'], freeSlotPercent: 100 };
 }
 
 /** The production dependencies, with stand-ins for what a developer's machine cannot reach. */

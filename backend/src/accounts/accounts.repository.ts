@@ -1,12 +1,16 @@
 import type { Account } from '@duru/core/api/accounts';
 import { Injectable } from '@nestjs/common';
 
+import { Clock } from '../clock';
+import { createBatchLoader } from '../database/batch-loader';
 import { Database } from '../database/database';
-import type { Caller } from './caller';
+import type { Identity } from './caller';
 
 @Injectable()
 export class AccountsRepository {
-  constructor(private readonly database: Database) {}
+  private readonly identityLoader = createBatchLoader(hashes => this.listIdentities(hashes));
+
+  constructor(private readonly database: Database, private readonly clock: Clock) {}
 
   async insertAccount(account: Account, tokenHash: Buffer): Promise<void> {
     await this.database.query(
@@ -26,15 +30,18 @@ export class AccountsRepository {
     return account;
   }
 
-  async findCaller(tokenHash: Buffer, now: Date): Promise<Caller | undefined> {
-    const [caller] = await this.database.query<Caller>(
-      `SELECT token.account_id AS "accountId",
+  findIdentity(tokenHash: Buffer): Promise<Identity | undefined> {
+    return this.identityLoader.load(tokenHash.toString('hex'));
+  }
+
+  private listIdentities(hexTokenHashes: readonly string[]): Promise<(Identity & { key: string })[]> {
+    return this.database.query(
+      `SELECT key, token.account_id AS "accountId",
               (SELECT kind FROM packs
                WHERE account_id = token.account_id AND expires_at > $2
                ORDER BY kind = 'ai' DESC LIMIT 1) AS "packKind"
-       FROM device_tokens token WHERE token_hash = $1`,
-      [tokenHash, now],
+       FROM unnest($1::text[]) key JOIN device_tokens token ON token_hash = decode(key, 'hex')`,
+      [hexTokenHashes, this.clock.getNow()],
     );
-    return caller;
   }
 }

@@ -5,7 +5,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../clock';
 import { ApiError } from '../http/api-error';
 import { AccountsRepository } from './accounts.repository';
-import { createAccountGoneError, type Caller } from './caller';
+import { createAccountGoneError, type Identity } from './caller';
 import { createToken, hashToken, parseBearerToken } from './tokens';
 
 @Injectable()
@@ -36,13 +36,13 @@ export class AccountsService {
     return account;
   }
 
-  async authenticate(authorizationHeader: string | undefined): Promise<Caller> {
+  async authenticate(authorizationHeader: string | undefined): Promise<Identity> {
     const token = parseBearerToken(authorizationHeader);
-    const caller =
-      token && (await this.repository.findCaller(hashToken(token), this.clock.getNow()));
-    if (!caller) {
+    const identity =
+      token && (await this.repository.findIdentity(hashToken(token)));
+    if (!identity) {
       throw new ApiError('unauthorized', 'The Authorization header has no valid bearer token');
     }
-    return caller;
+    return identity;
   }
 }

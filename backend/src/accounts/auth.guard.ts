@@ -1,6 +1,7 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 
+import { normalizeClientAddress } from '../http/client-address';
 import { Contract } from '../http/route.decorator';
 import { AccountsService } from './accounts.service';
 import type { AuthenticatedRequest } from './caller';
@@ -16,7 +17,8 @@ export class AuthGuard implements CanActivate {
   async canActivate(context: ExecutionContext): Promise<boolean> {
     if (!this.reflector.get(Contract, context.getHandler()).isPublic) {
       const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
-      request.caller = await this.accounts.authenticate(request.headers.authorization);
+      const { accountId, packKind } = await this.accounts.authenticate(request.headers.authorization);
+      request.caller = { accountId, packKind, clientAddress: normalizeClientAddress(request.ip) };
     }
     return true;
   }

@@ -4,11 +4,16 @@ import type { FastifyRequest } from 'fastify';
 
 import { ApiError } from '../http/api-error';
 
-/** The authenticated account behind a request. */
-export interface Caller {
+/** The account that a device token belongs to. */
+export interface Identity {
   accountId: string;
   /** The highest kind among the account's active packs. */
   packKind: PackKind | null;
+}
+
+/** The authenticated account behind a request. */
+export interface Caller extends Identity {
+  clientAddress: string;
 }
 
 export interface AuthenticatedRequest extends FastifyRequest {

@@ -34,17 +34,22 @@ export class EntitlementsRepository {
     );
   }
 
-  /** Returns false when `dailyCap` accounts have already been counted on `kstDate`. */
-  async claimFreeSlot(transaction: Queryable, kstDate: string, dailyCap: number): Promise<boolean> {
+  /** Returns false when `dailyCap` accounts have already been counted for `scope` on `kstDate`. */
+  async claimFreeSlot(transaction: Queryable, kstDate: string, scope: string, dailyCap: number): Promise<boolean> {
     const rows = await transaction.query(
-      `INSERT INTO free_slot_counters AS counter (kst_date, account_count)
-       SELECT $1, 1 WHERE $2::int > 0
-       ON CONFLICT (kst_date) DO UPDATE SET account_count = counter.account_count + 1
+      `INSERT INTO free_slot_counters AS counter (kst_date, scope, account_count)
+       SELECT $1, $3, 1 WHERE $2::int > 0
+       ON CONFLICT (kst_date, scope) DO UPDATE SET account_count = counter.account_count + 1
        WHERE counter.account_count < $2::int
        RETURNING 1`,
-      [kstDate, dailyCap],
+      [kstDate, dailyCap, scope],
     );
     return rows.length > 0;
+  }
+
+  /** Keeps the previous day, on which a request in progress may still be counted. */
+  async purgeFreeSlotCounters(transaction: Queryable, kstDate: string): Promise<void> {
+    await transaction.query('DELETE FROM free_slot_counters WHERE kst_date < $1::date - 1', [kstDate]);
   }
 
   /** Uses an unlimited pack if there is one, or else the one that expires first. */

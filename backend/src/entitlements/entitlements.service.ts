@@ -5,6 +5,7 @@ import type { Caller } from '../accounts/caller';
 import { Clock } from '../clock';
 import type { Queryable } from '../database/database';
 import { ApiError } from '../http/api-error';
+import { RATE_LIMITS, type RateLimits } from '../rate-limits/rate-limits';
 import { SETTINGS, type Settings } from '../settings/settings';
 import { EntitlementsRepository } from './entitlements.repository';
 
@@ -15,31 +16,32 @@ export class EntitlementsService {
     private readonly repository: EntitlementsRepository,
     private readonly clock: Clock,
     @Inject(SETTINGS) private readonly settings: Settings,
+    @Inject(RATE_LIMITS) private readonly rateLimits: RateLimits,
   ) {}
 
   async consumeRouteRequest(
     transaction: Queryable,
-    { accountId, packKind }: Caller,
+    caller: Caller,
   ): Promise<void> {
-    if (!packKind) {
-      await this.consumeFreeUse(transaction, accountId, 'freeAiUsed');
+    if (!caller.packKind) {
+      await this.consumeFreeUse(transaction, caller, 'freeAiUsed');
     }
   }
 
-  async consumeEstimate(transaction: Queryable, { accountId }: Caller): Promise<void> {
+  async consumeEstimate(transaction: Queryable, caller: Caller): Promise<void> {
     const isCoveredByPack = await this.repository.consumePackEstimate(
       transaction,
-      accountId,
+      caller.accountId,
       this.clock.getNow(),
     );
     if (!isCoveredByPack) {
-      await this.consumeFreeUse(transaction, accountId, 'freeEstimateUsed');
+      await this.consumeFreeUse(transaction, caller, 'freeEstimateUsed');
     }
   }
 
   private async consumeFreeUse(
     transaction: Queryable,
-    accountId: string,
+    { accountId, clientAddress }: Caller,
     flag: 'freeAiUsed' | 'freeEstimateUsed',
   ): Promise<void> {
     const usage = await this.repository.lockFreeUsage(transaction, accountId);
@@ -50,7 +52,7 @@ export class EntitlementsService {
     const today = getDateInZone(this.clock.getNow(), KOREA_TIME_ZONE);
     const hasSlot =
       usage.freeSlotDate === today ||
-      (await this.repository.claimFreeSlot(transaction, today, this.settings.FREE_DAILY_CAP));
+      (await this.claimFreeSlot(transaction, today, clientAddress));
     if (!hasSlot) {
       throw new ApiError('daily_cap', "Today's free slots are full — try tomorrow or use a pack");
     }
@@ -59,5 +61,15 @@ export class EntitlementsService {
       [flag]: true,
       freeSlotDate: today,
     });
+  }
+
+  private async claimFreeSlot(transaction: Queryable, kstDate: string, clientAddress: string): Promise<boolean> {
+    const dailyCap = this.settings.FREE_DAILY_CAP;
+    const addressCap = Math.ceil((dailyCap * this.rateLimits.freeSlotPercent) / 100);
+    await this.repository.purgeFreeSlotCounters(transaction, kstDate);
+    return (
+      (await this.repository.claimFreeSlot(transaction, kstDate, clientAddress, addressCap)) &&
+      this.repository.claimFreeSlot(transaction, kstDate, 'all', dailyCap)
+    );
   }
 }

@@ -52,7 +52,7 @@ export class RateLimitGuard implements CanActivate, OnModuleInit {
   }
 
   private countRequest(name: RateLimitName, request: FastifyRequest): Promise<void> {
-    const limit = this.limits[name];
+    const limit = this.limits.requests[name];
     const counter = this.counters.get(name) ?? new SharedCounter(name, limit, this.database.pool);
     this.counters.set(name, counter);
     return counter.countRequest(

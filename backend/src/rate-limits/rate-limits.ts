@@ -18,7 +18,7 @@ export interface RateLimit {
 }
 
 /** Limits by address are generous, since a mobile carrier puts many phones behind one address. */
-export const DEFAULT_RATE_LIMITS = {
+const REQUEST_LIMITS = {
   addressRequests: { subject: 'address', requestCount: 20_000, windowSeconds: 60, batchSize: 200 },
   accountRequests: { subject: 'account', requestCount: 2000, windowSeconds: 60, batchSize: 100 },
   computations: { subject: 'account', requestCount: 60, windowSeconds: 60, batchSize: 1 },
@@ -26,8 +26,15 @@ export const DEFAULT_RATE_LIMITS = {
   recovery: { subject: 'address', requestCount: 100, windowSeconds: 3600, batchSize: 1 },
 } satisfies Record<string, RateLimit>;
 
-export type RateLimitName = keyof typeof DEFAULT_RATE_LIMITS;
-export type RateLimits = Record<RateLimitName, RateLimit>;
+export type RateLimitName = keyof typeof REQUEST_LIMITS;
+
+export interface RateLimits {
+  requests: Record<RateLimitName, RateLimit>;
+  /** The part of `FREE_DAILY_CAP` that the accounts at one address may take. */
+  freeSlotPercent: number;
+}
+
+export const DEFAULT_RATE_LIMITS: RateLimits = { requests: REQUEST_LIMITS, freeSlotPercent: 10 };
 
 /** The injection token for `RateLimits`. */
 export const RATE_LIMITS = Symbol('RateLimits');

@@ -7,6 +7,7 @@ import type { AdviceDates } from '../advice/advice-dates';
 import { createBatchLoader } from '../database/batch-loader';
 import { Database } from '../database/database';
 import { ignoreUniqueViolation } from '../database/driver-errors';
+import { serializeContent } from './serialize-content';
 import { HEADER_COLUMNS, serializeSummary } from './trips.repository';
 
 /** Shared between requests, so it must never be mutated. */
@@ -22,7 +23,7 @@ export interface ProcessedEdit {
   rejection: Rejection | null;
 }
 
-/** In characters of stored JSON: about a hundred usual trips. */
+/** The total length of the stored JSON: about a hundred usual trips. */
 const CACHE_SIZE = 4_000_000;
 
 /**
@@ -72,7 +73,7 @@ export class TripRecordsRepository {
     edits: ProcessedEdit[],
   ): Promise<TripRecord | undefined> {
     const { content, adviceDates, updatedAt } = changes;
-    const contentJson = JSON.stringify(content);
+    const contentJson = serializeContent(content);
     const [row] = await this.database
       .query<Pick<TripRecord, 'version' | 'revision'>>(
         `WITH trip AS (
