@@ -7,9 +7,18 @@ import manifest from './package.json' with { type: 'json' };
 
 /** The framework is well over a thousand files, and loading them would double the start-up time. */
 const BUNDLED_PACKAGE_PATTERN = /^(@duru|@nestjs|rxjs|zod)\b/;
-const EXTERNAL_PACKAGES = Object.keys(manifest.dependencies).filter(name => !BUNDLED_PACKAGE_PATTERN.test(name));
+const EXTERNAL_PACKAGES = Object.keys(manifest.dependencies).filter(
+  name => !BUNDLED_PACKAGE_PATTERN.test(name),
+);
 /** Nest imports these only for features that Duru does not use, and they are not installed. */
-const OPTIONAL_PACKAGES = ['@nestjs/microservices', '@nestjs/websockets', '@nestjs/platform-express', '@fastify', 'class-transformer', 'class-validator'];
+const OPTIONAL_PACKAGES = [
+  '@nestjs/microservices',
+  '@nestjs/websockets',
+  '@nestjs/platform-express',
+  '@fastify',
+  'class-transformer',
+  'class-validator',
+];
 
 /** Bundles Duru's own TypeScript, with decorator metadata. Most packages load from `node_modules`. */
 export function createServerBundleOptions(

@@ -12,7 +12,11 @@ import { startDatabaseProxy } from './support/database-proxy';
 let databaseUrl, proxy, stableServer, faultyServer, user, trip;
 
 const startServer = url => startServerProcess({ PORT: '0', DATABASE_URL: url, LOG_LEVEL: 'error' });
-const getHealthStatus = server => fetch(`${server.url}/health`).then(({ status }) => status, () => 'refused');
+const getHealthStatus = server =>
+  fetch(`${server.url}/health`).then(
+    ({ status }) => status,
+    () => 'refused',
+  );
 
 beforeAll(async () => {
   databaseUrl = await createTemporaryDatabase();
@@ -54,15 +58,21 @@ const BLOCKED_CONNECTIONS = `pg_stat_activity
 
 /** Has one edit acknowledged, and holds a second one inside its UPDATE until `releaseLock`. */
 async function startBlockedWrite() {
-  const { version } = (await postBatch(faultyServer, createBatch(trip.version, 'acknowledged'))).body;
+  const { version } = (await postBatch(faultyServer, createBatch(trip.version, 'acknowledged')))
+    .body;
   const lockHolder = new pg.Client(databaseUrl);
   await lockHolder.connect();
   await lockHolder.query('BEGIN');
   await lockHolder.query('SELECT FROM trips WHERE id = $1 FOR UPDATE', [trip.id]);
 
   const batch = createBatch(version, 'in flight');
-  const outcome = postBatch(faultyServer, batch).then(({ status }) => status, () => 'no response');
-  await expect.poll(() => executeSql(databaseUrl, `SELECT FROM ${BLOCKED_CONNECTIONS}`)).toHaveLength(1);
+  const outcome = postBatch(faultyServer, batch).then(
+    ({ status }) => status,
+    () => 'no response',
+  );
+  await expect
+    .poll(() => executeSql(databaseUrl, `SELECT FROM ${BLOCKED_CONNECTIONS}`))
+    .toHaveLength(1);
   return { batch, outcome, releaseLock: () => lockHolder.end() };
 }
 
@@ -80,7 +90,9 @@ test('each server reads and builds on the edits of the other', async () => {
 
 test('of two simultaneous batches on different servers, one is stale', async () => {
   const responses = await Promise.all(
-    [stableServer, faultyServer].map(server => postBatch(server, createBatch(trip.version, 'item'))),
+    [stableServer, faultyServer].map(server =>
+      postBatch(server, createBatch(trip.version, 'item')),
+    ),
   );
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
 });

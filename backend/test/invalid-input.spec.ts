@@ -7,7 +7,11 @@ import { LIMITS } from '@duru/core/limits';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { listContracts } from '../../dev/server/contracts';
-import { createSampleContext, createSampleRequest, formatUrl } from '../../dev/server/sample-requests';
+import {
+  createSampleContext,
+  createSampleRequest,
+  formatUrl,
+} from '../../dev/server/sample-requests';
 import { listMutatedBodies } from './support/schema-mutations';
 import { setUpTestServer } from './support/test-server';
 
@@ -32,7 +36,14 @@ const INVALID_BODIES = {
   'too many values': JSON.stringify(Array(60).fill(Array(1000).fill(0))),
 };
 
-const INVALID_URL_VALUES = ['%00', '%ED%A0%80', '%E0%A4%A', '..%2F..%2Fa', '-1e999', 'x'.repeat(5000)];
+const INVALID_URL_VALUES = [
+  '%00',
+  '%ED%A0%80',
+  '%E0%A4%A',
+  '..%2F..%2Fa',
+  '-1e999',
+  'x'.repeat(5000),
+];
 
 const server = setUpTestServer();
 const contracts = await listContracts();
@@ -83,7 +94,10 @@ describe('every call that may have a body', () => {
   const listCalls = () =>
     contracts
       .filter(({ method }) => method !== 'GET')
-      .map(contract => [contract.method, formatUrl(contract, createSampleRequest(contract, context))]);
+      .map(contract => [
+        contract.method,
+        formatUrl(contract, createSampleRequest(contract, context)),
+      ]);
 
   test.each(Object.entries(INVALID_BODIES))('refuses %s', async (_name, body) => {
     for (const [method, url] of listCalls()) {

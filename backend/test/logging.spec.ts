@@ -5,7 +5,11 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { listContracts } from '../../dev/server/contracts';
 import { createTemporaryDatabase, dropDatabase, executeSql } from '../../dev/server/databases';
-import { createSampleContext, createSampleRequest, formatUrl } from '../../dev/server/sample-requests';
+import {
+  createSampleContext,
+  createSampleRequest,
+  formatUrl,
+} from '../../dev/server/sample-requests';
 import { startServerProcess } from '../../dev/server/server-process';
 import { createUser } from '../../dev/server/test-user';
 

@@ -6,7 +6,11 @@ import { text as readText } from 'node:stream/consumers';
 import { build } from 'rolldown';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
-import { createTemporaryDatabase, dropDatabase, getDevDatabaseUrl } from '../../dev/server/databases';
+import {
+  createTemporaryDatabase,
+  dropDatabase,
+  getDevDatabaseUrl,
+} from '../../dev/server/databases';
 import { createUser } from '../../dev/server/test-user';
 import bundleOptions from '../rolldown.config';
 import { resolveBackendPath } from '../src/paths';
@@ -14,14 +18,23 @@ import { startDatabaseProxy } from './support/database-proxy';
 
 /** Runs what `npm start` runs. */
 function spawnProductionServer(databaseUrl) {
-  const settings = { HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', PUBLIC_URL: 'https://duru.example' };
+  const settings = {
+    HOST: '127.0.0.1',
+    PORT: '0',
+    LOG_LEVEL: 'info',
+    PUBLIC_URL: 'https://duru.example',
+  };
   return spawn(process.execPath, [resolveBackendPath('dist/main.js')], {
     env: { ...process.env, ...settings, DATABASE_URL: databaseUrl },
   });
 }
 
 async function readFailure(child) {
-  const [[exitCode], ...outputs] = await Promise.all([once(child, 'exit'), readText(child.stdout), readText(child.stderr)]);
+  const [[exitCode], ...outputs] = await Promise.all([
+    once(child, 'exit'),
+    readText(child.stdout),
+    readText(child.stderr),
+  ]);
   return { exitCode, lines: outputs.join('').trim().split('\n') };
 }
 
@@ -31,7 +44,11 @@ test('the bundle holds no module from dev/ and no test', async () => {
   const directories = [resolveBackendPath('../dev/'), resolveBackendPath('test/')];
 
   expect(moduleIds).toContain(resolveBackendPath('src/main.ts'));
-  expect(moduleIds.filter(id => id.endsWith('.spec.ts') || directories.some(directory => id.startsWith(directory)))).toEqual([]);
+  expect(
+    moduleIds.filter(
+      id => id.endsWith('.spec.ts') || directories.some(directory => id.startsWith(directory)),
+    ),
+  ).toEqual([]);
 });
 
 test('a missing DATABASE_URL is named in one line', async () => {

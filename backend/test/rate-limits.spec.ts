@@ -31,10 +31,13 @@ beforeAll(async () => {
 afterAll(() => directServer.app.close());
 
 function sendFrom(address, { server = proxiedServer, token, method = 'GET', path, body }) {
-  return createClient(server.url, token).sendRequest(method, path, body, { 'x-forwarded-for': address });
+  return createClient(server.url, token).sendRequest(method, path, body, {
+    'x-forwarded-for': address,
+  });
 }
 
-const createAccount = (address, server) => sendFrom(address, { server, method: 'POST', path: '/v1/accounts' });
+const createAccount = (address, server) =>
+  sendFrom(address, { server, method: 'POST', path: '/v1/accounts' });
 const createToken = async address => (await createAccount(address)).body.token;
 
 async function listStatuses(inputs, send) {
@@ -79,19 +82,29 @@ test('an account that used its limit on one server is refused by another within 
   const listTrips = server => sendFrom('192.0.2.5', { server, token, path: '/v1/trips' });
 
   expect(await listStatuses(Array(12).fill(proxiedServer), listTrips)).not.toContain(429);
-  expect(await listStatuses(Array(5).fill(directServer), listTrips)).toEqual([200, 200, 200, 429, 429]);
+  expect(await listStatuses(Array(5).fill(directServer), listTrips)).toEqual([
+    200, 200, 200, 429, 429,
+  ]);
 });
 
 test('one account’s computations do not count against another at the same address', async () => {
   const [first, second] = [await createToken('192.0.2.6'), await createToken('192.0.2.6')];
-  const request = { method: 'POST', path: '/v1/routes/best-order', body: { cityIds: ['paris', 'rome', 'milan'] } };
-  const statuses = await listStatuses([first, first, second], token => sendFrom('192.0.2.6', { ...request, token }));
+  const request = {
+    method: 'POST',
+    path: '/v1/routes/best-order',
+    body: { cityIds: ['paris', 'rome', 'milan'] },
+  };
+  const statuses = await listStatuses([first, first, second], token =>
+    sendFrom('192.0.2.6', { ...request, token }),
+  );
   expect(statuses).toEqual([200, 429, 200]);
 });
 
 test('requests with invalid tokens count against their address', async () => {
   const tokens = Array.from({ length: 31 }, (_, index) => `guess-${index}`);
-  const statuses = await listStatuses(tokens, token => sendFrom('192.0.2.7', { token, path: '/v1/trips' }));
+  const statuses = await listStatuses(tokens, token =>
+    sendFrom('192.0.2.7', { token, path: '/v1/trips' }),
+  );
   expect(statuses.slice(-2)).toEqual([401, 429]);
 });
 

@@ -10,7 +10,10 @@ import type { Identity } from './caller';
 export class AccountsRepository {
   private readonly identityLoader = createBatchLoader(hashes => this.listIdentities(hashes));
 
-  constructor(private readonly database: Database, private readonly clock: Clock) {}
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
 
   async insertAccount(account: Account, tokenHash: Buffer): Promise<void> {
     await this.database.query(
@@ -34,7 +37,9 @@ export class AccountsRepository {
     return this.identityLoader.load(tokenHash.toString('hex'));
   }
 
-  private listIdentities(hexTokenHashes: readonly string[]): Promise<(Identity & { key: string })[]> {
+  private listIdentities(
+    hexTokenHashes: readonly string[],
+  ): Promise<(Identity & { key: string })[]> {
     return this.database.query(
       `SELECT key, token.account_id AS "accountId",
               (SELECT kind FROM packs

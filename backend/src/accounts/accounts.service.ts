@@ -38,8 +38,7 @@ export class AccountsService {
 
   async authenticate(authorizationHeader: string | undefined): Promise<Identity> {
     const token = parseBearerToken(authorizationHeader);
-    const identity =
-      token && (await this.repository.findIdentity(hashToken(token)));
+    const identity = token && (await this.repository.findIdentity(hashToken(token)));
     if (!identity) {
       throw new ApiError('unauthorized', 'The Authorization header has no valid bearer token');
     }

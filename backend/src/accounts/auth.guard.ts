@@ -17,7 +17,9 @@ export class AuthGuard implements CanActivate {
   async canActivate(context: ExecutionContext): Promise<boolean> {
     if (!this.reflector.get(Contract, context.getHandler()).isPublic) {
       const request = context.switchToHttp().getRequest<AuthenticatedRequest>();
-      const { accountId, packKind } = await this.accounts.authenticate(request.headers.authorization);
+      const { accountId, packKind } = await this.accounts.authenticate(
+        request.headers.authorization,
+      );
       request.caller = { accountId, packKind, clientAddress: normalizeClientAddress(request.ip) };
     }
     return true;

@@ -50,7 +50,9 @@ export class Catalogue {
   setImportedPlaces(importedPlaces: readonly Place[]): void {
     this.mergedPlacesByCityId.clear();
     for (const [cityId, places] of groupBy(importedPlaces, place => place.cityId)) {
-      const placesById = new Map([...this.listPlaces(cityId), ...places].map(place => [place.id, place]));
+      const placesById = new Map(
+        [...this.listPlaces(cityId), ...places].map(place => [place.id, place]),
+      );
       this.mergedPlacesByCityId.set(cityId, [...placesById.values()].sort(compareByImportance));
     }
   }

@@ -32,9 +32,7 @@ export function createListCell<Value extends string>(elementSchema: z.ZodType<Va
 /** A cell that must hold one of `ids`, which belong to the table called `tableName`. */
 export function createReferenceCell(tableName: string, ids: readonly string[]): z.ZodString {
   const knownIds = new Set(ids);
-  return z
-    .string()
-    .refine(id => knownIds.has(id), {
-      error: issue => `unknown ${tableName} ${String(issue.input)}`,
-    });
+  return z.string().refine(id => knownIds.has(id), {
+    error: issue => `unknown ${tableName} ${String(issue.input)}`,
+  });
 }

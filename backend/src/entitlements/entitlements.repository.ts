@@ -35,7 +35,12 @@ export class EntitlementsRepository {
   }
 
   /** Returns false when `dailyCap` accounts have already been counted for `scope` on `kstDate`. */
-  async claimFreeSlot(transaction: Queryable, kstDate: string, scope: string, dailyCap: number): Promise<boolean> {
+  async claimFreeSlot(
+    transaction: Queryable,
+    kstDate: string,
+    scope: string,
+    dailyCap: number,
+  ): Promise<boolean> {
     const rows = await transaction.query(
       `INSERT INTO free_slot_counters AS counter (kst_date, scope, account_count)
        SELECT $1, $3, 1 WHERE $2::int > 0
@@ -49,7 +54,9 @@ export class EntitlementsRepository {
 
   /** Keeps the previous day, on which a request in progress may still be counted. */
   async purgeFreeSlotCounters(transaction: Queryable, kstDate: string): Promise<void> {
-    await transaction.query('DELETE FROM free_slot_counters WHERE kst_date < $1::date - 1', [kstDate]);
+    await transaction.query('DELETE FROM free_slot_counters WHERE kst_date < $1::date - 1', [
+      kstDate,
+    ]);
   }
 
   /** Uses an unlimited pack if there is one, or else the one that expires first. */

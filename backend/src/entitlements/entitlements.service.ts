@@ -19,10 +19,7 @@ export class EntitlementsService {
     @Inject(RATE_LIMITS) private readonly rateLimits: RateLimits,
   ) {}
 
-  async consumeRouteRequest(
-    transaction: Queryable,
-    caller: Caller,
-  ): Promise<void> {
+  async consumeRouteRequest(transaction: Queryable, caller: Caller): Promise<void> {
     if (!caller.packKind) {
       await this.consumeFreeUse(transaction, caller, 'freeAiUsed');
     }
@@ -51,8 +48,7 @@ export class EntitlementsService {
     }
     const today = getDateInZone(this.clock.getNow(), KOREA_TIME_ZONE);
     const hasSlot =
-      usage.freeSlotDate === today ||
-      (await this.claimFreeSlot(transaction, today, clientAddress));
+      usage.freeSlotDate === today || (await this.claimFreeSlot(transaction, today, clientAddress));
     if (!hasSlot) {
       throw new ApiError('daily_cap', "Today's free slots are full — try tomorrow or use a pack");
     }
@@ -63,7 +59,11 @@ export class EntitlementsService {
     });
   }
 
-  private async claimFreeSlot(transaction: Queryable, kstDate: string, clientAddress: string): Promise<boolean> {
+  private async claimFreeSlot(
+    transaction: Queryable,
+    kstDate: string,
+    clientAddress: string,
+  ): Promise<boolean> {
     const dailyCap = this.settings.FREE_DAILY_CAP;
     const addressCap = Math.ceil((dailyCap * this.rateLimits.freeSlotPercent) / 100);
     await this.repository.purgeFreeSlotCounters(transaction, kstDate);

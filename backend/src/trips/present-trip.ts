@@ -18,7 +18,8 @@ const freeReaderBodies = new WeakMap<TripRecord, Buffer>();
 /** The `{trip}` response body. It is serialised once, and kept for as long as `record` is cached. */
 export function serializeTripResponse(record: TripRecord, reader: Caller): Buffer {
   const bodies = reader.packKind ? packHolderBodies : freeReaderBodies;
-  const body = bodies.get(record) ?? Buffer.from(JSON.stringify({ trip: presentTrip(record, reader) }));
+  const body =
+    bodies.get(record) ?? Buffer.from(JSON.stringify({ trip: presentTrip(record, reader) }));
   bodies.set(record, body);
   return body;
 }

@@ -13,7 +13,11 @@ import { Catalogue } from '../catalogue/catalogue';
 import { ApiError } from '../http/api-error';
 import { presentTrip } from './present-trip';
 import { TripEvents } from './trip-events';
-import { TripRecordsRepository, type ProcessedEdit, type TripRecord } from './trip-records.repository';
+import {
+  TripRecordsRepository,
+  type ProcessedEdit,
+  type TripRecord,
+} from './trip-records.repository';
 import { TripsService } from './trips.service';
 
 type EditBatch = BodyOf<typeof postEdits>;
@@ -42,7 +46,10 @@ export class TripEditsService {
     // An attempt fails only when another request committed first, which the next attempt sees.
     while (!result) {
       const record = await this.trips.getRecord(caller, tripId);
-      const processedEdits = await this.records.listProcessedEdits(record, batch.edits.map(edit => edit.id));
+      const processedEdits = await this.records.listProcessedEdits(
+        record,
+        batch.edits.map(edit => edit.id),
+      );
       result = await this.attemptBatch(caller, record, batch, processedEdits);
     }
     return result;

@@ -45,7 +45,8 @@ export class TripRecordsRepository {
   /** The current state of a trip that is not deleted. */
   async findRecord(tripId: string): Promise<TripRecord | undefined> {
     const record = this.cache.get(tripId);
-    const isCurrent = record && record.revision === (await this.revisionLoader.load(tripId))?.revision;
+    const isCurrent =
+      record && record.revision === (await this.revisionLoader.load(tripId))?.revision;
     return isCurrent ? record : this.loadRecord(tripId);
   }
 
@@ -86,7 +87,15 @@ export class TripRecordsRepository {
            FROM trip, json_to_recordset($7) AS edit("editId" uuid, rejection json)
          )
          SELECT version, revision FROM trip`,
-        [content.id, base.revision, contentJson, serializeSummary(content), JSON.stringify(adviceDates), updatedAt, JSON.stringify(edits)],
+        [
+          content.id,
+          base.revision,
+          contentJson,
+          serializeSummary(content),
+          JSON.stringify(adviceDates),
+          updatedAt,
+          JSON.stringify(edits),
+        ],
       )
       .catch(ignoreUniqueViolation);
     return row && this.cacheRecord({ ...base, ...changes, ...row }, contentJson.length);

@@ -43,10 +43,7 @@ export class TripsController {
 
   @Route(getTrip)
   @Header('content-type', JSON_CONTENT_TYPE)
-  async getTrip(
-    @CurrentCaller() caller: Caller,
-    @TripId() tripId: string,
-  ): Promise<Buffer> {
+  async getTrip(@CurrentCaller() caller: Caller, @TripId() tripId: string): Promise<Buffer> {
     return serializeTripResponse(await this.trips.getRecord(caller, tripId), caller);
   }
 

@@ -10,7 +10,14 @@ import { TripsService } from './trips.service';
 
 @Module({
   controllers: [TripsController],
-  providers: [TripsRepository, TripRecordsRepository, TripsService, TripEditsService, TripDeletionService, TripEvents],
+  providers: [
+    TripsRepository,
+    TripRecordsRepository,
+    TripsService,
+    TripEditsService,
+    TripDeletionService,
+    TripEvents,
+  ],
   exports: [TripsService, TripEvents],
 })
 export class TripsModule {}

@@ -32,8 +32,7 @@ export class TripsService {
   }
 
   async createTrip(caller: Caller, newTrip: NewTrip): Promise<Trip> {
-    const existingRecord =
-      newTrip.id && (await this.records.findRecord(newTrip.id));
+    const existingRecord = newTrip.id && (await this.records.findRecord(newTrip.id));
     if (existingRecord && findMember(existingRecord, caller.accountId)) {
       return presentTrip(existingRecord, caller);
     }

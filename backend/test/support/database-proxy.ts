@@ -14,7 +14,10 @@ export async function startDatabaseProxy(databaseUrl: string) {
       return;
     }
     const upstream = connect(target);
-    for (const [socket, peer] of [[downstream, upstream], [upstream, downstream]]) {
+    for (const [socket, peer] of [
+      [downstream, upstream],
+      [upstream, downstream],
+    ]) {
       sockets.add(socket);
       socket.setNoDelay().pipe(peer);
       socket.on('error', () => peer.destroy()).on('close', () => sockets.delete(socket));
