@@ -23,8 +23,8 @@ export interface ProcessedEdit {
   rejection: Rejection | null;
 }
 
-/** The total length of the stored JSON: about a hundred usual trips. */
-const CACHE_SIZE = 4_000_000;
+/** The total length of the stored JSON: about two hundred usual trips. */
+const CACHE_SIZE = 8_000_000;
 
 /**
  * Reads and writes whole trips. It keeps recent ones parsed, and checks each use of one against the
