@@ -21,11 +21,16 @@ describe('plan data and suggestions', () => {
     expect(next[0].percent).toBe(Math.round((100 * next[0].planCount) / nextBasis.curated));
   });
 
-  it('suggests no city that is already in the route', async () => {
+  it('suggests no return from one major city to another', async () => {
     const { next, alsoChose } = await getSuggestions('rome,florence');
     const cityIds = [...next, ...alsoChose].map(suggestion => suggestion.cityId);
     expect(cityIds).toContain('venice');
     expect(cityIds).not.toContain('rome');
+  });
+
+  it('suggests a return to the hub after its smaller towns', async () => {
+    const { next } = await getSuggestions('dublin,galway,cork');
+    expect(next.map(suggestion => suggestion.cityId)).toContain('dublin');
   });
 
   it('suggests first stops for an empty route', async () => {

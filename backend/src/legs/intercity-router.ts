@@ -1,10 +1,9 @@
-import { groupBy } from '@duru/core/collections';
 import { isMonthInRange } from '@duru/core/time/month-range';
 import FlatQueue from 'flatqueue';
 import { LRUCache } from 'lru-cache';
 
 import type { Connection } from '../catalogue/travel-rows';
-import { createJourney, type Journey } from './journey';
+import { createJourney, getChangeMinutes, getConnectionMinutes, type Journey } from './journey';
 import { ROUTING_PROFILES, type RoutingProfile } from './routing-profiles';
 
 export interface RoutingOptions {
@@ -27,7 +26,7 @@ const MAX_CACHED_TREES = 3000;
 export class IntercityRouter {
   private readonly cityIndexes = new Map<string, number>();
   private readonly edges: Edge[];
-  private readonly edgesByOrigin: Map<number, Edge[]>;
+  private readonly edgesByOrigin: Edge[][];
   /** For each search, the index of the edge that reaches each city. */
   private readonly trees = new LRUCache<string, Int32Array>({ max: MAX_CACHED_TREES });
   /** For each profile and month, the cost of each edge. */
@@ -45,7 +44,8 @@ export class IntercityRouter {
         toIndex: this.registerCity(connection.to),
         connection,
       }));
-    this.edgesByOrigin = groupBy(this.edges, edge => edge.fromIndex);
+    this.edgesByOrigin = Array.from(this.cityIndexes, () => []);
+    this.edges.forEach(edge => this.edgesByOrigin[edge.fromIndex]?.push(edge));
   }
 
   /** Returns null when the cities are the same or no path fits `options`. */
@@ -57,12 +57,41 @@ export class IntercityRouter {
     }
     const tree = this.getTree(fromIndex, options);
     const connections: Connection[] = [];
-    let edge = this.edges[tree[toIndex] ?? NO_EDGE];
+    let edge = this.getInboundEdge(tree, toIndex);
     while (edge) {
       connections.unshift(edge.connection);
-      edge = this.edges[tree[edge.fromIndex] ?? NO_EDGE];
+      edge = this.getInboundEdge(tree, edge.fromIndex);
     }
     return connections.length > 0 ? createJourney(connections) : null;
+  }
+
+  /** The `durationMin` of the recommended journey to each of `toCityIds`, or Infinity without one. */
+  listDurationsMin(
+    fromCityId: string,
+    toCityIds: readonly string[],
+    month: number | null,
+  ): number[] {
+    const fromIndex = this.cityIndexes.get(fromCityId);
+    if (fromIndex === undefined) {
+      return toCityIds.map(cityId => (cityId === fromCityId ? 0 : Infinity));
+    }
+    const tree = this.buildTree(fromIndex, this.getEdgeCosts('recommended', month));
+    return toCityIds.map(cityId => {
+      let edge = this.getInboundEdge(tree, this.cityIndexes.get(cityId) ?? fromIndex);
+      let durationMin = edge || cityId === fromCityId ? 0 : Infinity;
+      while (edge) {
+        const { connection } = edge;
+        edge = this.getInboundEdge(tree, edge.fromIndex);
+        const changeMin = edge ? getChangeMinutes(edge.connection, connection) : 0;
+        durationMin += changeMin + getConnectionMinutes(connection);
+      }
+      return durationMin;
+    });
+  }
+
+  private getInboundEdge(tree: Int32Array, cityIndex: number): Edge | undefined {
+    const edgeIndex = tree[cityIndex] ?? NO_EDGE;
+    return edgeIndex === NO_EDGE ? undefined : this.edges[edgeIndex];
   }
 
   private registerCity(cityId: string): number {
@@ -101,11 +130,16 @@ export class IntercityRouter {
   private buildTree(originIndex: number, edgeCosts: Float32Array): Int32Array {
     const tree = new Int32Array(this.cityIndexes.size).fill(NO_EDGE);
     const costs = new Float64Array(this.cityIndexes.size).fill(Infinity);
+    const isSettled = new Uint8Array(this.cityIndexes.size);
     const queue = new FlatQueue<number>();
     costs[originIndex] = 0;
     queue.push(originIndex, 0);
     for (let cityIndex = queue.pop(); cityIndex !== undefined; cityIndex = queue.pop()) {
-      for (const edge of this.edgesByOrigin.get(cityIndex) ?? []) {
+      if (isSettled[cityIndex]) {
+        continue;
+      }
+      isSettled[cityIndex] = 1;
+      for (const edge of this.edgesByOrigin[cityIndex] ?? []) {
         const cost = (costs[cityIndex] ?? Infinity) + (edgeCosts[edge.index] ?? Infinity);
         if (cost < (costs[edge.toIndex] ?? Infinity)) {
           costs[edge.toIndex] = cost;

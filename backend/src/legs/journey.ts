@@ -27,7 +27,7 @@ export function isNightTrain({ mode, overnight }: Connection): boolean {
   return mode === 'train' && overnight;
 }
 
-function getChangeMinutes([arriving, departing]: [Connection, Connection]): number {
+export function getChangeMinutes(arriving: Connection, departing: Connection): number {
   return arriving.mode === 'train' && departing.mode === 'train'
     ? RAIL_CHANGE_MIN
     : OTHER_CHANGE_MIN;
@@ -49,7 +49,7 @@ export function createJourney(connections: Connection[]): Journey {
       ),
     durationMin:
       sumBy(connections, getConnectionMinutes) +
-      sumBy(listAdjacentPairs(connections), getChangeMinutes),
+      sumBy(listAdjacentPairs(connections), pair => getChangeMinutes(...pair)),
     changes: connections.length - 1,
   };
 }

@@ -5,7 +5,7 @@ import { LIMITS } from '@duru/core/limits';
 import { improveStopOrder } from '@duru/core/trip/order-stops';
 
 import type { Candidate } from './candidates';
-import { computeStayValue } from './nights';
+import { computeRedundancy, computeStayGain, findBestInsertion } from './insertion';
 import type { Search } from './search';
 
 /** The starting point of one route. */
@@ -21,68 +21,15 @@ export interface Seed {
   stayFactor?: number;
 }
 
-interface Insertion {
-  candidate: Candidate;
-  position: number;
-  gain: number;
-}
-
-/** What a night is worth when it lengthens another stay instead. */
-const SPARE_NIGHT_VALUE = 0.2;
+/** As shares of a city's usual nights: the limits of a stay that is neither rushed nor idle. */
+const BRISK_STAY_SHARE = 0.66;
+const LEISURELY_STAY_SHARE = 1.2;
+/** One stop of a route may be this much shorter than brisk. */
+const NIGHT_TOLERANCE = 0.5;
 /** Only the most appealing candidates are tried as additions, which bounds the search time. */
 const MAX_ADDITION_CANDIDATES = 70;
 /** An order this much longer than the shortest on the map looks like a zigzag, even if faster. */
 const MAX_DISTANCE_RATIO = 1.08;
-
-/** The cost of each gap where a stop could go: before each stop, and after the last. */
-export function listGapCosts({ getLegCost }: Search, route: Candidate[]): number[] {
-  return [undefined, ...route].map((before, gap) => getLegCost(before, route[gap]));
-}
-
-function computeGain(search: Search, candidate: Candidate, detour: number): number {
-  const nights = candidate.usualNights;
-  return (
-    computeStayValue({ candidate, nights }) - SPARE_NIGHT_VALUE * nights - search.stopCost - detour
-  );
-}
-
-/** For each of `candidates`, the position in `route` where it adds the least travel. */
-export function planInsertions(
-  search: Search,
-  route: Candidate[],
-  candidates: Candidate[],
-): Insertion[] {
-  const gapCosts = listGapCosts(search, route);
-  const firstGap = search.first ? 1 : 0;
-  const lastGap = route.length - (search.last ? 1 : 0);
-  return candidates.map(candidate => {
-    let position = firstGap;
-    let minDetour = Infinity;
-    let inboundCost = search.getLegCost(search.first, candidate);
-    for (let gap = firstGap; gap <= lastGap; gap++) {
-      const outboundCost = search.getLegCost(route[gap], candidate);
-      const detour = inboundCost + outboundCost - (gapCosts[gap] ?? 0);
-      if (detour < minDetour) {
-        position = gap;
-        minDetour = detour;
-      }
-      inboundCost = outboundCost;
-    }
-    return { candidate, position, gain: computeGain(search, candidate, minDetour) };
-  });
-}
-
-function findBestInsertion(search: Search, route: Candidate[], candidates: Candidate[]) {
-  return planInsertions(search, route, candidates).reduce<Insertion | undefined>(
-    (best, insertion) => (best && best.gain >= insertion.gain ? best : insertion),
-    undefined,
-  );
-}
-
-/** The shortest stay that does not feel rushed, on average. */
-function getBriskNights({ minNights, usualNights }: Candidate): number {
-  return (minNights + usualNights) / 2;
-}
 
 /** Returns the seed's stops with the fixed ends, and a stop for each required group. */
 export function coverRequirements(search: Search, seed: Seed): Candidate[] {
@@ -107,19 +54,26 @@ function isRequired(search: Search, route: Candidate[], stop: Candidate): boolea
   return stop.isNamed || route.length === 1 || search.groups.some(isOnlyStopOf);
 }
 
+/** The shortest stay that does not feel rushed, on average. */
+function getBriskNights({ minNights, usualNights }: Candidate): number {
+  return Math.max(minNights, BRISK_STAY_SHARE * usualNights);
+}
+
+function countFreeNights({ nights }: Search, route: Candidate[]): number {
+  return nights + NIGHT_TOLERANCE - sumBy(route, getBriskNights);
+}
+
 function dropStops(search: Search, route: Candidate[], { anchor }: Seed): void {
   const { getLegCost } = search;
-  while (sumBy(route, getBriskNights) > search.nights || route.length > LIMITS.stopsPerTrip) {
+  while (countFreeNights(search, route) < 0 || route.length > LIMITS.stopsPerTrip) {
     const [weakest] = route
       .map((stop, position) => {
         const [before, after] = [route[position - 1], route[position + 1]];
         const detour =
           getLegCost(before, stop) + getLegCost(stop, after) - getLegCost(before, after);
-        return {
-          stop,
-          position,
-          gainPerNight: computeGain(search, stop, detour) / stop.usualNights,
-        };
+        const gain =
+          computeStayGain(search, stop) - detour - computeRedundancy(search, route, stop);
+        return { stop, position, gainPerNight: gain / stop.usualNights };
       })
       .filter(({ stop }) => stop !== anchor && !isRequired(search, route, stop))
       .sort((first, second) => first.gainPerNight - second.gainPerNight);
@@ -131,23 +85,21 @@ function dropStops(search: Search, route: Candidate[], { anchor }: Seed): void {
 }
 
 function addStops(search: Search, route: Candidate[], { avoided, stayFactor = 1 }: Seed): void {
-  const pool = search.candidates
+  let pool = search.candidates
     .slice(0, MAX_ADDITION_CANDIDATES)
-    .filter(candidate => !avoided?.includes(candidate));
-  const hasSpareNights = () => stayFactor * sumBy(route, stop => stop.usualNights) < search.nights;
+    .filter(candidate => !avoided?.includes(candidate) && !route.includes(candidate));
+  const countUsualNights = () => sumBy(route, stop => stop.usualNights);
 
-  while (route.length < LIMITS.stopsPerTrip && hasSpareNights()) {
-    const freeNights = route.length > 0 ? search.nights - sumBy(route, getBriskNights) : Infinity;
-    const insertion = findBestInsertion(
-      search,
-      route,
-      pool.filter(stop => getBriskNights(stop) <= freeNights && !route.includes(stop)),
-    );
-    const leisurelyNights = sumBy(route, stop => (stop.usualNights + stop.maxNights) / 2);
+  while (route.length < LIMITS.stopsPerTrip && stayFactor * countUsualNights() < search.nights) {
+    const freeNights = route.length > 0 ? countFreeNights(search, route) : Infinity;
+    pool = pool.filter(stop => getBriskNights(stop) <= freeNights);
+    const insertion = findBestInsertion(search, route, pool);
+    const leisurelyNights = LEISURELY_STAY_SHARE * countUsualNights();
     if (!insertion || (insertion.gain < 0 && leisurelyNights >= search.nights)) {
       return;
     }
     route.splice(insertion.position, 0, insertion.candidate);
+    pool.splice(pool.indexOf(insertion.candidate), 1);
   }
 }
 

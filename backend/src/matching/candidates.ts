@@ -19,15 +19,20 @@ export interface Candidate {
 }
 
 const POPULARITY_EXPONENT = 0.65;
+const MIN_OPEN_CITY_COUNT = 3;
 const NAMED_CITY_APPEAL = 1.2;
 /** For a city that matches none of the request's interests, when others do. */
 const UNRELATED_CITY_FACTOR = 0.55;
 /** A room at this price or less loses no appeal on a tight budget. */
 const CHEAP_ROOM_EUR = 85;
 
-/** Drops off-season cities, except where the request leaves nothing else. */
+/** Drops off-season cities, except where the request leaves nothing else, or no choice. */
 function listOpenCities(scope: Scope, months: readonly number[]): City[] {
-  const closedGroups = [scope.allowedCities, ...scope.requiredGroups].filter(group =>
+  const openCount = scope.allowedCities.filter(city => !isOffSeason(city, months)).length;
+  if (openCount < Math.min(MIN_OPEN_CITY_COUNT, scope.allowedCities.length / 2)) {
+    return scope.allowedCities;
+  }
+  const closedGroups = scope.requiredGroups.filter(group =>
     group.every(city => isOffSeason(city, months)),
   );
   const keptCities = new Set([...scope.namedCities, ...closedGroups.flat()]);

@@ -4,7 +4,7 @@ import { LIMITS } from '@duru/core/limits';
 import type { RouteStop } from '@duru/core/trip/stop';
 
 import type { Candidate } from './candidates';
-import { namesOnlyCities, type Scope } from './scope';
+import { DEFAULT_NIGHTS, type Scope } from './scope';
 
 export interface Stay {
   candidate: Candidate;
@@ -12,26 +12,28 @@ export interface Stay {
 }
 
 // Values are in the unit of appeal: one night in the best city.
-const VISIT_BONUS = 0.5;
-const NIGHTLY_DECLINE = 0.08;
-const EXTRA_NIGHT_FACTOR = 0.4;
-const OVERSTAY_PENALTY = 0.15;
+const VISIT_BONUS = 0.8;
+/** The share of its value that a night loses over a usual stay. */
+const STAY_DECLINE = 0.55;
+const EXTRA_NIGHT_FACTOR = 0.7;
+const OVERSTAY_PENALTY = 0.4;
 const MISSING_NIGHT_PENALTY = 0.7;
 const ONE_NIGHT_PENALTY = 0.3;
 
-const DEFAULT_NIGHTS = 10;
 const NIGHTS_PER_EXTRA_GROUP = 3;
 const HIGHLIGHT_COUNT = 4;
 
 /** What the `nightNumber`th night of a stay adds. */
 function computeNightValue(candidate: Candidate, nightNumber: number): number {
   const { appeal, city, maxNights } = candidate;
-  if (nightNumber > maxNights) {
-    return (-OVERSTAY_PENALTY * nightNumber) / maxNights;
+  if (nightNumber <= city.usualNights) {
+    return appeal * (1 - (STAY_DECLINE * (nightNumber - 1)) / city.usualNights);
   }
-  return nightNumber <= city.usualNights
-    ? appeal * (1 - NIGHTLY_DECLINE * (nightNumber - 1))
-    : (appeal * EXTRA_NIGHT_FACTOR * city.usualNights) / nightNumber;
+  const remainingAppeal = appeal * EXTRA_NIGHT_FACTOR * (1 - nightNumber / maxNights);
+  return (
+    (nightNumber > maxNights ? -OVERSTAY_PENALTY : remainingAppeal) -
+    OVERSTAY_PENALTY * (nightNumber / city.usualNights - 1)
+  );
 }
 
 function computeShortStayPenalty({ minNights, usualNights }: Candidate, nights: number): number {
@@ -91,7 +93,7 @@ export function chooseTotalNights(scope: Scope): number {
     sumBy(requiredGroups, group => countUsualNights(group.slice(0, HIGHLIGHT_COUNT))),
     DEFAULT_NIGHTS + NIGHTS_PER_EXTRA_GROUP * (requiredGroups.length - 1),
   );
-  const isOpenEnded = requiredGroups.length === 0 && !namesOnlyCities(scope);
+  const isOpenEnded = requiredGroups.length === 0 && !scope.isNarrow;
   // One night more than the places leaves room to return to the first city.
   const minNights = isOpenEnded ? DEFAULT_NIGHTS : namedCities.length + requiredGroups.length + 1;
   const nights = Math.max(minNights, countUsualNights(namedCities) + groupNights);

@@ -2,8 +2,9 @@ import type { PlanSource } from '@duru/core/api/suggestions';
 import { listAdjacentPairs, sumBy } from '@duru/core/collections';
 import type { RouteStop } from '@duru/core/trip/stop';
 
-import { listGapCosts, type Seed } from './adapt-route';
+import type { Seed } from './adapt-route';
 import type { Candidate } from './candidates';
+import { computeRedundancy, listGapCosts } from './insertion';
 import { allocateNights, computeStayValue, convertToStops, type Stay } from './nights';
 import type { Search } from './search';
 
@@ -28,7 +29,7 @@ const NIGHTS_PER_COUNTRY = 4;
 const MIN_SOURCE_OVERLAP = 0.4;
 
 /** The Jaccard index of two routes' cities. */
-export function computeOverlap(first: readonly Candidate[], second: readonly Candidate[]): number {
+function computeOverlap(first: readonly Candidate[], second: readonly Candidate[]): number {
   const sharedCount = first.filter(stop => second.includes(stop)).length;
   const unionCount = first.length + second.length - sharedCount;
   return unionCount === 0 ? 1 : sharedCount / unionCount;
@@ -42,6 +43,7 @@ function computeNetValue(search: Search, route: Candidate[], stays: Stay[]): num
   return (
     sumBy(stays, computeStayValue) -
     travelCost -
+    sumBy(route, stop => computeRedundancy(search, route, stop)) -
     search.stopCost * stays.length -
     ONE_NIGHT_CHAIN_PENALTY * chainCount
   );

@@ -1,16 +1,10 @@
 import { planSourceSchema } from '@duru/core/api/suggestions';
-import { sumBy } from '@duru/core/collections';
 import { LIMITS } from '@duru/core/limits';
 import { countNights } from '@duru/core/trip/stop';
 
 import type { PlanBlock } from '../plans/plan-block';
-import {
-  adaptRoute,
-  coverRequirements,
-  orderRoute,
-  planInsertions,
-  type Seed,
-} from './adapt-route';
+import { adaptRoute, coverRequirements, orderRoute, type Seed } from './adapt-route';
+import { planInsertion } from './insertion';
 import { createProposal, type Proposal } from './proposal';
 import { retrievePlans } from './retrieve-plans';
 import type { Search } from './search';
@@ -19,7 +13,7 @@ const EMPTY_SEED: Seed = { route: [] };
 const ANCHOR_COUNT = 10;
 /** Longer routes are slower to adapt and differ less, so they get fewer seeds. */
 const FULL_SEARCH_NIGHTS = 14;
-const STAY_FACTORS = [0.85, 1.25, 1.6];
+const STAY_FACTORS = [1.3, 0.85, 0.7];
 /** Each pair avoids the stops whose rank leaves that remainder with that divisor. */
 const AVOIDANCE_PATTERNS = [
   [1, 0],
@@ -30,8 +24,8 @@ const AVOIDANCE_PATTERNS = [
 ] as const;
 
 const MIN_NEARBY_TOWN_COUNT = 5;
-/** In the unit of appeal: a three-night stay reaches towns about two hours away. */
-const MAX_LEG_COST_PER_NIGHT = 0.1;
+/** Grows with the square root of the nights: three nights reach towns about two hours away. */
+const NEARBY_LEG_COST = 0.17;
 
 function listNamedStops(search: Search) {
   const groups = search.groups.filter(group => group[0]?.isNamed);
@@ -41,9 +35,9 @@ function listNamedStops(search: Search) {
 /** Limits a search to its named cities and the towns near them. */
 export function restrictToNearbyTowns(search: Search): Search {
   const namedStops = listNamedStops(search);
-  const maxLegCost = MAX_LEG_COST_PER_NIGHT * search.nights;
+  const maxLegCost = NEARBY_LEG_COST * Math.sqrt(search.nights);
   const nearbyTowns = search.candidates
-    .filter(town => !town.isNamed && town.usualNights <= Math.ceil(search.nights / 2))
+    .filter(town => !town.isNamed && town.city.minNights <= search.nights / 2)
     .map(town => ({
       town,
       legCost: Math.min(...namedStops.map(stop => search.getLegCost(stop, town))),
@@ -55,18 +49,16 @@ export function restrictToNearbyTowns(search: Search): Search {
   return { ...search, candidates };
 }
 
-/** The named cities alone. Null when they are only the ends of a trip too long to spend in them. */
-export function proposeLiteralRoute(search: Search): Proposal | null {
-  const route = listNamedStops(search);
-  const isTooLong = search.nights > sumBy(route, stop => stop.maxNights);
-  return isTooLong && (search.first ?? search.last)
-    ? null
-    : createProposal(search, orderRoute(search, route), EMPTY_SEED);
+/** The named cities alone. */
+export function proposeLiteralRoute(search: Search): Proposal {
+  return createProposal(search, orderRoute(search, listNamedStops(search)), EMPTY_SEED);
 }
 
 function listAnchorSeeds(search: Search): Seed[] {
-  const additions = search.candidates.filter(candidate => !candidate.isNamed);
-  return planInsertions(search, listNamedStops(search), additions)
+  const namedStops = listNamedStops(search);
+  return search.candidates
+    .filter(candidate => !candidate.isNamed)
+    .map(candidate => planInsertion(search, namedStops, candidate))
     .sort((first, second) => second.gain - first.gain)
     .slice(0, ANCHOR_COUNT)
     .map(({ candidate }) => ({ route: [candidate], anchor: candidate }));
@@ -102,7 +94,7 @@ export function proposeRoutes(
       limitSeeds(retrievePlans(search, blocks, source, cityCount)),
     ),
     EMPTY_SEED,
-    ...STAY_FACTORS.map(stayFactor => ({ route: [], stayFactor })),
+    ...limitSeeds(STAY_FACTORS.map(stayFactor => ({ route: [], stayFactor }))),
     ...limitSeeds(listAnchorSeeds(search)),
   ]).sort((first, second) => second.score - first.score);
   return [...proposals, ...adaptSeeds(proposals.slice(0, 1).flatMap(listContrastSeeds))];

@@ -22,6 +22,7 @@ function createCityTables({ candidates, groups, nights }: Search, cityCount: num
   const tables = {
     requestedNights: nights,
     groupWeight: COVERAGE_WEIGHT / Math.max(1, groups.length),
+    maxCoverage: groups.length > 0 ? COVERAGE_WEIGHT : 0,
     appeals: new Float64Array(cityCount),
     usualNights: new Uint8Array(cityCount),
     groupBits: new Int32Array(cityCount),
@@ -38,32 +39,43 @@ function createCityTables({ candidates, groups, nights }: Search, cityCount: num
   return tables;
 }
 
-/** The appeal of a plan's average night, plus its coverage of the required groups. */
-function scoreStops(
-  block: PlanBlock,
-  planIndex: number,
-  tables: ReturnType<typeof createCityTables>,
-) {
-  const { cityIndexes, nights } = block;
-  const { appeals, usualNights, groupBits } = tables;
-  const endOffset = block.getOffset(planIndex + 1);
-  let planNights = 0;
-  let totalAppeal = 0;
+type CityTables = ReturnType<typeof createCityTables>;
+
+function countCoveredGroups(block: PlanBlock, planIndex: number, { groupBits }: CityTables) {
   let coveredBits = 0;
   let coveredCount = 0;
-  for (let offset = block.getOffset(planIndex); offset < endOffset; offset++) {
-    const cityIndex = cityIndexes[offset] ?? 0;
-    const stopNights = nights[offset] ?? 0;
-    planNights += stopNights;
-    totalAppeal += (appeals[cityIndex] ?? 0) * Math.min(stopNights, usualNights[cityIndex] ?? 0);
-    coveredBits |= groupBits[cityIndex] ?? 0;
+  for (let stopIndex = 0; stopIndex < block.countStops(planIndex); stopIndex++) {
+    const groupBit = groupBits[block.getCityIndex(planIndex, stopIndex)] ?? 0;
+    coveredCount += groupBit & ~coveredBits ? 1 : 0;
+    coveredBits |= groupBit;
   }
-  for (; coveredBits > 0; coveredBits >>= 1) {
-    coveredCount += coveredBits & 1;
+  return coveredCount;
+}
+
+/**
+ * The plans of `block` whose stops score above `minScore`. The score is the appeal of the average
+ * night, plus the coverage of the required groups.
+ */
+function scanBlock(block: PlanBlock, tables: CityTables, minScore: number) {
+  const { cityIndexes, nights, totalNights, planCount } = block;
+  const { appeals, usualNights, requestedNights, groupWeight, maxCoverage } = tables;
+  const plans: { planIndex: number; stopScore: number }[] = [];
+  for (let planIndex = 0, offset = 0; planIndex < planCount; planIndex++) {
+    let totalAppeal = 0;
+    for (const endOffset = block.getOffset(planIndex + 1); offset < endOffset; offset++) {
+      const cityIndex = cityIndexes[offset] ?? 0;
+      const usefulNights = Math.min(nights[offset] ?? 0, usualNights[cityIndex] ?? 0);
+      totalAppeal += (appeals[cityIndex] ?? 0) * usefulNights;
+    }
+    const appeal = totalAppeal / Math.max(totalNights[planIndex] ?? 0, requestedNights);
+    if (appeal + maxCoverage > minScore && appeal > 0) {
+      const stopScore = appeal + groupWeight * countCoveredGroups(block, planIndex, tables);
+      if (stopScore > minScore) {
+        plans.push({ planIndex, stopScore });
+      }
+    }
   }
-  return (
-    totalAppeal / Math.max(planNights, tables.requestedNights) + coveredCount * tables.groupWeight
-  );
+  return plans;
 }
 
 function createSeed(block: PlanBlock, planIndex: number, candidates: Map<number, Candidate>): Seed {
@@ -104,6 +116,7 @@ export function retrievePlans(
   const candidates = new Map(search.candidates.map(candidate => [candidate.cityIndex, candidate]));
   const season = search.months[0] && getSeason(search.months[0]);
   const tripType = search.conditions.tripType ?? undefined;
+  const maxBonus = SAME_KIND_BONUS * [season, tripType].filter(Boolean).length;
   const maxCount = SEED_COUNTS[source];
   // Copies of a popular plan score the same, and only the first is worth decoding.
   const seenScores = new Set<number>();
@@ -111,11 +124,7 @@ export function retrievePlans(
   let minScore = 0;
 
   for (const block of blocks.filter(other => other.source === source)) {
-    for (let planIndex = 0; planIndex < block.planCount; planIndex++) {
-      const stopScore = scoreStops(block, planIndex, tables);
-      if (stopScore === 0 || stopScore + 2 * SAME_KIND_BONUS <= minScore) {
-        continue;
-      }
+    for (const { planIndex, stopScore } of scanBlock(block, tables, minScore - maxBonus)) {
       const score =
         stopScore +
         (block.getSeason(planIndex) === season ? SAME_KIND_BONUS : 0) +

@@ -109,10 +109,11 @@ describe('routes for generated requests', () => {
     );
   });
 
-  it("leaves the named countries only in a tiny country's labelled variants", () => {
+  it("leaves the named countries only between two ends or in a tiny country's labelled variants", () => {
     expectEveryRoute(
       (route, request) =>
         listCities(route).every(city => request.countries.includes(city.country)) ||
+        (request.cities?.length === 2 && request.firstCity && request.lastCity) ||
         (route.variant === 'nearby' && sumBy(request.countries, countCities) <= 2),
     );
   });
@@ -172,6 +173,52 @@ describe('RouteMatcher', () => {
       return sumBy(routes, route => route.stops.length) / routes.length;
     };
     expect(getMeanStopCount('family')).toBeLessThan(getMeanStopCount('backpack'));
+  });
+
+  it('goes beyond a named city when its country is named too', () => {
+    const request = { cities: ['barcelona'], countries: ['ES'], namedCountries: ['ES'], nights: 8 };
+    const stopCounts = matchRoutes(request).routes.map(route => route.stops.length);
+    expect(Math.min(...stopCounts)).toBeGreaterThan(1);
+  });
+
+  it('crosses the countries between the only two named ends', () => {
+    const [route] = matchRoutes({ firstCity: 'london', lastCity: 'rome', nights: 20 }).routes;
+    expect(listCityIds(route)).toContain('paris');
+  });
+
+  it('stays in the countries that are named beside the ends', () => {
+    const { routes } = matchRoutes({
+      firstCity: 'london',
+      lastCity: 'rome',
+      namedCountries: ['GB', 'IT'],
+      nights: 20,
+    });
+    expect(new Set(routes.flatMap(listCities).map(city => city.country))).toEqual(
+      new Set(['GB', 'IT']),
+    );
+  });
+
+  it("leaves a named city's country on a trip that spans Europe", () => {
+    const [route] = matchRoutes({ firstCity: 'london', spansEurope: true, nights: 30 }).routes;
+    expect(new Set(listCities(route).map(city => city.country)).size).toBeGreaterThan(3);
+  });
+
+  it('starts and ends in cities with an airport', () => {
+    const [route] = matchRoutes({ countries: ['PT'], nights: 7 }).routes;
+    expect([route.stops[0].cityId, route.stops.at(-1).cityId].sort()).toEqual(['lisbon', 'porto']);
+  });
+
+  it('uses one base for towns that are a day trip apart', () => {
+    const [route] = matchRoutes({ countries: ['IT'], nights: 20, month: 5 }).routes;
+    const coastCityIds = ['sorrento', 'positano', 'amalfi', 'salerno'];
+    expect(listCityIds(route).filter(cityId => coastCityIds.includes(cityId)).length).toBeLessThan(
+      2,
+    );
+  });
+
+  it('offers a choice where nearly every town is out of season', () => {
+    const { routes } = matchRoutes({ countries: ['CY'], month: 1, nights: 7 });
+    expect(routes.length).toBeGreaterThanOrEqual(3);
   });
 
   it('avoids an excluded country', () => {

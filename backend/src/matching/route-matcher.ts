@@ -12,7 +12,7 @@ import type { Geography } from './geography';
 import { chooseTotalNights } from './nights';
 import type { Proposal } from './proposal';
 import { proposeLiteralRoute, proposeRoutes, restrictToNearbyTowns } from './propose-routes';
-import { isExcluded, namesOnlyCities, resolveScope, type Scope } from './scope';
+import { isExcluded, resolveScope, type Scope } from './scope';
 import { createSearch, type Search, type SearchOptions } from './search';
 import { MIN_ROUTE_COUNT, selectRoutes } from './select-routes';
 
@@ -40,13 +40,12 @@ export class RouteMatcher {
     }
     const nights = conditions.nights ?? chooseTotalNights(scope);
     const options = { conditions, scope, nights, prefersCheapCities: false };
-    const isNarrow = namesOnlyCities(scope) && conditions.areas.length === 0;
 
-    let routes = this.findRoutes(options, isNarrow, blocks);
+    let routes = this.findRoutes(options, blocks);
     if (routes.length < MIN_ROUTE_COUNT && scope.allowedCities.length <= MAX_TINY_SCOPE_CITIES) {
-      routes = this.findRoutes({ ...options, scope: this.widenScope(options) }, true, blocks);
+      routes = this.findRoutes({ ...options, scope: this.widenScope(options) }, blocks);
     } else if (routes.every(route => route.fitsBudget === false)) {
-      routes = this.findRoutes({ ...options, prefersCheapCities: true }, isNarrow, blocks);
+      routes = this.findRoutes({ ...options, prefersCheapCities: true }, blocks);
     }
     return { routes, problem: null };
   }
@@ -60,10 +59,12 @@ export class RouteMatcher {
         ...scope.requiredGroups.flatMap(group => group.slice(0, 1)),
       ],
       requiredGroups: [],
+      isNarrow: true,
     };
   }
 
-  private findRoutes(options: SearchOptions, isNarrow: boolean, blocks: readonly PlanBlock[]) {
+  private findRoutes(options: SearchOptions, blocks: readonly PlanBlock[]) {
+    const { isNarrow } = options.scope;
     const fullSearch = createSearch(this.geography, options);
     const search = isNarrow ? restrictToNearbyTowns(fullSearch) : fullSearch;
     const proposals = proposeRoutes(search, blocks, this.geography.graph.cities.length).map(
@@ -71,8 +72,8 @@ export class RouteMatcher {
     );
     const getRank = ({ variant, fitsBudget }: MatchedRoute) =>
       variant === 'literal' ? 0 : 1 + Number(fitsBudget === false);
-    return selectRoutes(proposals, isNarrow ? proposeLiteralRoute(search) : null)
-      .map(proposal => this.presentRoute(search, proposal, isNarrow))
+    return selectRoutes(search, proposals, isNarrow ? proposeLiteralRoute(search) : null)
+      .map(proposal => this.presentRoute(search, proposal))
       .sort((first, second) => getRank(first) - getRank(second));
   }
 
@@ -85,8 +86,8 @@ export class RouteMatcher {
     return { ...proposal, score: proposal.score - penalty };
   }
 
-  private presentRoute(search: Search, proposal: Proposal, isNarrow: boolean): MatchedRoute {
-    const { conditions } = search;
+  private presentRoute(search: Search, proposal: Proposal): MatchedRoute {
+    const { conditions, isNarrow } = search;
     const month = getTravelMonth(conditions);
     const legMinutes = listAdjacentPairs(proposal.stops).map(
       ([from, to]) => this.router.findJourney(from.cityId, to.cityId, { month })?.durationMin ?? 0,

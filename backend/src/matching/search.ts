@@ -11,6 +11,7 @@ export interface Search {
   conditions: Conditions;
   months: readonly number[];
   nights: number;
+  isNarrow: boolean;
   candidates: Candidate[];
   /** A route needs one candidate of each. A named city is a group of its own. */
   groups: Candidate[][];
@@ -61,6 +62,7 @@ export function createSearch(
     conditions,
     months,
     nights,
+    isNarrow: scope.isNarrow,
     candidates,
     groups: [...scope.namedCities.map(city => [city]), ...scope.requiredGroups].map(group =>
       group.flatMap(city => candidatesByCityId.get(city.id) ?? []),

@@ -13,16 +13,19 @@ const SUMMER_MONTH = 7;
 /** Numbers the catalogue's cities, and caches the cost of travelling between any two. */
 export class CityGraph {
   private readonly indexesByCityId: Map<string, number>;
-  private readonly yearRoundCosts: Uint16Array;
-  private readonly summerCosts: Uint16Array;
+  private readonly cityIds: string[];
+  /** By origin, then destination. An origin's row is filled on first use. */
+  private readonly yearRoundCosts: (Uint16Array | null)[];
+  private readonly summerCosts: (Uint16Array | null)[];
 
   constructor(
     readonly cities: readonly City[],
     private readonly router: IntercityRouter,
   ) {
     this.indexesByCityId = new Map(cities.map((city, index) => [city.id, index]));
-    this.yearRoundCosts = new Uint16Array(cities.length ** 2);
-    this.summerCosts = new Uint16Array(cities.length ** 2);
+    this.cityIds = cities.map(city => city.id);
+    this.yearRoundCosts = cities.map(() => null);
+    this.summerCosts = cities.map(() => null);
   }
 
   hasCity(cityId: string): boolean {
@@ -43,19 +46,19 @@ export class CityGraph {
 
   /** Travel minutes plus a term for distance. `isSummer` adds the seasonal ferries and buses. */
   getTravelCost(fromIndex: number, toIndex: number, isSummer = false): number {
-    const costs = isSummer ? this.summerCosts : this.yearRoundCosts;
-    const cachedCost = costs[fromIndex * this.cities.length + toIndex] ?? 0;
-    if (cachedCost > 0 || fromIndex === toIndex) {
-      return cachedCost;
-    }
-    const [from, to] = [this.getCity(fromIndex), this.getCity(toIndex)];
+    const rows = isSummer ? this.summerCosts : this.yearRoundCosts;
+    const row = (rows[fromIndex] ??= this.computeCostRow(this.getCity(fromIndex), isSummer));
+    return row[toIndex] ?? 0;
+  }
+
+  private computeCostRow(from: City, isSummer: boolean): Uint16Array {
     const month = isSummer ? SUMMER_MONTH : null;
-    const durationMin = this.router.findJourney(from.id, to.id, { month })?.durationMin;
-    const cost = Math.ceil(
-      (durationMin ?? UNREACHABLE_MIN) + COST_PER_KM * computeDistanceKm(from, to),
-    );
-    costs[fromIndex * this.cities.length + toIndex] = cost;
-    costs[toIndex * this.cities.length + fromIndex] = cost;
-    return cost;
+    const costs = this.router
+      .listDurationsMin(from.id, this.cityIds, month)
+      .map((durationMin, toIndex) => {
+        const distanceKm = computeDistanceKm(from, this.getCity(toIndex));
+        return Math.ceil(Math.min(durationMin, UNREACHABLE_MIN) + COST_PER_KM * distanceKm);
+      });
+    return new Uint16Array(costs);
   }
 }

@@ -1,5 +1,6 @@
 import type { PlanSource } from '@duru/core/api/suggestions';
 import { seasonSchema, type Season } from '@duru/core/time/dates';
+import { countNights } from '@duru/core/trip/stop';
 import { tripTypeSchema, type TripType } from '@duru/core/trip/trip';
 
 import type { CityGraph } from './city-graph';
@@ -8,12 +9,13 @@ import type { Plan } from './plan';
 const SEASONS = [null, ...seasonSchema.options];
 const TRIP_TYPES = [null, ...tripTypeSchema.options];
 
-/** Immutable plans in typed arrays: 6 bytes a plan and 3 a stop, and quick to scan in full. */
+/** Immutable plans in typed arrays: 8 bytes a plan and 3 a stop, and quick to scan in full. */
 export class PlanBlock {
   readonly planCount: number;
   private readonly stopOffsets: Uint32Array;
   readonly cityIndexes: Uint16Array;
   readonly nights: Uint8Array;
+  readonly totalNights: Uint16Array;
   private readonly seasons: Uint8Array;
   private readonly tripTypes: Uint8Array;
 
@@ -28,6 +30,7 @@ export class PlanBlock {
     this.planCount = plans.length;
     this.cityIndexes = new Uint16Array(stops.map(stop => graph.getIndex(stop.cityId)));
     this.nights = new Uint8Array(stops.map(stop => stop.nights));
+    this.totalNights = new Uint16Array(plans.map(plan => countNights(plan.stops)));
     this.seasons = new Uint8Array(plans.map(plan => SEASONS.indexOf(plan.season)));
     this.tripTypes = new Uint8Array(plans.map(plan => TRIP_TYPES.indexOf(plan.tripType)));
     this.stopOffsets = new Uint32Array(plans.length + 1);

@@ -68,6 +68,23 @@ describe('places', () => {
     });
   });
 
+  it.each([
+    ['바르샤 축구 직관 겸 스페인 9일', ['ES']],
+    ['이탈리아 로마 포함 10일', ['IT']],
+    ['프랑스 파리 5박', []],
+    ['Paris, France', []],
+  ])('reads the countries that %s asks for in their own right', (text, expected) => {
+    expect(parseText(text).namedCountries).toEqual(expected);
+  });
+
+  it.each([
+    ['유럽 한달 런던 인', true],
+    ['유럽 2주 파리 포함', true],
+    ['유럽 여행 파리 5박', false],
+  ])('reads whether %s spans Europe', (text, expected) => {
+    expect(parseText(text).spansEurope).toBe(expected);
+  });
+
   it('defines regions and areas only with places in the catalogue', () => {
     const unknownIds = [
       ...REGIONS.flatMap(region => region.countries.filter(code => !catalogue.findCountry(code))),

@@ -23,6 +23,7 @@ export interface Footpath {
 
 /** A pattern's call at a station. */
 export interface Call {
+  index: number;
   node: StationNode;
   offsetMin: number;
   next: Call | null;
@@ -40,6 +41,7 @@ export interface Boarding {
 export interface TransitGraph {
   nodes: StationNode[];
   spatialIndex: KDBush;
+  callCount: number;
 }
 
 /** Nearest first. `point` is taken to lie on the landmass of its nearest station. */
@@ -95,10 +97,11 @@ function computeSharedWaitsMin(boarding: Boarding): number[] {
   return waitsMin;
 }
 
-function addBoardings(nodes: StationNode[], pattern: Pattern): void {
+function addBoardings(graph: TransitGraph, pattern: Pattern): void {
   const createLap = (startMin: number): Call[] =>
     pattern.stationIndexes.map((stationIndex, position) => ({
-      node: getElement(nodes, stationIndex),
+      index: graph.callCount++,
+      node: getElement(graph.nodes, stationIndex),
       offsetMin: startMin + getElement(pattern.offsetsMin, position),
       next: null,
     }));
@@ -127,8 +130,8 @@ function buildGraph({ stations, patterns }: TransitNetwork): TransitGraph {
     boardings: [],
     transfers: [],
   }));
-  const graph = { nodes, spatialIndex };
-  patterns.forEach(pattern => addBoardings(nodes, pattern));
+  const graph = { nodes, spatialIndex, callCount: 0 };
+  patterns.forEach(pattern => addBoardings(graph, pattern));
   for (const node of nodes) {
     node.transfers = listFootpaths(graph, node.station, MAX_TRANSFER_KM);
     for (const boarding of node.boardings) {

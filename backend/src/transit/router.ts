@@ -72,8 +72,9 @@ function findJourney(
   }
   const graph = getGraph(network);
   const origin = createTerminal(graph, from);
-  const rides = searchRides(graph, origin.footpaths, departureMin);
-  return chooseJourney(rides, origin, createTerminal(graph, to));
+  const destination = createTerminal(graph, to);
+  const rides = searchRides(graph, origin.footpaths, departureMin, destination.footpaths);
+  return chooseJourney(rides, origin, destination);
 }
 
 /** `network` is null for a city without one. `departureMin` is minutes after local midnight. */

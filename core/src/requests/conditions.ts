@@ -39,6 +39,8 @@ export const conditionsSchema = z.object({
   excludeCities: cityListSchema,
   /** The English name of a group of countries, such as `Balkans`. */
   region: createTextSchema(50).nullable().default(null),
+  /** Europe is asked for as a whole, and the named cities are only a part of the trip. */
+  spansEurope: z.boolean().default(false),
   firstCity: slugSchema.nullable().default(null),
   lastCity: slugSchema.nullable().default(null),
   nights: z.int().min(0).max(MAX_STATED_NIGHTS).nullable().default(null),

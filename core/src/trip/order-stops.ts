@@ -7,53 +7,80 @@ export interface FixedEnds {
 
 type GetCost<Stop> = (from: Stop, to: Stop) => number;
 
-/** A path over stop indexes, of which the positions from `start` up to `end` (exclusive) may move. */
-interface PathProblem {
-  start: number;
-  end: number;
-  /** An undefined index lies beyond the path's end, and costs nothing to reach. */
-  getCost: GetCost<number | undefined>;
+/**
+ * Stops are numbered from 1. Node 0 stands before and after every path and costs nothing to reach.
+ * The positions from `start` up to `end` (exclusive) may move.
+ */
+class PathProblem<Stop> {
+  readonly start: number;
+  readonly end: number;
+  readonly initialPath: number[];
+  private readonly nodeCount: number;
+  private readonly costs: Float64Array;
+
+  constructor(
+    private readonly stops: readonly Stop[],
+    getCost: GetCost<Stop>,
+    { keepsFirst, keepsLast }: FixedEnds,
+  ) {
+    this.nodeCount = stops.length + 1;
+    this.start = keepsFirst ? 2 : 1;
+    this.end = Math.max(this.start, this.nodeCount - (keepsLast ? 1 : 0));
+    this.initialPath = [0, ...stops.map((_stop, index) => index + 1), 0];
+    this.costs = new Float64Array(this.nodeCount ** 2);
+    for (let from = 1; from < this.nodeCount; from++) {
+      for (let to = 1; to < from; to++) {
+        const [fromStop, toStop] = [this.getStop(from), this.getStop(to)];
+        // Reversing a segment is only priced correctly when costs are symmetric.
+        const cost = getCost(fromStop, toStop) + getCost(toStop, fromStop);
+        this.costs[from * this.nodeCount + to] = cost;
+        this.costs[to * this.nodeCount + from] = cost;
+      }
+    }
+  }
+
+  getCost(from: number, to: number): number {
+    return this.costs[from * this.nodeCount + to] ?? 0;
+  }
+
+  listStops(path: readonly number[]): Stop[] {
+    return path.slice(1, -1).map(node => this.getStop(node));
+  }
+
+  private getStop(node: number): Stop {
+    return getElement(this.stops, node - 1);
+  }
 }
 
 const MIN_SAVING = 1e-6;
 
-function createProblem<Stop>(
-  stops: readonly Stop[],
-  getCost: GetCost<Stop>,
-  { keepsFirst, keepsLast }: FixedEnds,
-): PathProblem {
-  // Reversing a segment is only priced correctly when costs are symmetric.
-  const costs = stops.map(from => stops.map(to => getCost(from, to) + getCost(to, from)));
-  return {
-    start: keepsFirst ? 1 : 0,
-    end: stops.length - (keepsLast ? 1 : 0),
-    getCost: (from, to) => (from === undefined || to === undefined ? 0 : (costs[from]?.[to] ?? 0)),
-  };
-}
-
 /** Reverses (2-opt) or moves (Or-opt) the positions `first` to `last`, if that shortens `path`. */
-function improveSegment(path: number[], first: number, last: number, problem: PathProblem) {
-  const { start, end, getCost } = problem;
-  const before = first > 0 ? path[first - 1] : undefined;
-  const head = path[first];
-  const tail = path[last];
-  const after = path[last + 1];
-  const linkCost = getCost(before, head) + getCost(tail, after) - MIN_SAVING;
+function improveSegment<Stop>(
+  path: number[],
+  first: number,
+  last: number,
+  problem: PathProblem<Stop>,
+) {
+  const before = path[first - 1] ?? 0;
+  const head = path[first] ?? 0;
+  const tail = path[last] ?? 0;
+  const after = path[last + 1] ?? 0;
+  const linkCost = problem.getCost(before, head) + problem.getCost(tail, after) - MIN_SAVING;
   const length = last - first + 1;
-  if (getCost(before, tail) + getCost(head, after) < linkCost) {
+  if (problem.getCost(before, tail) + problem.getCost(head, after) < linkCost) {
     path.splice(first, 0, ...path.splice(first, length).reverse());
     return true;
   }
-  for (let gap = start; gap <= end; gap++) {
+  const removalSaving = linkCost - problem.getCost(before, after);
+  for (let gap = problem.start; gap <= problem.end; gap++) {
     if (gap >= first && gap <= last + 1) {
       continue;
     }
-    const left = gap > 0 ? path[gap - 1] : undefined;
-    const right = path[gap];
-    const forwardCost = getCost(left, head) + getCost(tail, right);
-    const reversedCost = getCost(left, tail) + getCost(head, right);
-    const movedCost = Math.min(forwardCost, reversedCost) + getCost(before, after);
-    if (movedCost < linkCost + getCost(left, right)) {
+    const left = path[gap - 1] ?? 0;
+    const right = path[gap] ?? 0;
+    const forwardCost = problem.getCost(left, head) + problem.getCost(tail, right);
+    const reversedCost = problem.getCost(left, tail) + problem.getCost(head, right);
+    if (Math.min(forwardCost, reversedCost) - problem.getCost(left, right) < removalSaving) {
       const segment = path.splice(first, length);
       const movedSegment = reversedCost < forwardCost ? segment.reverse() : segment;
       path.splice(gap > last ? gap - length : gap, 0, ...movedSegment);
@@ -63,7 +90,10 @@ function improveSegment(path: number[], first: number, last: number, problem: Pa
   return false;
 }
 
-function findLocalOptimum(initialPath: readonly number[], problem: PathProblem): number[] {
+function findLocalOptimum<Stop>(
+  initialPath: readonly number[],
+  problem: PathProblem<Stop>,
+): Stop[] {
   const path = [...initialPath];
   let hasImproved = true;
   while (hasImproved) {
@@ -74,7 +104,7 @@ function findLocalOptimum(initialPath: readonly number[], problem: PathProblem):
       }
     }
   }
-  return path;
+  return problem.listStops(path);
 }
 
 /** One local search from the given order: much faster than `orderStops`, and usually as short. */
@@ -83,8 +113,8 @@ export function improveStopOrder<Stop>(
   getCost: GetCost<Stop>,
   fixedEnds: FixedEnds = {},
 ): Stop[] {
-  const path = findLocalOptimum([...stops.keys()], createProblem(stops, getCost, fixedEnds));
-  return path.map(index => getElement(stops, index));
+  const problem = new PathProblem(stops, getCost, fixedEnds);
+  return findLocalOptimum(problem.initialPath, problem);
 }
 
 /**
@@ -97,19 +127,19 @@ export function orderStops<Stop>(
   getCost: GetCost<Stop>,
   fixedEnds: FixedEnds = {},
 ): Stop[] {
-  const problem = createProblem(stops, getCost, fixedEnds);
-  const indexes = [...stops.keys()];
-  const movableIndexes = indexes.slice(problem.start, problem.end);
+  const problem = new PathProblem(stops, getCost, fixedEnds);
+  const { initialPath, start, end } = problem;
+  const movableNodes = initialPath.slice(start, end);
   const getTotalCost = (order: Stop[]) => sumBy(listAdjacentPairs(order), leg => getCost(...leg));
-  return movableIndexes
+  return movableNodes
     .flatMap((pivot, offset) => [
-      [...movableIndexes.slice(offset), ...movableIndexes.slice(0, offset)],
-      [...movableIndexes].sort(
+      [...movableNodes.slice(offset), ...movableNodes.slice(0, offset)],
+      [...movableNodes].sort(
         (first, second) => problem.getCost(pivot, first) - problem.getCost(pivot, second),
       ),
     ])
-    .map(middle => [...indexes.slice(0, problem.start), ...middle, ...indexes.slice(problem.end)])
-    .map(path => findLocalOptimum(path, problem).map(index => getElement(stops, index)))
+    .map(middle => [...initialPath.slice(0, start), ...middle, ...initialPath.slice(end)])
+    .map(path => findLocalOptimum(path, problem))
     .reduce(
       (best, order) => (getTotalCost(order) < getTotalCost(best) - MIN_SAVING ? order : best),
       [...stops],

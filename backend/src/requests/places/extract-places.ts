@@ -31,7 +31,10 @@ function isNarrowed(
   endCityIds: (string | null)[],
 ) {
   const inner = included.filter(
-    ({ destination }) => isWithin(destination, region) && !endCityIds.includes(destination.id),
+    ({ destination }) =>
+      destination !== region &&
+      isWithin(destination, region) &&
+      !endCityIds.includes(destination.id),
   );
   return inner.length > 0 && !inner.some(({ before, after }) => PARTIAL_CUE.test(before + after));
 }
@@ -76,6 +79,7 @@ export function extractPlaces(text: string, gazetteer: Gazetteer) {
   const included = remaining.filter(({ destination }) => destination.kind !== 'uncovered');
   const destinations = included.map(mention => mention.destination);
   const routeEnds = findRouteEnds(included);
+  const isWhole = (region: Destination) => !isNarrowed(region, included, Object.values(routeEnds));
 
   const regions = destinations.filter(({ kind }) => kind === 'region');
   const requiredCountries = destinations
@@ -86,7 +90,7 @@ export function extractPlaces(text: string, gazetteer: Gazetteer) {
     .flatMap(({ countries }) => countries)
     .filter(code => !requiredCountries.includes(code));
   const optionalCountries = regions
-    .filter(region => !isNarrowed(region, included, Object.values(routeEnds)))
+    .filter(isWhole)
     .flatMap(({ countries }) => countries)
     .filter(code => !requiredCountries.includes(code) && !excludeCountries.includes(code));
 
@@ -102,6 +106,7 @@ export function extractPlaces(text: string, gazetteer: Gazetteer) {
         id => !destinations.some(destination => destination.id === id),
       ),
       region: regions[0]?.id ?? null,
+      spansEurope: destinations.some(place => place.kind === 'europe' && isWhole(place)),
       ...routeEnds,
     },
     namesEurope: included.length > 0,

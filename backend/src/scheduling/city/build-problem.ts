@@ -4,11 +4,13 @@ import type { Coordinates } from '@duru/core/geo/distance';
 import { computeTravelTimeMatrix } from '../../transit/router';
 import type { Problem, Tour, Visit } from '../solver/problem';
 import { DAILY_QUOTAS, getCategoryIndex } from './activity-categories';
-import type { CityTask, TaskDay } from './city-task';
+import type { Activity, CityTask, TaskDay } from './city-task';
 import { roundUpToStep } from './time-step';
 
 /** In points, where an hour at a place of importance 3 scores 90. */
-const WEIGHTS = { travel: 1.7, wait: 0.002, load: 0.2, neighbour: 1.2, neighbourTime: 10 };
+const WEIGHTS = { travel: 1.7, wait: 0.002, load: 0.2, neighbourTime: 10 };
+/** Two famous neighbours, such as the Colosseum and the Forum, are bound more than two minor ones. */
+const NEIGHBOUR_REWARD = { perMinute: 0.8, perPoint: 0.35 };
 const LESS_WALKING_TRAVEL_FACTOR = 2;
 const MIN_SUPPLY_RATIO = 0.4;
 const MAX_SUPPLY_RATIO = 2.2;
@@ -16,6 +18,10 @@ const MAX_SUPPLY_RATIO = 2.2;
 const APPOINTMENT_SCORE = 1e9;
 
 type UngroupedVisit = Omit<Visit, 'group'>;
+
+function computeNeighbourReward({ loadMin, score }: Pick<Activity, 'loadMin' | 'score'>): number {
+  return loadMin > 0 ? NEIGHBOUR_REWARD.perMinute * loadMin + NEIGHBOUR_REWARD.perPoint * score : 0;
+}
 
 /** Numbers the distinct points of `task` and routes between all of them. */
 function createTravelMatrix({ network, days, activities }: CityTask) {
@@ -74,6 +80,7 @@ function buildTour(task: CityTask, day: TaskDay, matrix: TravelMatrix) {
       isRequired: true,
       category: getCategoryIndex(category),
       load: loadMin,
+      neighbourReward: computeNeighbourReward({ loadMin, score: 0 }),
     });
     tour.startTime = Math.min(tour.startTime, startTime - matrix.getMinutes(day.base, point));
     tour.endTime = Math.max(tour.endTime, endTime + matrix.getMinutes(point, day.base));
@@ -107,6 +114,7 @@ export function buildProblem(task: CityTask): Problem {
     isRequired: activity.isRequired,
     category: getCategoryIndex(activity.category),
     load: activity.loadMin,
+    neighbourReward: computeNeighbourReward(activity),
     group: keys.indexOf(activity.key),
   }));
   const days = task.days.map(day => buildTour(task, day, matrix));

@@ -14,6 +14,7 @@ export class Candidate {
   readonly group: number;
   readonly category: number;
   readonly load: number;
+  readonly neighbourReward: number;
   readonly earliestEnd: number;
   readonly latestStart: number;
   position = 0;
@@ -36,6 +37,7 @@ export class Candidate {
     this.group = visit.group;
     this.category = visit.category;
     this.load = visit.load;
+    this.neighbourReward = visit.neighbourReward;
     this.earliestEnd = getElement(windows, 0).earliest + visit.duration;
     this.latestStart = getElement(windows, -1).latest;
   }

@@ -20,6 +20,8 @@ export interface Visit {
   /** An index into each tour's `quotas`. A meal slot is a category with a quota of 1. */
   category: number;
   load: number;
+  /** Two consecutive visits at most `neighbourTime` apart earn the smaller of their rewards. */
+  neighbourReward: number;
 }
 
 export interface Tour {
@@ -42,8 +44,6 @@ export interface ObjectiveWeights {
   wait: number;
   /** Multiplies load² / `maxLoad`, which spreads the load over the tours. */
   load: number;
-  /** Rewards consecutive visits at most `neighbourTime` apart, per unit of their smaller load. */
-  neighbour: number;
   neighbourTime: number;
 }
 

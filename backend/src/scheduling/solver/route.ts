@@ -158,7 +158,7 @@ export class Route {
     let time = this.tour.startTime;
     let gap = 0;
     let value = 0;
-    let previousLoad = 0;
+    let previousReward = 0;
     this.travelTime = 0;
     this.load = 0;
     for (const visit of this.visits) {
@@ -169,12 +169,12 @@ export class Route {
       const wait = start - time - travelTime;
       value += visit.score - this.weights.wait * wait * wait;
       if (travelTime <= this.weights.neighbourTime) {
-        value += this.weights.neighbour * Math.min(previousLoad, visit.load);
+        value += Math.min(previousReward, visit.neighbourReward);
       } else {
-        previousLoad = 0;
+        previousReward = 0;
       }
-      // A visit without load, such as a meal, does not separate the neighbours on either side.
-      previousLoad = visit.load || previousLoad;
+      // A visit without a reward, such as a meal, does not separate the neighbours on either side.
+      previousReward = visit.neighbourReward || previousReward;
       this.travelTime += travelTime;
       this.load += visit.load;
       location = visit.location;

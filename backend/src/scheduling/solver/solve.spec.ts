@@ -20,6 +20,7 @@ function createProblem(visits: Partial<Visit>[], tours: Partial<Tour>[] = [{}]):
       group,
       category: 0,
       load: 0,
+      neighbourReward: 0,
       ...visit,
     })),
     tours: tours.map(tour => ({
@@ -32,7 +33,7 @@ function createProblem(visits: Partial<Visit>[], tours: Partial<Tour>[] = [{}]):
       travelAllowance: 0,
       ...tour,
     })),
-    weights: { travel: 0, wait: 0, load: 0, neighbour: 0, neighbourTime: 0 },
+    weights: { travel: 0, wait: 0, load: 0, neighbourTime: 0 },
   };
 }
 
@@ -99,9 +100,8 @@ describe('solveProblem', () => {
   });
 
   it('puts neighbours in the same tour when that is rewarded', () => {
-    const visits = [0, 2, 0, 2].map(location => ({ location, duration: 10, load: 50 }));
+    const visits = [0, 2, 0, 2].map(location => ({ location, duration: 10, neighbourReward: 50 }));
     const problem = createProblem(visits, [{}, {}]);
-    problem.weights.neighbour = 1;
     expect(listVisitIndexes(problem)).toContainEqual([1, 3]);
   });
 
