@@ -3,7 +3,11 @@ import { readBundledRates, toKrwRates } from '@duru/backend/rates/euro-rates';
 
 import { buildHolidayTable } from './holidays';
 import { readTouristTaxes } from './tourist-taxes';
-import { createJsonExpression, writeGeneratedFile } from './write-generated-file';
+import {
+  createJsonExpression,
+  createTableExpression,
+  writeGeneratedFile,
+} from './write-generated-file';
 
 /** The only part of the catalogue that ships inside the app. */
 export function generateCityList(): void {
@@ -20,7 +24,7 @@ import type { Country } from '@duru/core/catalogue/country';
 import type { Holiday } from '@duru/core/checks/finding';
 import type { DatedRates } from '@duru/core/money/money';
 
-export const bundledCities = ${createJsonExpression(cities, 'City[]')};
+export const bundledCities = ${createTableExpression(cities, 'City')};
 export const bundledCountries = ${createJsonExpression(countries, 'Country[]')};
 export const bundledRates = ${createJsonExpression(rates, 'DatedRates')};
 export const bundledTouristTaxes = ${createJsonExpression(touristTaxes, 'TouristTax[]')};

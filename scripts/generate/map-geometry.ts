@@ -115,12 +115,12 @@ function encodeLevel(weightedAtlas: Atlas, lakes: FeatureCollection, level: Deta
       .filter(ring => measureSpanDegrees(ring) >= level.minSpan)
       .map(encodeOutline);
   const borders = mesh(atlas, atlas.objects.countries, (first, second) => first !== second);
-  const layers: OutlineLayers<number[]> = {
+  const layers: OutlineLayers<string> = {
     land: encodePolygons(feature(atlas, atlas.objects.land)),
     lakes: encodePolygons(lakes),
     borders: projectOutlines(borders, level.extent).map(encodeOutline),
   };
-  return { minZoom: level.minZoom, json: JSON.stringify(layers) };
+  return { minZoom: level.minZoom, ...layers };
 }
 
 /** Each name sits at the centre of the largest circle that fits inside its country. */

@@ -15,7 +15,7 @@ export const CITY_SCALE_ZOOM = 10.2;
 
 const layersByMinZoom = new Map<number, OutlineLayers<Outline>>();
 
-function decodeLayer(encodedOutlines: number[][]): Outline[] {
+function decodeLayer(encodedOutlines: string[]): Outline[] {
   return encodedOutlines
     .map(decodeOutline)
     .map(points => ({ points, bounds: computeBounds(points) }));
@@ -23,13 +23,12 @@ function decodeLayer(encodedOutlines: number[][]): Outline[] {
 
 /** Decodes the level of detail for `zoom` on its first use. */
 function loadLayers(zoom: number): OutlineLayers<Outline> {
-  const { minZoom, json } = getElement(
+  const { minZoom, land, lakes, borders } = getElement(
     DETAIL_LEVELS.filter(level => level.minZoom <= zoom),
     -1,
   );
   let layers = layersByMinZoom.get(minZoom);
   if (!layers) {
-    const { land, lakes, borders } = JSON.parse(json) as OutlineLayers<number[]>;
     layers = { land: decodeLayer(land), lakes: decodeLayer(lakes), borders: decodeLayer(borders) };
     layersByMinZoom.set(minZoom, layers);
   }
