@@ -25,6 +25,8 @@ test.each([
   [{ type: 'flight' }, 90],
   [{ type: 'lodging' }, 60],
   [{ type: 'train', operatorId: 'westbahn' }, 180],
+  [{ type: 'train', title: 'WESTbahn 빈 → 잘츠부르크' }, 180],
+  [{ type: 'train', title: 'Swiss train' }, 90],
   [{ type: 'train' }, 90],
 ])('%j is advised %i days ahead', async (booking, daysAhead) => {
   const { getLastBooking } = await createBookedTrip({ bookings: [booking] });

@@ -82,6 +82,17 @@ describe('cheaper ways', () => {
     });
   });
 
+  it('include dorm beds, which save what they say', async () => {
+    const { user, trip, estimate, estimatesPath, path } = await createPricedTrip(server, 'paris:3');
+    const { ways } = (await user.get(`${path}/cheaper-ways`)).body;
+    const { savingKrw } = ways.find(way => way.type === 'dormBeds');
+
+    await user.postEdits(trip.id, [{ type: 'updateTrip', changes: { usesDormBeds: true } }]);
+
+    const { body } = await user.get(`${estimatesPath}/latest`);
+    expect(body.estimate.totalKrw).toBe(estimate.totalKrw - savingKrw);
+  });
+
   it('leave past dates out of the calendar', async () => {
     const { user, path } = await createPricedTrip(server, 'paris:3', { startDate: '2027-01-12' });
 

@@ -30,6 +30,9 @@ const LABELS = {
   },
 };
 
+/** It covers starting the server's PDF worker and the app's PDF viewer. */
+const GUIDEBOOK_TIMEOUT_MS = 60_000;
+
 test.describe.configure({ timeout: 240_000 });
 
 const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
@@ -50,14 +53,29 @@ async function priceRoute(page, labels, routeCard) {
   await expandDrawer(page);
 }
 
-async function readTotalKrw(page) {
-  return Number((await page.getByTestId('estimate-total').textContent()).replace(/\D/g, ''));
+async function readKrw(locator) {
+  return Number((await locator.textContent()).replace(/\D/g, ''));
 }
 
+const readTotalKrw = page => readKrw(page.getByTestId('estimate-total'));
+
+/** Applies the first cheaper way, and checks that the total falls by its stated saving. */
+async function applyBestWay(page) {
+  const previousTotalKrw = await readTotalKrw(page);
+  await getButton(page, /^Cheaper ways/).click();
+  const savingKrw = await readKrw(page.getByText(/^Saves /).first());
+  await captureScreen(page, 'backpack-ways');
+  await getButton(page, /^Apply: /)
+    .first()
+    .click();
+  await expect.poll(() => readTotalKrw(page)).toBe(previousTotalKrw - savingKrw);
+}
+
+/** During a trip, the app opens on Today. */
 async function relaunchOnDay(page, labels, day) {
   await setParisTime(page, day, '08:00');
   await page.goto('/');
-  await openTab(page, labels.today);
+  await expect(page.getByText(new RegExp(`^${labels.today} · `))).toBeInViewport();
 }
 
 test.describe('in Korean', () => {
@@ -103,7 +121,10 @@ test.describe('in Korean', () => {
 
     await test.step('open the guidebook', async () => {
       await openTripTool(page, '가이드북');
-      await expect(page.frameLocator('iframe').locator('.sheet').first()).toContainText('신혼여행');
+      await expect(page.frameLocator('iframe').locator('.sheet').first()).toContainText(
+        '신혼여행',
+        { timeout: GUIDEBOOK_TIMEOUT_MS },
+      );
       await captureScreen(page, 'honeymoon-guidebook');
     });
 
@@ -175,25 +196,16 @@ test('45 days alone on a small budget', async ({ page }) => {
     await captureScreen(page, 'backpack-estimate');
   });
 
-  await test.step('sleep in dorm beds', async () => {
-    const privateRoomTotalKrw = await readTotalKrw(page);
+  await test.step('take dorm beds, which save the most', async () => {
+    await applyBestWay(page);
     await getButton(page, /^True budget/).click();
+    await expect(page.getByRole('checkbox', { name: 'Use dorm beds' })).toBeChecked();
     await expect(page.getByText(/your budget of 7,000,000 won/)).toBeVisible();
     await captureScreen(page, 'backpack-budget');
-    await page.getByRole('checkbox', { name: 'Use dorm beds' }).click();
     await getButton(page, 'Back').click();
-    await expect.poll(() => readTotalKrw(page)).toBeLessThan(privateRoomTotalKrw);
   });
 
-  await test.step('apply a cheaper way', async () => {
-    const previousTotalKrw = await readTotalKrw(page);
-    await getButton(page, /^Cheaper ways/).click();
-    const applyButton = getButton(page, /^Apply: /).first();
-    await applyButton.waitFor();
-    await captureScreen(page, 'backpack-ways');
-    await applyButton.click();
-    await expect.poll(() => readTotalKrw(page)).toBeLessThan(previousTotalKrw);
-  });
+  await test.step('apply the next cheaper way', () => applyBestWay(page));
 
   await test.step('buy the Self Pack and compare passes', async () => {
     await openTripTool(page, 'Passes');
@@ -221,7 +233,7 @@ test('45 days alone on a small budget', async ({ page }) => {
 
   await test.step('open Today in the middle of the trip', async () => {
     await relaunchOnDay(page, LABELS.en, 20);
-    await expect(page.getByText(/^Today · Day \d+/)).toBeVisible();
+    await expect(page.getByTestId('day-fact').nth(1)).toContainText(/Korea15:0\d/);
     await captureScreen(page, 'backpack-today');
   });
 });

@@ -1,3 +1,5 @@
+import { listAdjacentPairs } from '@duru/core/collections';
+import { foldText } from '@duru/core/text/normalize';
 import { addDays } from '@duru/core/time/dates';
 import { getLocalDate } from '@duru/core/time/zoned-time';
 import type { Booking } from '@duru/core/trip/booking';
@@ -8,12 +10,23 @@ import type { Catalogue } from '../catalogue/catalogue';
 /** By booking id. A booking that needs no advance purchase has no entry. */
 export type AdviceDates = Record<string, string>;
 
-type OperatorSource = Pick<Catalogue, 'findOperator'>;
+type OperatorSource = Pick<Catalogue, 'findOperator' | 'tables'>;
 
 /** Typical booking windows, for a booking whose operator is unknown. */
 const DEFAULT_WINDOW_DAYS = { train: 90, bus: 30, ferry: 30 } as const;
 
-function getDaysAhead({ type, operatorId }: Booking, operators: OperatorSource): number {
+/** A booking entered by hand has no `operatorId`, but one or two words of its title may be one. */
+function findOperatorIdInTitle({ title, type }: Booking, operators: OperatorSource) {
+  const words = foldText(title).split(/[^a-z0-9]+/);
+  return [...listAdjacentPairs(words).map(pair => pair.join('-')), ...words]
+    .filter(id => operators.findOperator(id))
+    .find(id =>
+      operators.tables.connections.some(({ operator, mode }) => operator === id && mode === type),
+    );
+}
+
+function getDaysAhead(booking: Booking, operators: OperatorSource): number {
+  const { type } = booking;
   switch (type) {
     case 'flight':
     case 'lodging':
@@ -21,6 +34,7 @@ function getDaysAhead({ type, operatorId }: Booking, operators: OperatorSource):
     case 'train':
     case 'bus':
     case 'ferry': {
+      const operatorId = booking.operatorId ?? findOperatorIdInTitle(booking, operators);
       const operator = operatorId ? operators.findOperator(operatorId) : undefined;
       return operator?.bookingWindowDays ?? DEFAULT_WINDOW_DAYS[type];
     }

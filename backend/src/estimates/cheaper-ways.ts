@@ -107,7 +107,15 @@ function listLegWays(estimate: Estimate, leg: Leg): CheaperWay[] {
   });
 }
 
-/** The best date, direction, airports and option of each leg, where they lower the total. */
+function listDormBedWays(estimate: Estimate): CheaperWay[] {
+  if (estimate.tripType === 'honeymoon' || estimate.tripType === 'family') {
+    return [];
+  }
+  const variant = recomputeEstimate({ ...estimate, usesDormBeds: true });
+  return [{ type: 'dormBeds', ...compareEstimates(estimate, variant) }];
+}
+
+/** The best date, direction, airports, beds and option of each leg, where they lower the total. */
 export async function findCheaperWays(
   estimate: Estimate,
   context: VariationContext,
@@ -120,6 +128,7 @@ export async function findCheaperWays(
     dateWays,
     await listDirectionWays(estimate, context),
     await listAirportWays(estimate, context),
+    listDormBedWays(estimate),
     ...estimate.legs.map(leg => listLegWays(estimate, leg)),
   ];
   return {

@@ -36,6 +36,7 @@ export type DateWay = z.infer<typeof dateWaySchema>;
 export const cheaperWaySchema = z.discriminatedUnion('type', [
   savingSchema.extend({ type: z.literal('direction'), firstStopId: slugSchema }),
   dateWaySchema,
+  savingSchema.extend({ type: z.literal('dormBeds') }),
   savingSchema.extend({
     type: z.literal('airports'),
     arrival: airportSchema,

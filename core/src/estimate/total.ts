@@ -4,7 +4,7 @@ import { getChosenFlight, getChosenLegOption, getChosenLodging, listLodgingStays
 import type { Estimate } from './estimate';
 import type { LodgingOption } from './options';
 
-const TRAVELLERS_PER_ROOM = 2;
+export const TRAVELLERS_PER_ROOM = 2;
 
 export interface Party {
   travellers: number;

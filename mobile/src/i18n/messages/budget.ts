@@ -31,6 +31,7 @@ export default defineMessages({
     party: {
       title: 'Your party',
       rooms: 'Rooms',
+      extraBeds: 'Each room is priced for two. Extra beds and family rooms cost more.',
       dormBeds: 'Use dorm beds',
       dormBedsHint: 'One bed each, where the chosen lodging is a hostel',
     },
@@ -79,6 +80,7 @@ export default defineMessages({
     party: {
       title: '일행과 객실',
       rooms: '객실 수',
+      extraBeds: '객실 요금은 2인 기준이에요. 침대를 추가하거나 패밀리룸을 쓰면 더 들어요.',
       dormBeds: '도미토리 이용',
       dormBedsHint: '호스텔을 고른 도시는 1인 1침대로 계산해요',
     },

@@ -31,6 +31,7 @@ export default defineMessages({
     changeDateOrParty: 'Change date or party',
     rooms_one: '{{count}} room',
     rooms_other: '{{count}} rooms',
+    dormBeds: 'dorm beds',
     outOfDate: {
       badge: 'Out of date',
       message: 'The route, date or party has changed since this estimate.',
@@ -95,6 +96,7 @@ export default defineMessages({
       date: 'Start on {{date}}',
       direction: 'Reverse the route, from {{city}}',
       airports: 'Fly into {{arrival}}, home from {{departure}}',
+      dormBeds: 'Take dorm beds in the hostels',
       saves: 'Saves {{amount}}',
       costsMore: '{{amount}} more',
       longer: '{{duration}} more travel',
@@ -137,6 +139,7 @@ export default defineMessages({
       '실시간 판매가가 아닌 {{year}}년 기준 예상 가격이에요. 1유로 = {{rate}}({{date}} 환율).',
     changeDateOrParty: '날짜·인원 바꾸기',
     rooms_other: '객실 {{count}}개',
+    dormBeds: '도미토리',
     outOfDate: {
       badge: '지난 견적',
       message: '견적을 받은 뒤 루트나 날짜, 인원이 바뀌었어요.',
@@ -195,6 +198,7 @@ export default defineMessages({
     ways: {
       title: '더 싸게 가는 법',
       subtitle: '다른 날짜와 공항, 교통편 비교',
+      dormBeds: '호스텔에서는 도미토리 이용',
       best: '하나만 바꿔도 {{amount}} 아껴요',
       intro: '일행 전체 기준 금액이에요. 적용해도 견적 횟수는 줄지 않아요.',
       none: '날짜나 방향, 공항, 교통편을 바꿔도 크게 저렴해지지 않아요.',

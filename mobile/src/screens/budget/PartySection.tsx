@@ -1,4 +1,4 @@
-import { countRooms } from '@duru/core/estimate/total';
+import { countRooms, TRAVELLERS_PER_ROOM } from '@duru/core/estimate/total';
 import type { Trip } from '@duru/core/trip/trip';
 import { useTranslation } from 'react-i18next';
 
@@ -32,6 +32,9 @@ export default function PartySection({ trip }: PartySectionProps) {
           onChange={roomCount => editTrip([{ type: 'updateTrip', changes: { roomCount } }])}
         />
       </Row>
+      {trip.travellers > countRooms(trip) * TRAVELLERS_PER_ROOM && (
+        <Text variant="caption">{t('party.extraBeds')}</Text>
+      )}
       <CheckRow
         label={t('party.dormBeds')}
         hint={t('party.dormBedsHint')}

@@ -33,6 +33,8 @@ export default function CheaperWayCard({ way, estimate, disabled, onApply }: Che
           arrival: getCityName(way.arrival.cityId),
           departure: getCityName(way.departure.cityId),
         });
+      case 'dormBeds':
+        return t('ways.dormBeds');
       case 'leg':
         return `${getCityName(way.fromCityId)} → ${getCityName(way.toCityId)} · ${t(`common:mode.${way.kind}`)}`;
     }

@@ -45,7 +45,7 @@ export default function SummarySection({ trip, estimate, onRequestNew }: Summary
           subtitle={[
             formatDateRange(startDate, addDays(startDate, countNights(stops))),
             t('common:travellers', { count: travellers }),
-            t('rooms', { count: countRooms(estimate) }),
+            estimate.usesDormBeds ? t('dormBeds') : t('rooms', { count: countRooms(estimate) }),
           ].join(' · ')}
           onPress={onRequestNew}
         />

@@ -21,7 +21,6 @@ import {
   getQueryKey,
   setCachedQueryData,
   useApiMutation,
-  useCachedQuery,
 } from '../../api/queries';
 import { showErrorToast } from '../../lib/error-message';
 import { useServices } from '../../lib/services';
@@ -66,8 +65,17 @@ export function useEstimate({ id, roomCount, usesDormBeds }: Trip) {
   return { data: estimate, error, isFetching, refetch };
 }
 
+/** The savings depend on the trip's room settings, which the server must have received. */
 export function useCheaperWays(estimate: Estimate) {
-  return useCachedQuery(listCheaperWays, { params: getEstimateParams(estimate) });
+  const { api, tripSync } = useServices();
+  const request = { params: getEstimateParams(estimate) };
+  return useQuery({
+    queryKey: [...getQueryKey(listCheaperWays, request), estimate.roomCount, estimate.usesDormBeds],
+    queryFn: async () => {
+      await tripSync.pushTrip(estimate.tripId);
+      return api.call(listCheaperWays, request);
+    },
+  });
 }
 
 function useStoreEstimate() {

@@ -7,7 +7,7 @@ import { useConfirmedEdits } from '../route/use-confirmed-edits';
 import { getEstimateParams, useChooseOptions, useVaryEstimate } from './estimate-queries';
 import type { EstimateSectionProps } from './section-props';
 
-/** Applies a cheaper way to the estimate, and first to the trip where it changes dates or stops. */
+/** Applies a cheaper way to the estimate, and first to the trip if its dates, stops or beds change. */
 export function useApplyWay({ trip, estimate }: EstimateSectionProps, onSettled: () => void) {
   const { t } = useTranslation('estimate');
   const { mutate, isPending } = useVaryEstimate();
@@ -37,6 +37,8 @@ export function useApplyWay({ trip, estimate }: EstimateSectionProps, onSettled:
           arrivalCode: way.arrival.code,
           departureCode: way.departure.code,
         });
+      case 'dormBeds':
+        return requestEdits([{ type: 'updateTrip', changes: { usesDormBeds: true } }], onSettled);
       case 'leg':
         chooseOptions({ legKinds: { [way.legId]: way.kind } });
         return onSettled();

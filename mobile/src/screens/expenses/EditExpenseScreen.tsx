@@ -46,6 +46,7 @@ function ExpenseForm({ trip, expenseId }: { trip: Trip; expenseId?: string }) {
     resolver: zodResolver(createExpenseFormSchema(useRates(), initialExpense?.price)),
     defaultValues: initialValues,
   });
+  const hasCompanions = initialValues.shares.rows.length > 1;
   const money = parseMoneyInput(useWatch({ control, name: 'price' }));
   const savedRateKrw =
     money && money.currency === initialExpense?.price.currency
@@ -117,32 +118,36 @@ function ExpenseForm({ trip, expenseId }: { trip: Trip; expenseId?: string }) {
           )}
         />
       )}
-      <Controller
-        control={control}
-        name="payerId"
-        render={({ field }) => (
-          <ChipField
-            label={t('form.payer')}
-            values={initialValues.shares.rows.map(row => row.participantId)}
-            selectedValue={field.value}
-            getLabel={getParticipantName}
-            onChange={field.onChange}
+      {hasCompanions && (
+        <>
+          <Controller
+            control={control}
+            name="payerId"
+            render={({ field }) => (
+              <ChipField
+                label={t('form.payer')}
+                values={initialValues.shares.rows.map(row => row.participantId)}
+                selectedValue={field.value}
+                getLabel={getParticipantName}
+                onChange={field.onChange}
+              />
+            )}
           />
-        )}
-      />
-      <Controller
-        control={control}
-        name="shares"
-        render={({ field, fieldState }) => (
-          <SplitField
-            value={field.value}
-            price={money}
-            isInvalid={fieldState.invalid}
-            getParticipantName={getParticipantName}
-            onChange={field.onChange}
+          <Controller
+            control={control}
+            name="shares"
+            render={({ field, fieldState }) => (
+              <SplitField
+                value={field.value}
+                price={money}
+                isInvalid={fieldState.invalid}
+                getParticipantName={getParticipantName}
+                onChange={field.onChange}
+              />
+            )}
           />
-        )}
-      />
+        </>
+      )}
       <Controller
         control={control}
         name="date"

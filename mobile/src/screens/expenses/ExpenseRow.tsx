@@ -12,11 +12,17 @@ import { CATEGORY_ICONS } from './category-icons';
 
 interface ExpenseRowProps {
   expense: Expense;
+  showsPayer: boolean;
   getParticipantName: (participantId: string) => string;
   onPress: () => void;
 }
 
-export default function ExpenseRow({ expense, getParticipantName, onPress }: ExpenseRowProps) {
+export default function ExpenseRow({
+  expense,
+  showsPayer,
+  getParticipantName,
+  onPress,
+}: ExpenseRowProps) {
   const { t } = useTranslation('expenses');
   const { formatDateWithYear, formatKrw, formatMoney } = useLocale();
   const { title, category, price, shares } = expense;
@@ -33,11 +39,13 @@ export default function ExpenseRow({ expense, getParticipantName, onPress }: Exp
             </Text>
             <Text variant="heading">{formatKrw(getExpenseKrw(expense))}</Text>
           </Row>
-          <Text variant="caption">
-            {category === 'repayment'
-              ? `${payer} → ${sharers}`
-              : t('paidBy', { payer, count: shares.length })}
-          </Text>
+          {showsPayer && (
+            <Text variant="caption">
+              {category === 'repayment'
+                ? `${payer} → ${sharers}`
+                : t('paidBy', { payer, count: shares.length })}
+            </Text>
+          )}
           {price.currency !== 'KRW' && (
             <Text variant="caption">
               {t('converted', {

@@ -1,4 +1,5 @@
 import { sumSpendingKrw } from '@duru/core/expenses/balances';
+import { listParticipants } from '@duru/core/expenses/participants';
 import type { Expense } from '@duru/core/trip/expense';
 import type { Trip } from '@duru/core/trip/trip';
 import { useMemo, useState } from 'react';
@@ -36,6 +37,7 @@ function Expenses({ trip }: { trip: Trip }) {
         .sort((first, second) => Date.parse(second.date) - Date.parse(first.date)),
     [trip.expenses],
   );
+  const hasCompanions = listParticipants(trip).length > 1;
   const openExpense = (expenseId?: string) =>
     navigation.navigate('EditExpense', { tripId: trip.id, expenseId });
 
@@ -52,6 +54,7 @@ function Expenses({ trip }: { trip: Trip }) {
         )}
         <ExpenseRow
           expense={expense}
+          showsPayer={hasCompanions}
           getParticipantName={getParticipantName}
           onPress={() => openExpense(expense.id)}
         />
@@ -80,12 +83,14 @@ function Expenses({ trip }: { trip: Trip }) {
         ListHeaderComponent={
           <Column>
             <SpendingSummary trip={trip} />
-            <SegmentedControl
-              values={TABS}
-              selectedValue={tab}
-              getLabel={value => t(`tab.${value}`)}
-              onChange={setTab}
-            />
+            {hasCompanions && (
+              <SegmentedControl
+                values={TABS}
+                selectedValue={tab}
+                getLabel={value => t(`tab.${value}`)}
+                onChange={setTab}
+              />
+            )}
             {tab === 'settlement' && <Settlement trip={trip} />}
           </Column>
         }
