@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import type { RolldownOptions } from 'rolldown';
 
+import { createPdfFontsPlugin } from './build/pdf-fonts-plugin';
+
 import manifest from './package.json' with { type: 'json' };
 
 /** The framework is well over a thousand files, and loading them would double the start-up time. */
@@ -38,4 +40,7 @@ const entryPaths = readdirSync(sourceDirectory, { recursive: true, encoding: 'ut
   .filter(filePath => /^main\.ts$|\.(worker|cli)\.ts$/.test(filePath))
   .map(filePath => path.join(sourceDirectory, filePath));
 
-export default createServerBundleOptions(entryPaths, path.join(import.meta.dirname, 'dist'));
+export default {
+  ...createServerBundleOptions(entryPaths, path.join(import.meta.dirname, 'dist')),
+  plugins: [createPdfFontsPlugin()],
+} satisfies RolldownOptions;

@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import type { Language } from '@duru/core/language';
 import PDFDocument from 'pdfkit';
 
-import { openFont, toDrawableText } from './fonts';
+import { getFontPath, toDrawableText } from './fonts';
 import { COLORS, FONT_WEIGHTS, PAGE, STYLES, type TextStyle } from './theme';
 import { wrapText } from './wrap-text';
 
@@ -32,8 +32,7 @@ export class PageWriter {
       info: { Title: title, Creator: 'Duru' },
     });
     for (const weight of FONT_WEIGHTS) {
-      // pdfkit takes a fontkit font, which its type definitions omit.
-      this.document.registerFont(weight, openFont(weight) as unknown as Buffer);
+      this.document.registerFont(weight, getFontPath(weight));
     }
   }
 
