@@ -21,15 +21,6 @@ const ENGLISH = {
   },
   sharedCost: 'Shared cost',
   participant: (number: number) => `Traveller ${number}`,
-  category: {
-    food: 'Food',
-    transport: 'Transport',
-    lodging: 'Lodging',
-    activity: 'Activities',
-    shopping: 'Shopping',
-    other: 'Other',
-    repayment: 'Repayment',
-  },
 };
 
 const KOREAN: typeof ENGLISH = {
@@ -47,15 +38,6 @@ const KOREAN: typeof ENGLISH = {
   },
   sharedCost: '공동 경비',
   participant: number => `여행자 ${number}`,
-  category: {
-    food: '식비',
-    transport: '교통',
-    lodging: '숙소',
-    activity: '관광',
-    shopping: '쇼핑',
-    other: '기타',
-    repayment: '정산',
-  },
 };
 
 const MESSAGES = { en: ENGLISH, ko: KOREAN };
@@ -83,7 +65,7 @@ function listExpenseRows({ expenses, participants }: TripContent, language: Lang
   return expenses.map(({ date, category, title, price, payerId, shares }) => ({
     date,
     kind: messages.sharedCost,
-    category: messages.category[category],
+    category: TRIP_LABELS[language].expenseCategory[category],
     title,
     amount: price.amount,
     currency: price.currency,

@@ -1,3 +1,5 @@
+import { formatCount } from '@duru/core/text/format-count';
+
 import { TRIP_LABELS } from '../exports/trip-labels';
 
 /** The 24-hour call centre of Korea's Ministry of Foreign Affairs. */
@@ -6,10 +8,6 @@ const CONSULAR_PHONE_NUMBER = '+82-2-3210-0404';
 interface HopFigures {
   duration: string;
   distance: string;
-}
-
-function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 const ENGLISH = {
@@ -22,8 +20,6 @@ const ENGLISH = {
   gettingAround: 'Getting around',
   tripLength: (nights: number) =>
     `${formatCount(nights + 1, 'day')}, ${formatCount(nights, 'night')}`,
-  travellers: (count: number) => formatCount(count, 'traveller'),
-  nights: (count: number) => formatCount(count, 'night'),
   stopNumber: (number: number) => `Stop ${number}`,
   usualJourney: (mode: string, duration: string) =>
     `Usual way here: ${mode.toLowerCase()}, about ${duration}`,
@@ -34,18 +30,15 @@ const ENGLISH = {
   arrives: 'Arrives',
   ends: 'Ends',
   lodgingEdge: {
-    start: 'Check-in',
-    end: 'Check-out',
+    ...TRIP_LABELS.en.bookingEdge.lodging,
     morning: 'Start from here',
     night: 'Tonight',
   },
   freeDay: 'No places planned. Room for your notes:',
-  placeCategory: { see: 'See', eat: 'Eat', shop: 'Shop' },
   free: 'Free',
   openHours: (hours: string) => `Open ${hours}`,
   closedOn: (weekdays: string) => `Closed ${weekdays}`,
   closedThatDay: 'Usually closed on this day',
-  bookAhead: { recommended: 'Best booked ahead', required: 'Booking required' },
   fromCentre: (distance: string) => `${distance} from the centre`,
   validity: {
     min: (count: number) => `Valid ${count} min`,
@@ -56,14 +49,6 @@ const ENGLISH = {
   validation: { stamp: 'Stamp before riding', tap: 'Tap when boarding', none: '' },
   fareYear: (year: number, isChecked: boolean) =>
     isChecked ? `${year} fare` : `${year}, unchecked`,
-  transitMode: {
-    metro: 'Metro',
-    tram: 'Tram',
-    rail: 'Train',
-    funicular: 'Funicular',
-    ferry: 'Boat',
-    bus: 'Bus',
-  },
   hop: {
     walk: ({ duration, distance }: HopFigures) => `Walk ${duration} · ${distance}`,
     transit: ({ duration }: HopFigures) => `${duration} by public transport, with walks and waits`,
@@ -100,8 +85,6 @@ const KOREAN: typeof ENGLISH = {
   practicalFacts: '나라별 여행 정보',
   gettingAround: '시내 교통',
   tripLength: nights => `${nights}박 ${nights + 1}일`,
-  travellers: count => `${count}명`,
-  nights: count => `${count}박`,
   stopNumber: number => `여행지 ${number}`,
   usualJourney: (mode, duration) => `추천 이동편: ${mode} 약 ${duration}`,
   changes: count => `환승 ${count}회`,
@@ -111,18 +94,15 @@ const KOREAN: typeof ENGLISH = {
   arrives: '도착',
   ends: '종료',
   lodgingEdge: {
-    start: '체크인',
-    end: '체크아웃',
+    ...TRIP_LABELS.ko.bookingEdge.lodging,
     morning: '숙소에서 출발',
     night: '오늘 밤 숙소',
   },
   freeDay: '정해 둔 장소가 없는 날이에요. 자유롭게 적어 보세요.',
-  placeCategory: { see: '볼거리', eat: '먹을거리', shop: '쇼핑' },
   free: '무료',
   openHours: hours => `운영 ${hours}`,
   closedOn: weekdays => `${weekdays} 휴무`,
   closedThatDay: '이날은 보통 문을 닫아요',
-  bookAhead: { recommended: '예약 권장', required: '예약 필수' },
   fromCentre: distance => `시내에서 ${distance}`,
   validity: {
     min: count => `${count}분 유효`,
@@ -132,14 +112,6 @@ const KOREAN: typeof ENGLISH = {
   },
   validation: { stamp: '타기 전에 펀칭', tap: '탈 때마다 태그', none: '' },
   fareYear: (year, isChecked) => (isChecked ? `${year}년 요금` : `${year}년, 미확인`),
-  transitMode: {
-    metro: '지하철',
-    tram: '트램',
-    rail: '기차',
-    funicular: '푸니쿨라',
-    ferry: '배',
-    bus: '버스',
-  },
   hop: {
     walk: ({ duration, distance }) => `도보 ${duration} · ${distance}`,
     transit: ({ duration }) => `대중교통 ${duration} (도보, 대기 포함)`,

@@ -1,8 +1,7 @@
 import { TRIP_LABELS } from '../exports/trip-labels';
 
-const formatCount = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 const en = {
+  ...TRIP_LABELS.en,
   appName: 'Duru',
   languageName: 'English',
   openGraphLocale: 'en_GB',
@@ -13,22 +12,10 @@ const en = {
   continued: 'continued',
   noDates: 'No dates yet',
   formatMapLabel: (names: string) => `Map of ${names}`,
-  formatNights: (count: number) => formatCount(count, 'night'),
-  formatTravellers: (count: number) => formatCount(count, 'traveller'),
-  formatDay: (day: number) => `Day ${day}`,
-  type: { ...TRIP_LABELS.en.bookingType, night_train: 'Night train' },
   itinerary: {
     label: 'Itinerary',
     emptyDay: 'Nothing planned yet',
-    unscheduled: 'Unscheduled',
-    bookings: 'Bookings',
     localTimes: 'Local times',
-    booked: 'Booked',
-    edge: {
-      transport: { start: 'Departure', end: 'Arrival' },
-      lodging: { start: 'Check-in', end: 'Check-out' },
-      activity: { start: 'Start', end: 'End' },
-    },
   },
   estimate: {
     label: 'Estimate',
@@ -45,7 +32,6 @@ const en = {
     bedUnit: 'bed a night',
     suggestedSchedule: 'Suggested schedule',
     freeDay: 'Free time',
-    kind: { hostel: 'Hostel', hotel: 'Hotel', apartment: 'Apartment' },
     formatStars: (stars: number) => `${stars}-star`,
     formatVia: (hub: string) => `via ${hub}`,
     formatPerPerson: (amount: string) => `${amount} each`,
@@ -67,6 +53,7 @@ const en = {
 };
 
 const ko: typeof en = {
+  ...TRIP_LABELS.ko,
   appName: '두루',
   languageName: '한국어',
   openGraphLocale: 'ko_KR',
@@ -77,22 +64,10 @@ const ko: typeof en = {
   continued: '이어서',
   noDates: '날짜 미정',
   formatMapLabel: names => `${names} 지도`,
-  formatNights: count => `${count}박`,
-  formatTravellers: count => `${count}명`,
-  formatDay: day => `${day}일차`,
-  type: { ...TRIP_LABELS.ko.bookingType, night_train: '야간열차' },
   itinerary: {
     label: '여행 일정',
     emptyDay: '아직 일정이 없어요',
-    unscheduled: '날짜 미정',
-    bookings: '예약',
     localTimes: '현지 시간 기준',
-    booked: '예약 완료',
-    edge: {
-      transport: { start: '출발', end: '도착' },
-      lodging: { start: '체크인', end: '체크아웃' },
-      activity: { start: '시작', end: '종료' },
-    },
   },
   estimate: {
     label: '여행 견적',
@@ -109,7 +84,6 @@ const ko: typeof en = {
     bedUnit: '도미토리 1박',
     suggestedSchedule: '추천 일정',
     freeDay: '자유 시간',
-    kind: { hostel: '호스텔', hotel: '호텔', apartment: '아파트' },
     formatStars: stars => `${stars}성급`,
     formatVia: hub => `${hub} 경유`,
     formatPerPerson: amount => `1인 ${amount}`,

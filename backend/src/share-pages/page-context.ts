@@ -30,8 +30,8 @@ export function createPageContext(catalogue: Catalogue, language: Language) {
       const endDate = getEndDate(trip);
       return joinDetails([
         startDate && endDate ? formatter.formatDateRange(startDate, endDate) : messages.noDates,
-        messages.formatNights(countNights(stops)),
-        messages.formatTravellers(travellers),
+        messages.nights(countNights(stops)),
+        messages.travellers(travellers),
       ]);
     },
   };

@@ -1,6 +1,7 @@
-import { getOpeningIntervals, type OpeningInterval } from '@duru/core/catalogue/opening-hours';
+import { getOpeningIntervals } from '@duru/core/catalogue/opening-hours';
 import type { Place } from '@duru/core/catalogue/place';
-import { formatClockTime, parseClockTime } from '@duru/core/time/clock-time';
+import { formatOpeningIntervals } from '@duru/core/format/opening-hours';
+import { parseClockTime } from '@duru/core/time/clock-time';
 import { addDays } from '@duru/core/time/dates';
 import type { ScheduleItem } from '@duru/core/trip/schedule-item';
 import type { TripContent } from '@duru/core/trip/trip';
@@ -13,12 +14,6 @@ export function findDayDate(
   day: number | null | undefined,
 ): string | null {
   return startDate && day ? addDays(startDate, day - 1) : null;
-}
-
-export function formatIntervals(intervals: OpeningInterval[]): string {
-  return intervals
-    .map(({ open, close }) => `${formatClockTime(open)}–${formatClockTime(close)}`)
-    .join(', ');
 }
 
 /** False when the date or the hours are unknown. */
@@ -39,7 +34,11 @@ export function describeOpening(turn: Turn, place: Place, date: string): string 
   const intervals = getOpeningIntervals(place, date) ?? [];
   const dateText = turn.format.formatDateWithWeekday(date);
   return intervals.length > 0
-    ? turn.messages.openOn(turn.getName(place), dateText, formatIntervals(intervals))
+    ? turn.messages.openOn(
+        turn.getName(place),
+        dateText,
+        formatOpeningIntervals(intervals, turn.language),
+      )
     : turn.messages.closedOn(turn.getName(place), dateText);
 }
 

@@ -1,20 +1,18 @@
 import { parseOpeningHours } from '@duru/core/catalogue/opening-hours';
 import type { Place } from '@duru/core/catalogue/place';
 import { groupBy } from '@duru/core/collections';
-import { addDays } from '@duru/core/time/dates';
+import { formatOpeningIntervals, formatWeekdayIndex } from '@duru/core/format/opening-hours';
 
 import type { Action } from '../parser/action';
 import type { Subject } from '../subjects/subject';
-import { describeOpening, findDayDate, formatIntervals, isClosed } from './opening-checks';
+import { describeOpening, findDayDate, isClosed } from './opening-checks';
 import { askForPlace } from './questions';
 import type { Outcome, Turn } from './turn';
 
-const ANY_MONDAY = '2024-01-01';
-
-function listWeeklyHours({ format, messages }: Turn, hours: string): string[] {
+function listWeeklyHours({ format, language, messages }: Turn, hours: string): string[] {
   const weekdays = parseOpeningHours(hours).map((intervals, index) => ({
-    name: format.formatWeekday(addDays(ANY_MONDAY, index)),
-    hoursText: formatIntervals(intervals) || messages.closed,
+    name: formatWeekdayIndex(index, format),
+    hoursText: formatOpeningIntervals(intervals, language) || messages.closed,
   }));
   return [...groupBy(weekdays, ({ hoursText }) => hoursText)].map(([hoursText, group]) => {
     const days =

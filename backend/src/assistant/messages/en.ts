@@ -1,12 +1,9 @@
 import type { Pass } from '@duru/core/api/passes';
 import type { LIMITS } from '@duru/core/limits';
+import { formatCount } from '@duru/core/text/format-count';
+import { LABELS } from '@duru/core/text/labels';
 
-const PASS_NAMES = {
-  eurail: 'Eurail Global Pass',
-  swiss: 'Swiss Travel Pass',
-  half_fare: 'Swiss Half Fare Card',
-};
-const formatCount = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+const PASS_NAMES = LABELS.en.passFamily;
 const formatSlot = (day: number, time: string | null) => `day ${day}${time ? ` at ${time}` : ''}`;
 
 export const en = {
@@ -137,14 +134,8 @@ export const en = {
 
   modes: {
     walk: 'Walk',
-    metro: 'Metro',
-    tram: 'Tram',
-    rail: 'Train',
-    train: 'Train',
-    funicular: 'Funicular',
-    ferry: 'Ferry',
-    bus: 'Bus',
-    flight: 'Flight',
+    ...LABELS.en.transitMode,
+    ...LABELS.en.travelMode,
   },
   lodging: 'your lodging',
   cityCentre: 'the city centre',

@@ -1,12 +1,9 @@
+import { LABELS } from '@duru/core/text/labels';
 import { josa } from 'es-hangul';
 
 import type { Messages } from './en';
 
-const PASS_NAMES = {
-  eurail: '유레일 글로벌 패스',
-  swiss: '스위스 트래블 패스',
-  half_fare: '스위스 반액 카드',
-};
+const PASS_NAMES = LABELS.ko.passFamily;
 const formatSlot = (day: number, time: string | null) => `${day}일차${time ? ` ${time}` : ''}`;
 const markTopic = (name: string) => josa(name, '은/는');
 const markObject = (name: string) => josa(name, '을/를');
@@ -126,14 +123,8 @@ export const ko: Messages = {
 
   modes: {
     walk: '도보',
-    metro: '지하철',
-    tram: '트램',
-    rail: '열차',
-    train: '기차',
-    funicular: '푸니쿨라',
-    ferry: '페리',
-    bus: '버스',
-    flight: '항공',
+    ...LABELS.ko.transitMode,
+    ...LABELS.ko.travelMode,
   },
   lodging: '숙소',
   cityCentre: '시내 중심',

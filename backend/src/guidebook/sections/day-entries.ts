@@ -1,7 +1,7 @@
 import { getOpeningIntervals } from '@duru/core/catalogue/opening-hours';
 import { getCityIdOfPlace, type Place } from '@duru/core/catalogue/place';
+import { formatOpeningIntervals } from '@duru/core/format/opening-hours';
 import { joinDetails } from '@duru/core/text/join-details';
-import { formatClockTime, MINUTES_PER_DAY } from '@duru/core/time/clock-time';
 import type { DayEntry } from '@duru/core/trip/day-rows';
 import type { BookingEntry } from '@duru/core/trip/day-timeline';
 import type { TripDay } from '@duru/core/trip/days';
@@ -22,10 +22,7 @@ export function describeItem(book: Book, item: ScheduleItem, date: string | null
   const title = getItemTitle(item, language);
   const place = item.placeId ? findPlace(book, item.placeId) : undefined;
   const intervals = place && date ? getOpeningIntervals(place, date) : null;
-  const hours = intervals
-    ?.filter(({ open, close }) => close - open < MINUTES_PER_DAY)
-    .map(({ open, close }) => `${formatClockTime(open)}–${formatClockTime(close)}`)
-    .join(', ');
+  const hours = formatOpeningIntervals(intervals ?? [], language);
   const facts = joinDetails([
     place?.name !== title && place?.name,
     item.durationMin !== null && formatter.formatDuration(item.durationMin),

@@ -1,6 +1,6 @@
 import { placeCategorySchema, type Place } from '@duru/core/catalogue/place';
 import type { Ticket } from '@duru/core/catalogue/ticket';
-import { formatClosingDays } from '@duru/core/format/weekdays';
+import { formatClosingDays } from '@duru/core/format/opening-hours';
 import { computeDistanceKm } from '@duru/core/geo/distance';
 import { createRouteContent } from '@duru/core/map/map-content';
 import type { Money } from '@duru/core/money/money';

@@ -46,7 +46,7 @@ function renderLodgingMap(context: PageContext, cityId: string, lodgings: Lodgin
 
 /** A stop's lodgings, on a map and in a list, and the highlights of its days. */
 export default function StaySection({ context, estimate, stay, highlights }: StaySectionProps) {
-  const { formatDay, formatNights, estimate: messages } = context.messages;
+  const { lodgingKind, estimate: messages } = context.messages;
   const { stop, nights, checkInDate, checkOutDate } = stay;
   const lodgings = nights > 0 ? listLodgingOptions(estimate, stop.id) : [];
 
@@ -57,7 +57,7 @@ export default function StaySection({ context, estimate, stay, highlights }: Sta
     return (
       <ListRow
         title={`${OPTION_LETTERS.charAt(index)}. ${lodging.name}`}
-        details={[joinDetails([messages.kind[lodging.kind], stars, isChosen && messages.chosen])]}
+        details={[joinDetails([lodgingKind[lodging.kind], stars, isChosen && messages.chosen])]}
         price={context.formatKrw(bedKrw ?? lodging.nightlyKrw)}
         priceUnit={bedKrw === null ? messages.roomUnit : messages.bedUnit}
         isHighlighted={isChosen}
@@ -70,7 +70,7 @@ export default function StaySection({ context, estimate, stay, highlights }: Sta
       title={`${stop.order + 1}. ${context.getCityName(stop.cityId)}`}
       detail={joinDetails([
         context.formatDateRange(checkInDate, checkOutDate),
-        formatNights(nights),
+        context.messages.nights(nights),
       ])}>
       {lodgings.length > 0 && (
         <>
@@ -84,7 +84,7 @@ export default function StaySection({ context, estimate, stay, highlights }: Sta
           const [mainSight = messages.freeDay, ...otherSights] = places.map(context.getName);
           return (
             <ListRow
-              leading={formatDay(day)}
+              leading={context.messages.day(day)}
               title={mainSight}
               details={[joinDetails(otherSights)]}
             />

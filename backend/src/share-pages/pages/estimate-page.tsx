@@ -97,7 +97,7 @@ function renderLegs(context: PageContext, { legs, choices }: Estimate) {
               details={[
                 joinDetails([
                   formatDate(leg.date),
-                  messages.type[kind],
+                  messages.travelMode[kind],
                   formatDuration(durationMin),
                 ]),
               ]}

@@ -30,8 +30,8 @@ function renderEntry({ language, messages }: PageContext, entry: TimelineEntry) 
     return <ListRow leading={entry.time ?? '–'} title={getItemTitle(entry.item, language)} />;
   }
   const { title, type } = entry.booking;
-  const edgeLabel = messages.itinerary.edge[getBookingGroup(type)][entry.edge];
-  const detail = joinDetails([messages.type[type], edgeLabel]);
+  const edgeLabel = messages.bookingEdge[getBookingGroup(type)][entry.edge];
+  const detail = joinDetails([messages.bookingType[type], edgeLabel]);
   return <ListRow isHighlighted leading={entry.time} title={title} details={[detail]} />;
 }
 
@@ -41,7 +41,7 @@ function renderDay(context: PageContext, trip: Trip, tripDay: TripDay) {
   const rows = buildDayTimeline(trip, tripDay).map(entry => renderEntry(context, entry));
   return renderSections(
     context,
-    joinDetails([messages.formatDay(tripDay.day), cityNames]),
+    joinDetails([messages.day(tripDay.day), cityNames]),
     tripDay.date ? formatDateWithWeekday(tripDay.date) : '',
     rows.length > 0 ? rows : [<li class="hint">{messages.itinerary.emptyDay}</li>],
   );
@@ -53,16 +53,17 @@ function renderBooking({ messages, formatDate }: PageContext, booking: Booking) 
   );
   return (
     <ListRow
-      leading={messages.type[booking.type]}
+      leading={messages.bookingType[booking.type]}
       title={booking.title}
-      badge={booking.status === 'booked' && messages.itinerary.booked}
+      badge={booking.status === 'booked' && messages.bookingStatus.booked}
       details={[times.join(' → '), booking.address]}
     />
   );
 }
 
 export function buildItineraryPage(context: PageContext, trip: Trip): PageContent {
-  const { label, unscheduled, bookings, localTimes } = context.messages.itinerary;
+  const { unscheduled, bookings } = context.messages;
+  const { label, localTimes } = context.messages.itinerary;
   const unscheduledRows = trip.schedule
     .filter(item => item.day === null)
     .map(item => <ListRow title={getItemTitle(item, context.language)} />);

@@ -1,22 +1,12 @@
+import { LABELS } from '@duru/core/text/labels';
+
 import { defineMessages } from '../define-messages';
 
 export default defineMessages({
   en: {
-    type: {
-      flight: 'Flight',
-      train: 'Train',
-      bus: 'Bus',
-      ferry: 'Ferry',
-      lodging: 'Lodging',
-      tour: 'Tour',
-      ticket: 'Ticket',
-    },
-    status: { planned: 'Planned', booked: 'Booked', cancelled: 'Cancelled' },
-    edge: {
-      transport: { start: 'Departure', end: 'Arrival' },
-      lodging: { start: 'Check-in', end: 'Check-out' },
-      activity: { start: 'Start', end: 'End' },
-    },
+    type: LABELS.en.bookingType,
+    status: LABELS.en.bookingStatus,
+    edge: LABELS.en.bookingEdge,
     code: 'Confirmation {{code}}',
     freeCancellation: 'Free cancellation until {{date}}',
     bookedToggle: 'Booked: {{title}}',
@@ -56,21 +46,9 @@ export default defineMessages({
     },
   },
   ko: {
-    type: {
-      flight: '항공',
-      train: '기차',
-      bus: '버스',
-      ferry: '페리',
-      lodging: '숙소',
-      tour: '투어',
-      ticket: '입장권',
-    },
-    status: { planned: '예약 전', booked: '예약 완료', cancelled: '취소됨' },
-    edge: {
-      transport: { start: '출발', end: '도착' },
-      lodging: { start: '체크인', end: '체크아웃' },
-      activity: { start: '시작', end: '종료' },
-    },
+    type: LABELS.ko.bookingType,
+    status: LABELS.ko.bookingStatus,
+    edge: LABELS.ko.bookingEdge,
     code: '예약 번호 {{code}}',
     freeCancellation: '{{date}}까지 무료 취소',
     bookedToggle: '예약 완료: {{title}}',

@@ -1,3 +1,5 @@
+import { LABELS } from '@duru/core/text/labels';
+
 import { defineMessages } from '../define-messages';
 
 export default defineMessages({
@@ -41,14 +43,8 @@ export default defineMessages({
       other: 'Other',
     },
     season: { spring: 'Spring', summer: 'Summer', autumn: 'Autumn', winter: 'Winter' },
-    mode: {
-      train: 'Train',
-      night_train: 'Night train',
-      bus: 'Bus',
-      ferry: 'Ferry',
-      flight: 'Flight',
-    },
-    packName: { self: 'Self Pack', ai: 'AI Self Pack' },
+    mode: LABELS.en.travelMode,
+    packName: LABELS.en.packName,
     error: {
       offline: 'Needs connection',
       daily_cap: "Today's free slots are full — try tomorrow or use a pack",
@@ -116,8 +112,8 @@ export default defineMessages({
       other: '자유여행',
     },
     season: { spring: '봄', summer: '여름', autumn: '가을', winter: '겨울' },
-    mode: { train: '기차', night_train: '야간열차', bus: '버스', ferry: '페리', flight: '항공' },
-    packName: { self: '셀프 팩', ai: 'AI 셀프 팩' },
+    mode: LABELS.ko.travelMode,
+    packName: LABELS.ko.packName,
     error: {
       offline: '인터넷 연결이 필요해요',
       daily_cap: '오늘의 무료 이용이 마감됐어요. 내일 다시 오거나 팩을 이용해 주세요',

@@ -1,3 +1,5 @@
+import { LABELS } from '@duru/core/text/labels';
+
 import { defineMessages } from '../define-messages';
 
 export default defineMessages({
@@ -57,9 +59,7 @@ export default defineMessages({
       leavesEarly: 'Leaves early: you may have to leave {{city}} the day before.',
     },
     lodging: {
-      hostel: 'Hostel',
-      hotel: 'Hotel',
-      apartment: 'Apartment',
+      ...LABELS.en.lodgingKind,
       stars: '{{stars}}-star',
       fromCentre: '{{distance}} from centre',
       roomUnit: 'room a night',
@@ -165,9 +165,7 @@ export default defineMessages({
       leavesEarly: '일찍 출발해서 {{city}}에서 전날 떠나야 할 수 있어요.',
     },
     lodging: {
-      hostel: '호스텔',
-      hotel: '호텔',
-      apartment: '아파트',
+      ...LABELS.ko.lodgingKind,
       stars: '{{stars}}성급',
       fromCentre: '중심에서 {{distance}}',
       roomUnit: '2인실 1박',

@@ -1,3 +1,5 @@
+import { LABELS } from '@duru/core/text/labels';
+
 import { defineMessages } from '../define-messages';
 
 export default defineMessages({
@@ -10,15 +12,7 @@ export default defineMessages({
       title: 'Nothing logged yet',
       detail: 'Log what you spend in any currency, offline too. Duru works out who owes whom.',
     },
-    category: {
-      food: 'Food',
-      transport: 'Transport',
-      lodging: 'Lodging',
-      activity: 'Sights',
-      shopping: 'Shopping',
-      other: 'Other',
-      repayment: 'Repayment',
-    },
+    category: LABELS.en.expenseCategory,
     paidBy: '{{payer}} paid for {{count}}',
     converted: '{{price}} at the rate of {{date}}',
     textInvalid: 'This contains a character that cannot be saved.',
@@ -79,15 +73,7 @@ export default defineMessages({
       title: '아직 적은 지출이 없어요',
       detail: '어떤 통화든, 인터넷이 없어도 적을 수 있어요. 정산은 두루가 계산해 드려요.',
     },
-    category: {
-      food: '식비',
-      transport: '교통',
-      lodging: '숙소',
-      activity: '관광',
-      shopping: '쇼핑',
-      other: '기타',
-      repayment: '정산 송금',
-    },
+    category: LABELS.ko.expenseCategory,
     paidBy: '{{payer}} 결제 · {{count}}명 몫',
     converted: '{{price}} · {{date}} 환율',
     textInvalid: '저장할 수 없는 문자가 있어요.',

@@ -1,9 +1,11 @@
+import { LABELS } from '@duru/core/text/labels';
+
 import { defineMessages } from '../define-messages';
 
 export default defineMessages({
   en: {
     search: 'Search {{city}}',
-    tab: { see: 'See', eat: 'Eat', shop: 'Shop', overview: 'Around' },
+    tab: { ...LABELS.en.placeCategory, overview: 'Around' },
     emptyCategory: 'Nothing listed here yet',
     emptyCategoryHint: "Try another list, or add your own place from your trip's days.",
     locatePlace: 'Show {{name}} on the map',
@@ -21,7 +23,7 @@ export default defineMessages({
     noTripHere: 'None of your trips visits {{city}} yet.',
     startTrip: 'Start a new trip to {{city}}',
     newTripTitle: 'Trip to {{city}}',
-    bookAhead: { recommended: 'Book ahead', required: 'Booking required' },
+    bookAhead: LABELS.en.bookAhead,
     timeToSpend: 'Allow about {{duration}}',
     admission: 'Adult admission',
     admissionInYear: 'Adult admission ({{year}})',
@@ -29,7 +31,6 @@ export default defineMessages({
     free: 'Free',
     hours: 'Opening hours',
     noHours: 'We have no hours for this place.',
-    openAllDay: 'Open 24 hours',
     openMonths: 'Open only from {{first}} to {{last}}',
     closed: 'Closed',
     closedOn: 'Closed {{weekdays}}',
@@ -103,7 +104,7 @@ export default defineMessages({
   },
   ko: {
     search: '{{city}}에서 검색',
-    tab: { see: '볼거리', eat: '먹거리', shop: '쇼핑', overview: '교통·근교' },
+    tab: { ...LABELS.ko.placeCategory, overview: '교통·근교' },
     emptyCategory: '아직 소개할 곳이 없어요',
     emptyCategoryHint: '다른 목록을 보거나, 여행 일정에서 장소를 직접 추가해 보세요.',
     locatePlace: '{{name}} 지도에서 보기',
@@ -121,7 +122,7 @@ export default defineMessages({
     noTripHere: '아직 {{city}}에 가는 여행이 없어요.',
     startTrip: '{{city}} 여행 새로 만들기',
     newTripTitle: '{{city}} 여행',
-    bookAhead: { recommended: '예약 추천', required: '예약 필수' },
+    bookAhead: LABELS.ko.bookAhead,
     timeToSpend: '{{duration}} 정도 머물러요',
     admission: '성인 입장료',
     admissionInYear: '성인 입장료 ({{year}}년 기준)',
@@ -129,7 +130,6 @@ export default defineMessages({
     free: '무료',
     hours: '운영 시간',
     noHours: '운영 시간 정보가 없어요.',
-    openAllDay: '24시간',
     openMonths: '{{first}}부터 {{last}}까지만 열어요',
     closed: '휴무',
     closedOn: '{{weekdays}}요일 휴무',

@@ -1,3 +1,5 @@
+import { LABELS } from '@duru/core/text/labels';
+
 import { defineMessages } from '../define-messages';
 
 export default defineMessages({
@@ -8,9 +10,8 @@ export default defineMessages({
     lockedHint:
       'A pack compares your tickets with every Eurail and Swiss pass, seat reservations included.',
     family: {
+      ...LABELS.en.passFamily,
       eurail: 'Eurail (Interrail) Global Pass',
-      swiss: 'Swiss Travel Pass',
-      half_fare: 'Swiss Half Fare Card',
     },
     shortFamily: { eurail: 'Eurail', swiss: 'Swiss pass', half_fare: 'Half Fare Card' },
     validity: {
@@ -65,9 +66,8 @@ export default defineMessages({
     lockedHint:
       '팩이 있으면 유레일·스위스 패스 전 종류를 좌석 예약비까지 넣어 구간권과 비교해 드려요.',
     family: {
+      ...LABELS.ko.passFamily,
       eurail: '유레일(인터레일) 글로벌 패스',
-      swiss: '스위스 트래블 패스',
-      half_fare: '스위스 반액 카드',
     },
     shortFamily: { eurail: '유레일', swiss: '스위스 패스', half_fare: '반액 카드' },
     validity: { day_other: '{{count}}일', month_other: '{{count}}개월' },

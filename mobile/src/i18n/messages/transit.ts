@@ -1,15 +1,10 @@
+import { LABELS } from '@duru/core/text/labels';
+
 import { defineMessages } from '../define-messages';
 
 export default defineMessages({
   en: {
-    mode: {
-      metro: 'Metro',
-      tram: 'Tram',
-      rail: 'Train',
-      funicular: 'Funicular',
-      ferry: 'Boat',
-      bus: 'Bus',
-    },
+    mode: LABELS.en.transitMode,
     directionsLabel: 'Directions: {{lines}}, {{duration}}',
     walk: 'Walk {{duration}} · {{distance}}',
     towards: 'towards {{station}}',
@@ -78,14 +73,7 @@ export default defineMessages({
     },
   },
   ko: {
-    mode: {
-      metro: '지하철',
-      tram: '트램',
-      rail: '기차',
-      funicular: '푸니쿨라',
-      ferry: '배',
-      bus: '버스',
-    },
+    mode: LABELS.ko.transitMode,
     directionsLabel: '가는 길: {{lines}}, {{duration}}',
     walk: '도보 {{duration}} · {{distance}}',
     towards: '{{station}} 방면',

@@ -1,7 +1,6 @@
-import { parseOpeningHours, type OpeningInterval } from '@duru/core/catalogue/opening-hours';
+import { parseOpeningHours } from '@duru/core/catalogue/opening-hours';
 import type { Place } from '@duru/core/catalogue/place';
-import { formatWeekdayIndex } from '@duru/core/format/weekdays';
-import { formatClockTime, MINUTES_PER_DAY } from '@duru/core/time/clock-time';
+import { formatOpeningInterval, formatWeekdayIndex } from '@duru/core/format/opening-hours';
 import { useTranslation } from 'react-i18next';
 
 import Card from '../../components/Card';
@@ -16,10 +15,6 @@ interface OpeningHoursProps {
 export default function OpeningHours({ place: { hours, openMonths } }: OpeningHoursProps) {
   const { t } = useTranslation('guide');
   const locale = useLocale();
-  const formatInterval = ({ open, close }: OpeningInterval) =>
-    close - open >= MINUTES_PER_DAY
-      ? t('openAllDay')
-      : `${formatClockTime(open)} – ${formatClockTime(close)}`;
 
   return (
     <Card>
@@ -41,7 +36,9 @@ export default function OpeningHours({ place: { hours, openMonths } }: OpeningHo
               {formatWeekdayIndex(weekdayIndex, locale)}
             </Text>
             <Text color={intervals.length > 0 ? 'body' : 'warning'}>
-              {intervals.map(formatInterval).join('\n') || t('closed')}
+              {intervals
+                .map(interval => formatOpeningInterval(interval, locale.language))
+                .join('\n') || t('closed')}
             </Text>
           </Row>
         ))

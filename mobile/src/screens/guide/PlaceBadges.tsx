@@ -1,5 +1,5 @@
 import type { Place } from '@duru/core/catalogue/place';
-import { formatClosingDays } from '@duru/core/format/weekdays';
+import { formatClosingDays } from '@duru/core/format/opening-hours';
 import type { ScheduleItem } from '@duru/core/trip/schedule-item';
 import { useTranslation } from 'react-i18next';
 

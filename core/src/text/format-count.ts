@@ -1,0 +1,4 @@
+/** For an English `noun` with a regular plural. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
