@@ -54,7 +54,7 @@ test('Today counts down to the next trip, and can switch to another', async ({ p
   await expect(page.getByText('12 days to go')).toBeVisible();
   await page.getByRole('button', { name: 'Switch trip' }).click();
   await page.getByRole('radio', { name: /Some day/ }).click();
-  await expect(page.getByRole('button', { name: 'Set the dates' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Set a start date' })).toBeVisible();
 });
 
 test('a finished trip says so', async ({ page, user }) => {

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../theme/tokens';
-import Column from './Column';
+import Badge, { type BadgeProps } from './Badge';
 import Icon, { type IconName } from './Icon';
+import SplitRow from './SplitRow';
 import Text from './Text';
 import Touchable, { type TouchableProps } from './Touchable';
 
@@ -11,6 +12,7 @@ interface ActionRowProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   title: string;
   subtitle?: string;
+  badge?: BadgeProps;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   isDestructive?: boolean;
@@ -20,6 +22,7 @@ export default function ActionRow({
   icon,
   title,
   subtitle,
+  badge,
   trailing,
   isDestructive,
   ...props
@@ -28,12 +31,12 @@ export default function ActionRow({
   return (
     <Touchable style={styles.row} {...props}>
       <Icon name={icon} size={22} color={color} />
-      <Column gap="none" grows>
+      <SplitRow grows trailing={badge && <Badge {...badge} />}>
         <Text variant="heading" color={color}>
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-      </Column>
+      </SplitRow>
       {trailing ?? <Icon name="chevron-forward" size={18} color="secondary" />}
     </Touchable>
   );

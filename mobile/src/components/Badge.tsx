@@ -5,7 +5,7 @@ import Icon, { type IconName } from './Icon';
 import Row from './Row';
 import Text from './Text';
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;

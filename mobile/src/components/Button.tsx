@@ -7,7 +7,7 @@ import Touchable, { type TouchableProps } from './Touchable';
 
 const VARIANTS = {
   primary: { background: colors.selected, foreground: 'onShell' },
-  secondary: { background: colors.hairline, foreground: 'heading' },
+  secondary: { background: colors.control, foreground: 'heading' },
   danger: { background: colors.dangerTint, foreground: 'danger' },
   plain: { background: 'transparent', foreground: 'accent' },
   onShell: { background: colors.surface, foreground: 'heading' },

@@ -19,16 +19,17 @@ export default function EmptyState({ icon, title, message, action }: EmptyStateP
       <View style={styles.iconDisc}>
         <Icon name={icon} size={28} />
       </View>
-      <Text variant="heading" isCentered>
+      <Text variant="subtitle" isCentered>
         {title}
       </Text>
       {message ? <Text isCentered>{message}</Text> : null}
-      {action && <Button isCompact {...action} />}
+      {action && <Button isCompact style={styles.action} {...action} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', padding: spacing.xxl },
+  container: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
+  action: { marginTop: spacing.sm, paddingHorizontal: spacing.section },
   iconDisc: { padding: spacing.lg, borderRadius: radii.pill, backgroundColor: colors.hairline },
 });

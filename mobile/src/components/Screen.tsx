@@ -69,7 +69,7 @@ export default function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surface },
-  header: { minHeight: 64, paddingHorizontal: spacing.xs },
+  header: { minHeight: 64, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   indentedHeader: { paddingLeft: spacing.lg },
   content: {
     flexGrow: 1,

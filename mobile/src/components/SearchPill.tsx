@@ -2,7 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { colors, fonts, radii, shadows, sizes, spacing } from '../theme/tokens';
+import {
+  colors,
+  COMPACT_MAX_FONT_SCALE,
+  fonts,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../theme/tokens';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -26,6 +34,7 @@ export default function SearchPill({ label, trailing, ...props }: SearchPillProp
         placeholderTextColor={colors.secondary}
         // Android would wrap a long placeholder.
         numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}

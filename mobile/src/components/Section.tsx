@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../theme/tokens';
@@ -11,9 +12,15 @@ interface SectionProps {
 }
 
 export default function Section({ title, children }: SectionProps) {
+  // Hangul has no capitals to set a heading apart, so it is a size larger instead.
+  const isKorean = useTranslation().i18n.language === 'ko';
   return (
     <Column gap="sm" style={styles.section}>
-      <Text variant="label" role="heading" style={styles.title}>
+      <Text
+        variant={isKorean ? 'strong' : 'label'}
+        color="secondary"
+        role="heading"
+        style={!isKorean && styles.capitals}>
         {title}
       </Text>
       {children}
@@ -23,5 +30,5 @@ export default function Section({ title, children }: SectionProps) {
 
 const styles = StyleSheet.create({
   section: { marginTop: spacing.md },
-  title: { letterSpacing: 1, textTransform: 'uppercase' },
+  capitals: { letterSpacing: 1, textTransform: 'uppercase' },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../theme/tokens';
+import { colors, COMPACT_MAX_FONT_SCALE, radii, spacing } from '../theme/tokens';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -32,6 +32,7 @@ export default function SegmentedControl<Value extends string>({
               variant="strong"
               color={isSelected ? 'onShell' : 'body'}
               numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               adjustsFontSizeToFit>
               {getLabel(value)}
             </Text>

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  header: { padding: spacing.sm, paddingLeft: spacing.lg },
+  header: { padding: spacing.sm, paddingTop: spacing.md, paddingLeft: spacing.lg },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
 });

@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, typography, type ColorName } from '../theme/tokens';
+import { colors, maxFontScales, typography, type ColorName } from '../theme/tokens';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -21,7 +21,7 @@ export default function Text({
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
         styles.text,
         styles[variant],

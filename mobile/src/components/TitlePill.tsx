@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, shadows, sizes, spacing } from '../theme/tokens';
+import { colors, COMPACT_MAX_FONT_SCALE, radii, shadows, sizes, spacing } from '../theme/tokens';
 import Icon, { type IconName } from './Icon';
 import Row from './Row';
 import Text from './Text';
@@ -15,13 +15,21 @@ interface TitlePillProps {
 export default function TitlePill({ title, subtitle, subtitleIcon }: TitlePillProps) {
   return (
     <View style={styles.pill}>
-      <Text variant="strong" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="strong"
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {title}
       </Text>
       {subtitle ? (
         <Row gap="xs">
           {subtitleIcon && <Icon name={subtitleIcon} size={14} color="secondary" />}
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.3} grows>
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            grows>
             {subtitle}
           </Text>
         </Row>
@@ -35,7 +43,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: sizes.searchPill,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,

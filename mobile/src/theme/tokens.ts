@@ -12,6 +12,8 @@ export const colors = {
   hairline: '#F3F4F6',
   border: '#E5E7EB',
   fieldBorder: '#D1D5DB',
+  // Translucent, so that a button stands out equally on a card and on a white page.
+  control: 'rgba(17, 24, 39, 0.06)',
   scrim: 'rgba(0, 0, 0, 0.55)',
 
   // Text and accents. Each has a contrast of 4.5 or more on light surfaces and on its own tint.
@@ -96,6 +98,23 @@ export const typography = {
   label: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16, color: colors.secondary },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 17, color: colors.secondary },
 } as const;
+
+/** Large type grows less than small type with the phone's text size, as the system's own does. */
+export const maxFontScales: Record<keyof typeof typography, number> = {
+  hero: 1.1,
+  display: 1.15,
+  title: 1.25,
+  subtitle: 1.6,
+  heading: 1.75,
+  lead: 1.75,
+  strong: 2,
+  body: 2,
+  label: 2,
+  caption: 2,
+};
+
+/** For text in a bar, a pill or a grid, which cannot wrap or scroll. */
+export const COMPACT_MAX_FONT_SCALE = 1.2;
 
 export const shadows = {
   floating: '0 2px 4px rgba(0, 0, 0, 0.15)',

@@ -2,7 +2,7 @@ import type { Camera } from '@duru/core/map/camera';
 import { computeScaleBar } from '@duru/core/map/scale-bar';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '../../theme/tokens';
+import { colors, COMPACT_MAX_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
 import Text from '../Text';
 
 interface ScaleBarProps {
@@ -15,7 +15,7 @@ export default function ScaleBar({ camera, bottomInset }: ScaleBarProps) {
   const { width, label } = computeScaleBar(camera);
   return (
     <View testID="map-scale" style={[styles.scale, { bottom: bottomInset + spacing.xs }]}>
-      <Text variant="caption" color="onShellMuted" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color="onShellMuted" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {label}
       </Text>
       <View style={[styles.bar, { width }]} />

@@ -7,7 +7,7 @@ export default defineMessages({
     intro:
       'Ask for a plan that fits opening hours and travel times, change it in your own words, or ask about costs, passes and directions. Nothing changes until you accept.',
     inputLabel: 'Message',
-    placeholder: 'Ask or change anything',
+    placeholder: 'Ask anything',
     send: 'Send',
     waiting: 'Working on it',
     proposal: 'Proposal',

@@ -32,7 +32,7 @@ export default defineMessages({
     useRoute: '이 루트로 시작하기',
     perPerson: '1인 {{amount}}',
     part: { flightsKrw: '항공권', lodgingKrw: '숙소', legsKrw: '도시 간 이동' },
-    priceNote: '이 여행자의 날짜에 맞춘 평균 가격이에요. 날짜와 인원에 따라 달라져요.',
+    priceNote: '이 여행자의 날짜에 맞춘 평소 가격이에요. 날짜와 인원에 따라 달라져요.',
     noMatch: '조건에 맞는 결과가 아직 없어요',
     clearFilters: '필터 지우기',
     noEstimates: '아직 견적이 없어요',

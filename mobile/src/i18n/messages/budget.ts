@@ -46,15 +46,19 @@ export default defineMessages({
     },
     method: {
       title: 'How this is worked out',
-      detail:
-        'Food runs from simple meals to restaurants, and is less for children under 12. Admissions are for scheduled places, with children from free to the adult price. City transit is 2 to 4 rides a day. Tourist tax depends on the class of lodging. These are typical prices, at the exchange rates of {{date}}. Shopping, day-trip fares and insurance are extra.',
+      food: 'From simple meals to restaurants, and less for children under 12.',
+      admissions: 'For scheduled places, with children from free to the adult price.',
+      transit: '2 to 4 rides a day.',
+      touristTax: 'It depends on the class of lodging.',
+      footnote:
+        'These are typical prices, at the exchange rates of {{date}}. Shopping, day-trip fares and insurance are extra.',
     },
   },
   ko: {
     title: '전체 예산',
     scope: '식비, 입장료, 시내 교통, 도시세까지',
     summary: '현지 경비 포함 {{range}}',
-    perPerson: '1인당 {{range}}',
+    perPerson: '1인 {{range}}',
     limit: {
       within: '예산 {{budget}} 안에 들어와요',
       mayExceed: '예산 {{budget}}을 넘을 수 있어요',
@@ -95,8 +99,11 @@ export default defineMessages({
     },
     method: {
       title: '이렇게 계산했어요',
-      detail:
-        '식비는 간단한 식사부터 식당 식사까지이고, 만 12세 미만은 적게 잡았어요. 입장료는 일정에 넣은 장소 기준이며 아이는 무료부터 성인 요금까지로 봤어요. 시내 교통은 하루 2~4회, 도시세는 숙소 등급에 따라 달라요. 모두 일반적인 가격이고 {{date}} 환율을 썼어요. 쇼핑, 근교 교통비, 보험은 별도예요.',
+      food: '간단한 식사부터 식당 식사까지예요. 만 12세 미만은 적게 잡았어요.',
+      admissions: '일정에 담은 장소 기준이에요. 아이는 무료부터 성인 요금까지로 봤어요.',
+      transit: '하루 2~4번 타는 것으로 봤어요.',
+      touristTax: '숙소 등급에 따라 달라요.',
+      footnote: '모두 평소 가격이고 {{date}} 환율을 썼어요. 쇼핑, 근교 교통비, 보험은 별도예요.',
     },
   },
 });

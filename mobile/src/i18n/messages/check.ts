@@ -25,7 +25,7 @@ export default defineMessages({
       ukEta: 'Entry rule',
     },
     fix: {
-      setDate: 'Set the date',
+      setDate: 'Set a start date',
       addLodging: 'Add lodging',
       addTicket: 'Add ticket',
       changeTime: 'Change the time',
@@ -85,7 +85,7 @@ export default defineMessages({
       ukEta: '입국 조건',
     },
     fix: {
-      setDate: '날짜 정하기',
+      setDate: '시작일 정하기',
       addLodging: '숙소 추가',
       addTicket: '교통편 추가',
       changeTime: '시간 바꾸기',

@@ -102,7 +102,7 @@ export default defineMessages({
     stops_other: '도시 {{count}}곳',
     travellers_other: '{{count}}명',
     dayNumber: '{{day}}일차',
-    discard: { title: '입력한 내용을 버릴까요?', confirm: '버리기', cancel: '계속 쓰기' },
+    discard: { title: '바꾼 내용을 버릴까요?', confirm: '버리기', cancel: '계속 수정하기' },
     tab: { Home: '홈', Studio: '스튜디오', Browse: '둘러보기', Today: '오늘', Me: '내 정보' },
     tripType: {
       honeymoon: '신혼여행',

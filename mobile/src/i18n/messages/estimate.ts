@@ -6,7 +6,7 @@ export default defineMessages({
   en: {
     form: {
       startDate: 'Start date',
-      startDateHint: 'The date of your first night in Europe',
+      startDateHint: 'Your first night in Europe',
       travellers: 'Travellers',
       submit: 'Get estimate',
       cancel: 'Back to the last estimate',
@@ -113,7 +113,7 @@ export default defineMessages({
   },
   ko: {
     form: {
-      startDate: '여행 시작일',
+      startDate: '시작일',
       startDateHint: '유럽에서 첫 밤을 보내는 날이에요',
       travellers: '인원',
       submit: '견적 받기',
@@ -133,10 +133,10 @@ export default defineMessages({
       current_other: '지금 고른 날짜는 인천 도착일까지 연차 {{count}}일이 필요해요.',
     },
     perPerson: '1인 {{amount}}',
-    partial: '일부 합계',
+    partial: '일부 항목 제외',
     part: { flightsKrw: '항공권', lodgingKrw: '숙소', legsKrw: '도시 간 이동' },
     typicalPrices:
-      '실시간 판매가가 아닌 {{year}}년 기준 예상 가격이에요. 1유로 = {{rate}}({{date}} 환율).',
+      '실시간 판매가가 아닌 {{year}}년 평소 가격이에요. 1유로 = {{rate}}({{date}} 환율).',
     changeDateOrParty: '날짜·인원 바꾸기',
     rooms_other: '객실 {{count}}개',
     dormBeds: '도미토리',
@@ -176,7 +176,7 @@ export default defineMessages({
     },
     leg: {
       airportTransfer: '공항 이동',
-      direct: '직통',
+      direct: '직행',
       changeAt: '{{cities}} 환승',
       priceUnit: '1인 요금',
       replacesNight: '열차에서 자는 만큼 {{city}} 숙박이 1박 줄어요.',
@@ -190,7 +190,7 @@ export default defineMessages({
       passSaves: '패스가 {{amount}} 더 저렴해요',
       ticketsSave: '구간권이 {{amount}} 더 저렴해요',
       scope:
-        '성인 1명 2등석, 스위스 도시 간 이동만 비교했어요. 패스에는 시내 교통과 여러 박물관 입장, 산악 열차 할인도 들어 있어요.',
+        '성인 1명 2등석, 스위스 도시 간 이동만 비교했어요. 패스에는 시내 교통과 여러 박물관 입장, 산악열차 할인도 들어 있어요.',
       notNeeded: '패스를 쓸 구간이 없어서 필요하지 않아요.',
     },
     ways: {
@@ -202,7 +202,7 @@ export default defineMessages({
       none: '날짜나 방향, 공항, 교통편을 바꿔도 크게 저렴해지지 않아요.',
       date: '{{date}} 시작',
       direction: '{{city}}부터 거꾸로 돌기',
-      airports: '{{arrival}} IN, {{departure}} OUT',
+      airports: '{{arrival}} 인, {{departure}} 아웃',
       saves: '{{amount}} 절약',
       costsMore: '{{amount}} 추가',
       longer: '이동 시간 {{duration}} 늘어요',

@@ -4,7 +4,7 @@ export default defineMessages({
   en: {
     headline: 'Where in\nEurope?',
     requestLabel: 'Describe your trip',
-    requestPlaceholder: 'Where, when, how long',
+    requestPlaceholder: 'Where and when?',
     submit: 'Find routes',
     conditions: 'What Duru understood',
     example: {
@@ -59,13 +59,13 @@ export default defineMessages({
     tripOptions: '{{title}} 메뉴',
     rename: '이름 바꾸기',
     tripName: '여행 이름',
-    invalidName: '여행 이름을 적어 주세요.',
+    invalidName: '여행 이름을 입력해 주세요.',
     duplicate: '복제',
     duplicateHint: '이 여행은 그대로 두고 다른 안을 짜 봐요',
     copyTitle: '{{title}} (사본)',
     duplicated: '여행을 복제했어요',
     open: '열기',
-    deleteHint: '동행에게서도 사라져요',
+    deleteHint: '동행의 목록에서도 사라져요',
     deleted: '여행을 삭제했어요',
   },
 });

@@ -50,7 +50,7 @@ export default defineMessages({
       credits: {
         places: 'Places and maps',
         transit: 'City transit',
-        travel: 'Trains, flights and exchange rates',
+        travel: 'Travel, prices and public holidays',
         design: 'Typeface and icons',
       },
       publisherTerms: "The publisher's own terms",
@@ -91,8 +91,8 @@ export default defineMessages({
       title: '두루 정보',
       hint: '가격 안내, 데이터 출처와 라이선스',
       prices: {
-        title: '가격은 평소 시세예요',
-        text: '요금과 숙박비는 그 시기의 일반적인 가격이고, 실시간 가격이나 잔여 좌석이 아니에요. 예약하기 전에 공식 사이트에서 확인해 주세요.',
+        title: '실시간 판매가가 아닌 평소 가격이에요',
+        text: '요금과 숙박비는 그 시기의 평소 가격이고, 실시간 가격이나 잔여 좌석이 아니에요. 예약하기 전에 공식 사이트에서 확인해 주세요.',
       },
       modelWritten: {
         title: 'AI 모델이 작성한 내용',
@@ -105,7 +105,7 @@ export default defineMessages({
       credits: {
         places: '장소와 지도',
         transit: '시내 교통',
-        travel: '기차, 항공, 환율',
+        travel: '교통편, 가격, 공휴일',
         design: '글꼴과 아이콘',
       },
       publisherTerms: '제공 기관의 이용 조건',

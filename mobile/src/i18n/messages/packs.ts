@@ -57,7 +57,7 @@ export default defineMessages({
       routes: 'AI 루트 추천 무제한',
       timing: '예약 시기 안내와 알림',
       passes: '유레일·스위스 패스 계산기',
-      tickets: '도시별 교통권 추천',
+      tickets: '시내 교통권 추천',
       guidebook: '내 여행 맞춤 PDF 가이드북',
       everything: '셀프 팩의 모든 기능',
       unlimitedEstimates: '견적 무제한',
@@ -73,6 +73,6 @@ export default defineMessages({
     restore: '구매 복원',
     restored: '팩을 복원했어요',
     nothingToRestore: '이 스토어 계정에는 이용 중인 팩이 없어요',
-    free: '루트 그리기, 일정, 도시 가이드, 길 찾기, 3D 미리보기, 공유는 언제나 무료예요.',
+    free: '루트 그리기, 일정, 도시 가이드, 길 안내, 3D 미리보기, 공유는 언제나 무료예요.',
   },
 });

@@ -51,7 +51,7 @@ export default defineMessages({
     returnFare: '{{fare}} return',
     empty: 'No travel between cities yet',
     emptyHint: 'Add another stop to the route to compare passes.',
-    editRoute: 'Edit the route',
+    editRoute: 'Edit route',
     offline: 'Needs connection to count your latest changes.',
     footnote:
       'Second class, with typical fares, {{year}} pass prices and exchange rates of {{date}}. Check prices before you buy.',
@@ -61,7 +61,7 @@ export default defineMessages({
   },
   ko: {
     title: '패스 계산기',
-    tab: { rail: '철도 패스', city: '도시 교통권' },
+    tab: { rail: '철도 패스', city: '시내 교통권' },
     locked: '철도 패스, 사는 게 이득일까요?',
     lockedHint:
       '팩이 있으면 유레일·스위스 패스 전 종류를 좌석 예약비까지 넣어 구간권과 비교해 드려요.',
@@ -105,7 +105,7 @@ export default defineMessages({
     editRoute: '루트 수정',
     offline: '바뀐 내용을 반영하려면 인터넷 연결이 필요해요.',
     footnote:
-      '2등석의 일반적인 요금, {{year}}년 패스 가격, {{date}} 환율 기준이에요. 구매 전에 가격을 확인해 주세요.',
+      '2등석 평소 요금, {{year}}년 패스 가격, {{date}} 환율 기준이에요. 구매 전에 가격을 확인해 주세요.',
     assumedDates: '아직 날짜가 없어 미리 예매하는 요금으로 계산했어요.',
     seeDetails: '자세히',
     sameTime: '같은 경로, 예약비 포함',

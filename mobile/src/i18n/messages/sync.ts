@@ -28,7 +28,7 @@ export default defineMessages({
     waiting_other: '{{count}}건 동기화 대기 중',
     rejected_other: '‘{{title}}’의 변경 {{count}}건을 저장하지 못했어요.',
     removed: '더 이상 ‘{{title}}’의 멤버가 아니에요.',
-    deleted: '만든 사람이 ‘{{title}}’ 일정을 삭제했어요.',
+    deleted: '만든 사람이 여행을 삭제했어요: ‘{{title}}’',
     unsent_other: '내가 바꾼 내용 {{count}}건은 저장되지 않았어요.',
     storageError:
       '최근 변경을 휴대폰에 저장하지 못했어요. 저장 공간을 비우고, 동기화가 끝날 때까지 앱을 켜 두세요.',

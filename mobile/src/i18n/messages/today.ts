@@ -10,7 +10,7 @@ export default defineMessages({
     undated: {
       title: 'When do you leave?',
       message: 'Give this trip a start date to see the countdown and each day here.',
-      action: 'Set the dates',
+      action: 'Set a start date',
     },
     past: {
       title: 'Welcome home',
@@ -58,7 +58,7 @@ export default defineMessages({
     undated: {
       title: '언제 떠나세요?',
       message: '날짜를 정하면 디데이와 하루하루의 일정을 여기서 보여 드려요.',
-      action: '날짜 정하기',
+      action: '시작일 정하기',
     },
     past: {
       title: '잘 다녀오셨나요?',

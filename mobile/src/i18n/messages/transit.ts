@@ -128,9 +128,9 @@ export default defineMessages({
       breakEven_other:
         '{{ticket}}: {{count}}번 이상 타면 이득이에요. 이 일정에서는 {{planned}}번 타요.',
       noFares: '{{cities}}의 교통 요금 정보는 없어요.',
-      needsDates: '출발일을 정하면 월~일 주간권도 함께 비교해요.',
+      needsDates: '시작일을 정하면 월~일 주간권도 함께 비교해요.',
       footnote:
-        '공항 요금을 뺀 일반적인 성인 요금이에요. 절약액은 {{party}} 합계, {{date}} 환율 기준이에요.',
+        '공항 요금을 뺀 평소 성인 요금이에요. 절약액은 {{party}} 합계, {{date}} 환율 기준이에요.',
     },
   },
 });

@@ -37,7 +37,7 @@ export default defineMessages({
     calendar: {
       title: '캘린더',
       summary: '예약과 일정을 시차에 맞춰 캘린더 앱에 넣어요.',
-      empty: '예약을 추가하거나, 출발일을 정하고 일정을 짜면 내보낼 수 있어요.',
+      empty: '예약을 추가하거나, 시작일을 정하고 일정을 짜면 내보낼 수 있어요.',
     },
     kml: {
       title: '날짜별 장소',

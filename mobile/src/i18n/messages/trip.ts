@@ -23,7 +23,7 @@ export default defineMessages({
     tool: {
       Assistant: { title: '어시스턴트', summary: '대화로 일정을 짜고 고쳐요' },
       TripCheck: { title: '여행 점검', summary: '빠진 예약과 겹친 일정을 찾아요' },
-      Passes: { title: '패스 계산', summary: '철도 패스와 교통권이 이득인지 따져요' },
+      Passes: { title: '패스 계산기', summary: '철도 패스와 교통권이 이득인지 따져요' },
       Guidebook: { title: '가이드북', summary: '내 여행을 PDF 한 권으로' },
       Expenses: { title: '공동 경비', summary: '쓴 돈을 적고 정산해요' },
       Checklist: { title: '체크리스트', summary: '할 일과 챙길 짐' },

@@ -12,7 +12,7 @@ import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { useLocale } from '../../i18n/use-locale';
 import { useAppNavigation } from '../../navigation/routes';
-import { colors, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { useBrowseItem } from './use-browse-item';
 
 const THUMBNAIL_HEIGHT = 150;
@@ -51,13 +51,7 @@ function BrowseCard({ item }: BrowseCardProps) {
           </Row>
         )}
       </Touchable>
-      <Button
-        isCompact
-        variant="onShell"
-        style={styles.button}
-        label={t('useRoute')}
-        onPress={copyRoute}
-      />
+      <Button isCompact variant="secondary" label={t('useRoute')} onPress={copyRoute} />
     </Card>
   );
 }
@@ -66,6 +60,5 @@ export default memo(BrowseCard);
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md },
-  button: { borderWidth: 1, borderColor: colors.fieldBorder },
   summary: { gap: spacing.md },
 });

@@ -18,6 +18,8 @@ import PartySection from './PartySection';
 import PurchaseRow from './PurchaseRow';
 import { useBudget } from './use-budget';
 
+const DAILY_COST_KINDS = ['food', 'admissions', 'transit', 'touristTax'] as const;
+
 export default function BudgetView({ trip, estimate }: EstimateSectionProps) {
   const { t } = useTranslation('budget');
   const locale = useLocale();
@@ -59,8 +61,14 @@ export default function BudgetView({ trip, estimate }: EstimateSectionProps) {
       }
       ListFooterComponent={
         <Section title={t('method.title')}>
+          {DAILY_COST_KINDS.map(kind => (
+            <Column key={kind} gap="none">
+              <Text variant="strong">{t(`kind.${kind}`)}</Text>
+              <Text>{t(`method.${kind}`)}</Text>
+            </Column>
+          ))}
           <Text variant="caption">
-            {t('method.detail', { date: locale.formatDateWithYear(estimate.ratesDate) })}
+            {t('method.footnote', { date: locale.formatDateWithYear(estimate.ratesDate) })}
           </Text>
         </Section>
       }

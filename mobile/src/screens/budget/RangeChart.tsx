@@ -2,7 +2,7 @@ import type { KrwRange } from '@duru/core/budget/krw-range';
 
 import Column from '../../components/Column';
 import ProgressBar from '../../components/ProgressBar';
-import Row from '../../components/Row';
+import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import { formatRange } from './format-range';
@@ -24,12 +24,9 @@ export default function RangeChart({ bars }: RangeChartProps) {
     <Column gap="lg">
       {bars.map(({ label, range, note }) => (
         <Column key={label} gap="xs" accessible>
-          <Row>
-            <Text color="heading" grows>
-              {label}
-            </Text>
-            <Text variant="strong">{formatRange(range, locale)}</Text>
-          </Row>
+          <SplitRow trailing={<Text variant="strong">{formatRange(range, locale)}</Text>}>
+            <Text color="heading">{label}</Text>
+          </SplitRow>
           <ProgressBar
             color="accent"
             fraction={range.lowKrw / maxKrw}

@@ -9,7 +9,7 @@ import Column from '../../components/Column';
 import type { IconName } from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
-import { colors, type Tone } from '../../theme/tokens';
+import type { Tone } from '../../theme/tokens';
 import type { FindingDescription } from './use-describe-finding';
 
 const BADGES: Record<Finding['kind'], { icon: IconName; tone: Tone }> = {
@@ -43,13 +43,7 @@ export default function FindingCard({ kind, title, detail, fix }: FindingCardPro
           <Text variant="heading">{title}</Text>
           <Text>{detail}</Text>
         </Column>
-        <Button
-          variant="secondary"
-          isCompact
-          style={styles.fix}
-          aria-label={`${fix.label}: ${title}`}
-          {...fix}
-        />
+        <Button variant="secondary" isCompact aria-label={`${fix.label}: ${title}`} {...fix} />
       </Row>
     </Card>
   );
@@ -57,6 +51,5 @@ export default function FindingCard({ kind, title, detail, fix }: FindingCardPro
 
 const styles = StyleSheet.create({
   body: { justifyContent: 'space-between' },
-  fix: { backgroundColor: colors.border },
   text: { flexShrink: 1 },
 });

@@ -2,8 +2,6 @@ import type { Trip } from '@duru/core/trip/trip';
 import { useTranslation } from 'react-i18next';
 
 import ActionRow from '../../components/ActionRow';
-import Badge from '../../components/Badge';
-import Row from '../../components/Row';
 import { useAppNavigation } from '../../navigation/routes';
 import { useTripCheck } from './use-trip-check';
 
@@ -19,14 +17,10 @@ export default function TripCheckRow({ trip }: TripCheckRowProps) {
     <ActionRow
       icon="shield-checkmark-outline"
       title={t('trip:tool.TripCheck.title')}
-      trailing={
-        <Row>
-          {count > 0 ? (
-            <Badge tone="warning" label={t('findingCount', { count })} />
-          ) : (
-            <Badge tone="success" label={t('allClear.title')} />
-          )}
-        </Row>
+      badge={
+        count > 0
+          ? { tone: 'warning', label: t('findingCount', { count }) }
+          : { tone: 'success', label: t('allClear.title') }
       }
       onPress={() => navigation.navigate('TripCheck', { tripId: trip.id })}
     />

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ActionRow from '../../components/ActionRow';
-import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Column from '../../components/Column';
 import { useLocale } from '../../i18n/use-locale';
@@ -42,7 +41,7 @@ export default function DayChoices({
             icon="calendar-outline"
             title={getTitle(tripDay)}
             subtitle={describeDay(tripDay, locale)}
-            trailing={badge && <Badge {...badge} />}
+            badge={badge}
             onPress={() => onSelect(tripDay)}
           />
         );

@@ -7,11 +7,11 @@ import { View, type ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
 import Button from '../../components/Button';
-import Column from '../../components/Column';
 import DrawerScrollView from '../../components/drawer/DrawerScrollView';
 import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
+import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import { useAppNavigation } from '../../navigation/routes';
@@ -58,29 +58,33 @@ export default function DaySchedule({ tripId, tripDay, rows, ...timelineProps }:
   return (
     <DrawerScrollView ref={scrollRef}>
       <View>
-        <Row>
-          <Column gap="none" grows>
-            <Text variant="subtitle" role="heading">
-              {describeDayCities(tripDay, locale)}
-            </Text>
-            {date && <Text>{locale.formatDateWithWeekday(date)}</Text>}
-          </Column>
-          {rows.some(row => row.pinNumber) && (
-            <Button
-              variant="secondary"
-              isCompact
-              icon="play"
-              label={t('preview')}
-              onPress={() => navigation.navigate('DayPreview', { tripId, day })}
-            />
-          )}
-          <IconButton
-            variant="filled"
-            icon="add"
-            label={t('addPlace')}
-            onPress={() => navigation.navigate('CityGuide', { cityId: stop.cityId, tripId, day })}
-          />
-        </Row>
+        <SplitRow
+          trailing={
+            <Row>
+              {rows.some(row => row.pinNumber) && (
+                <Button
+                  variant="secondary"
+                  isCompact
+                  icon="play"
+                  label={t('preview')}
+                  onPress={() => navigation.navigate('DayPreview', { tripId, day })}
+                />
+              )}
+              <IconButton
+                variant="filled"
+                icon="add"
+                label={t('addPlace')}
+                onPress={() =>
+                  navigation.navigate('CityGuide', { cityId: stop.cityId, tripId, day })
+                }
+              />
+            </Row>
+          }>
+          <Text variant="subtitle" role="heading">
+            {describeDayCities(tripDay, locale)}
+          </Text>
+          {date && <Text>{locale.formatDateWithWeekday(date)}</Text>}
+        </SplitRow>
         {isSortable ? (
           <SortableTimeline
             rows={rows}

@@ -6,7 +6,7 @@ import Icon, { type IconName } from '../../components/Icon';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { colors, radii, spacing } from '../../theme/tokens';
+import { colors, COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../theme/tokens';
 
 const DISC_SIZE = 28;
 /** The distance from a card's left edge to the centre of its disc. */
@@ -36,7 +36,7 @@ export default function EntryCard({
       <Body style={styles.body} onPress={onPress}>
         <View style={[styles.disc, Boolean(pinNumber) && styles.numberedDisc]}>
           {pinNumber ? (
-            <Text variant="label" color="onShell" maxFontSizeMultiplier={1.3}>
+            <Text variant="label" color="onShell" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
               {pinNumber}
             </Text>
           ) : (

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Column from '../../components/Column';
-import Row from '../../components/Row';
+import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 
@@ -51,24 +50,24 @@ export default function CheaperWayCard({ way, estimate, disabled, onApply }: Che
   const title = getTitle();
   return (
     <Card>
-      <Row>
-        <Column gap="none" grows>
-          <Text variant="heading">{title}</Text>
-          <Text variant="strong" color={savingKrw < 0 ? 'warning' : 'success'}>
-            {t(savingKrw < 0 ? 'ways.costsMore' : 'ways.saves', {
-              amount: formatKrw(Math.abs(savingKrw)),
-            })}
-          </Text>
-          <Text variant="caption">{getTimeCost()}</Text>
-        </Column>
-        <Button
-          isCompact
-          label={t('ways.apply')}
-          aria-label={`${t('ways.apply')}: ${title}`}
-          disabled={disabled}
-          onPress={onApply}
-        />
-      </Row>
+      <SplitRow
+        trailing={
+          <Button
+            isCompact
+            label={t('ways.apply')}
+            aria-label={`${t('ways.apply')}: ${title}`}
+            disabled={disabled}
+            onPress={onApply}
+          />
+        }>
+        <Text variant="heading">{title}</Text>
+        <Text variant="strong" color={savingKrw < 0 ? 'warning' : 'success'}>
+          {t(savingKrw < 0 ? 'ways.costsMore' : 'ways.saves', {
+            amount: formatKrw(Math.abs(savingKrw)),
+          })}
+        </Text>
+        <Text variant="caption">{getTimeCost()}</Text>
+      </SplitRow>
     </Card>
   );
 }

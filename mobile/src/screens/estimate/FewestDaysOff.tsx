@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
-import Column from '../../components/Column';
-import Row from '../../components/Row';
 import Section from '../../components/Section';
+import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 
@@ -37,21 +36,21 @@ export default function FewestDaysOff({ startDate, nights, today, onSelect }: Fe
           key={departure.startDate}
           isSelected={departure.startDate === startDate}
           onPress={() => onSelect(departure.startDate)}>
-          <Row>
-            <Column gap="none" grows>
-              <Text variant="strong">
-                {formatDateWithWeekday(departure.startDate)} –{' '}
-                {formatDateWithWeekday(departure.homeDate)}
-              </Text>
-              <Text variant="caption">
-                {departure.holidays.map(getName).join(' · ') || t('daysOff.weekendsOnly')}
-              </Text>
-            </Column>
-            <Badge
-              tone={departure.leaveDays < currentLeaveDays ? 'success' : 'neutral'}
-              label={t('daysOff.leaveDays', { count: departure.leaveDays })}
-            />
-          </Row>
+          <SplitRow
+            trailing={
+              <Badge
+                tone={departure.leaveDays < currentLeaveDays ? 'success' : 'neutral'}
+                label={t('daysOff.leaveDays', { count: departure.leaveDays })}
+              />
+            }>
+            <Text variant="strong">
+              {formatDateWithWeekday(departure.startDate)} –{' '}
+              {formatDateWithWeekday(departure.homeDate)}
+            </Text>
+            <Text variant="caption">
+              {departure.holidays.map(getName).join(' · ') || t('daysOff.weekendsOnly')}
+            </Text>
+          </SplitRow>
         </Card>
       ))}
       <Text variant="caption">{t('daysOff.current', { count: currentLeaveDays })}</Text>

@@ -9,6 +9,7 @@ import Column from '../../components/Column';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
+import { spacing } from '../../theme/tokens';
 import AddToBookings from './AddToBookings';
 import CardActions from './CardActions';
 import { useChooseOptions } from './estimate-queries';
@@ -66,9 +67,11 @@ export default function LegCard({ trip, estimate, leg }: LegCardProps) {
         </Text>
       )}
       <CardActions>
-        {[...urlsByOperator].map(
-          ([name, url]) => url && <SiteLink key={name} name={name} url={url} />,
-        )}
+        <Row wraps style={styles.links}>
+          {[...urlsByOperator].map(
+            ([name, url]) => url && <SiteLink key={name} name={name} url={url} />,
+          )}
+        </Row>
         <AddToBookings trip={trip} estimate={estimate} createBookings={createBookings} />
       </CardActions>
     </Card>
@@ -76,5 +79,6 @@ export default function LegCard({ trip, estimate, leg }: LegCardProps) {
 }
 
 const styles = StyleSheet.create({
+  links: { flexShrink: 1, columnGap: spacing.lg, rowGap: spacing.none },
   options: { alignItems: 'stretch' },
 });

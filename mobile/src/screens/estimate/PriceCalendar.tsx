@@ -8,7 +8,7 @@ import Section from '../../components/Section';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { useLocale } from '../../i18n/use-locale';
-import { colors, radii, spacing } from '../../theme/tokens';
+import { colors, COMPACT_MAX_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
 
 const DAYS_PER_WEEK = 7;
 /** Korean counts money in ten thousands, and English in thousands. */
@@ -59,6 +59,7 @@ export default function PriceCalendar({ days, selectedDate, onSelect }: PriceCal
           variant="caption"
           color={isSelected ? 'onShell' : differenceColor}
           numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           adjustsFontSizeToFit>
           {unitCount === 0 ? '0' : t('calendar.difference', { sign, unitCount })}
         </Text>
@@ -73,7 +74,12 @@ export default function PriceCalendar({ days, selectedDate, onSelect }: PriceCal
       </Text>
       <View style={styles.grid}>
         {firstWeek.map(date => (
-          <Text key={date} variant="label" isCentered style={styles.cell}>
+          <Text
+            key={date}
+            variant="label"
+            isCentered
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.cell}>
             {formatWeekday(date)}
           </Text>
         ))}
@@ -87,8 +93,15 @@ export default function PriceCalendar({ days, selectedDate, onSelect }: PriceCal
 }
 
 const styles = StyleSheet.create({
-  // The grid extends into the sheet's padding, so that a cell is 44 points wide on a small phone.
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs, marginHorizontal: -14 },
+  // On a small phone the grid extends into the sheet's padding, so that a cell is a full-size target.
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.xs,
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: DAYS_PER_WEEK * (sizes.touchTarget + 1),
+  },
   cell: { width: '14.28%' },
   day: {
     alignItems: 'center',

@@ -12,7 +12,7 @@ import { StyleSheet } from 'react-native';
 
 import Button from '../../components/Button';
 import Column from '../../components/Column';
-import Row from '../../components/Row';
+import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import { getCity } from '../../lib/cities';
@@ -80,24 +80,24 @@ export default function StayLodgings({
 
   return (
     <Column gap="sm">
-      <Row>
-        <Column gap="none" grows>
-          <Text variant="subtitle">{getName(city)}</Text>
-          <Text variant="caption">
-            {formatDateRange(stay.checkInDate, stay.checkOutDate)} ·{' '}
-            {t('common:nights', { count: nights })}
-          </Text>
-        </Column>
-        <Button
-          variant="secondary"
-          isCompact
-          icon="map-outline"
-          label={t(
-            isOnMap && estimate.stops.length > 1 ? 'lodging.showRoute' : 'lodging.showOnMap',
-          )}
-          onPress={onToggleMap}
-        />
-      </Row>
+      <SplitRow
+        trailing={
+          <Button
+            variant="secondary"
+            isCompact
+            icon="map-outline"
+            label={t(
+              isOnMap && estimate.stops.length > 1 ? 'lodging.showRoute' : 'lodging.showOnMap',
+            )}
+            onPress={onToggleMap}
+          />
+        }>
+        <Text variant="subtitle">{getName(city)}</Text>
+        <Text variant="caption">
+          {formatDateRange(stay.checkInDate, stay.checkOutDate)} ·{' '}
+          {t('common:nights', { count: nights })}
+        </Text>
+      </SplitRow>
       {listLodgingOptions(estimate, stop.id).map(renderLodging)}
     </Column>
   );

@@ -22,8 +22,7 @@ export default function TotalHeader({ trip, estimate }: EstimateSectionProps) {
         testID="estimate-total"
         variant="display"
         color={isOutOfDate ? 'secondary' : 'heading'}
-        aria-live="polite"
-        maxFontSizeMultiplier={1.3}>
+        aria-live="polite">
         {formatKrw(totalKrw)}
       </Text>
       <Row wraps>

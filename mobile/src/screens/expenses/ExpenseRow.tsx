@@ -1,11 +1,11 @@
 import { getExpenseKrw, type Expense } from '@duru/core/trip/expense';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import Card from '../../components/Card';
 import Column from '../../components/Column';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
+import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import { CATEGORY_ICONS } from './category-icons';
@@ -33,12 +33,9 @@ export default function ExpenseRow({
       <Row gap="md">
         <Icon name={CATEGORY_ICONS[category]} size={22} />
         <Column gap="none" grows>
-          <Row style={styles.heading}>
-            <Text variant="heading" grows>
-              {title || t(`category.${category}`)}
-            </Text>
-            <Text variant="heading">{formatKrw(getExpenseKrw(expense))}</Text>
-          </Row>
+          <SplitRow trailing={<Text variant="heading">{formatKrw(getExpenseKrw(expense))}</Text>}>
+            <Text variant="heading">{title || t(`category.${category}`)}</Text>
+          </SplitRow>
           {showsPayer && (
             <Text variant="caption">
               {category === 'repayment'
@@ -59,7 +56,3 @@ export default function ExpenseRow({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { alignItems: 'flex-start' },
-});

@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Column from '../../components/Column';
 import Notice from '../../components/Notice';
-import Row from '../../components/Row';
 import Section from '../../components/Section';
+import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import { getDeviceDate } from '../../lib/device-date';
@@ -43,18 +42,18 @@ export default function Settlement({ trip }: SettlementProps) {
       );
     return (
       <Card key={transfer.fromId + transfer.toId} testID="transfer">
-        <Row>
-          <Column gap="none" grows>
-            <Text>{parties}</Text>
-            <Text variant="subtitle">{formatKrw(transfer.amountKrw)}</Text>
-          </Column>
-          <Button
-            isCompact
-            label={t('settle.record')}
-            aria-label={`${t('settle.record')}: ${parties}`}
-            onPress={recordTransfer}
-          />
-        </Row>
+        <SplitRow
+          trailing={
+            <Button
+              isCompact
+              label={t('settle.record')}
+              aria-label={`${t('settle.record')}: ${parties}`}
+              onPress={recordTransfer}
+            />
+          }>
+          <Text>{parties}</Text>
+          <Text variant="subtitle">{formatKrw(transfer.amountKrw)}</Text>
+        </SplitRow>
       </Card>
     );
   }
@@ -69,14 +68,15 @@ export default function Settlement({ trip }: SettlementProps) {
       </Section>
       <Section title={t('settle.balances')}>
         {balances.map(({ participantId, balanceKrw }) => (
-          <Row key={participantId}>
-            <Text variant="lead" grows>
-              {getParticipantName(participantId)}
-            </Text>
-            <Text variant="strong" color={balanceKrw > 0 ? 'success' : 'heading'}>
-              {describeBalance(balanceKrw)}
-            </Text>
-          </Row>
+          <SplitRow
+            key={participantId}
+            trailing={
+              <Text variant="strong" color={balanceKrw > 0 ? 'success' : 'heading'}>
+                {describeBalance(balanceKrw)}
+              </Text>
+            }>
+            <Text variant="lead">{getParticipantName(participantId)}</Text>
+          </SplitRow>
         ))}
       </Section>
     </>

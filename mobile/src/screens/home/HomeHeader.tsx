@@ -24,7 +24,7 @@ export default function HomeHeader() {
         <Text variant="subtitle" color="onShellMuted">
           {t('start:name')}
         </Text>
-        <Text variant="hero" color="onShell" role="heading" maxFontSizeMultiplier={1.3}>
+        <Text variant="hero" color="onShell" role="heading">
           {t('headline')}
         </Text>
         <RequestComposer />

@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Column from '../../components/Column';
-import Row from '../../components/Row';
+import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import { showErrorToast } from '../../lib/error-message';
@@ -36,24 +35,24 @@ export default function DeletedTripCard({ trip, onRestored }: DeletedTripCardPro
 
   return (
     <Card>
-      <Row>
-        <Column gap="none" grows>
-          <Text variant="heading">{trip.title}</Text>
-          <Text numberOfLines={2}>
-            {trip.stops.map(stop => getCityName(stop.cityId)).join(' · ')}
-          </Text>
-          <Text variant="caption">
-            {t('deletedTrips.purgeDate', { date: formatDate(purgeDate) })}
-          </Text>
-        </Column>
-        <Button
-          isCompact
-          label={t('deletedTrips.restore')}
-          aria-label={t('deletedTrips.restoreTrip', { title: trip.title })}
-          isLoading={restoration.isPending}
-          onPress={() => restoration.mutate()}
-        />
-      </Row>
+      <SplitRow
+        trailing={
+          <Button
+            isCompact
+            label={t('deletedTrips.restore')}
+            aria-label={t('deletedTrips.restoreTrip', { title: trip.title })}
+            isLoading={restoration.isPending}
+            onPress={() => restoration.mutate()}
+          />
+        }>
+        <Text variant="heading">{trip.title}</Text>
+        <Text numberOfLines={2}>
+          {trip.stops.map(stop => getCityName(stop.cityId)).join(' · ')}
+        </Text>
+        <Text variant="caption">
+          {t('deletedTrips.purgeDate', { date: formatDate(purgeDate) })}
+        </Text>
+      </SplitRow>
     </Card>
   );
 }

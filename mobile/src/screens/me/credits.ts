@@ -1,5 +1,6 @@
 const ODBL = 'ODbL 1.0';
 const CC_BY = 'CC BY 4.0';
+const CC_BY_SA = 'CC BY-SA 4.0';
 const CC0 = 'CC0 1.0';
 
 export interface Credit {
@@ -19,7 +20,7 @@ export const CREDITS: Record<(typeof CREDIT_GROUPS)[number], Credit[]> = {
       url: 'https://www.openstreetmap.org/copyright',
     },
     { name: 'Wikidata', licence: CC0, url: 'https://www.wikidata.org' },
-    { name: 'Wikipedia', licence: 'CC BY-SA 4.0', url: 'https://www.wikipedia.org' },
+    { name: 'Wikipedia', licence: CC_BY_SA, url: 'https://www.wikipedia.org' },
     { name: 'Wikivoyage', licence: 'CC BY-SA 3.0, 4.0', url: 'https://www.wikivoyage.org' },
     { name: 'GeoNames', licence: CC_BY, url: 'https://www.geonames.org' },
     { name: 'Natural Earth', licence: 'Public domain', url: 'https://www.naturalearthdata.com' },
@@ -35,6 +36,7 @@ export const CREDITS: Record<(typeof CREDIT_GROUPS)[number], Credit[]> = {
       licence: `${CC_BY}, ${ODBL}`,
       url: 'https://github.com/derhuerst/db-hafas-stations',
     },
+    { name: 'Trainline', licence: ODBL, url: 'https://github.com/trainline-eu/stations' },
     { name: 'Citylines.co', licence: ODBL, url: 'https://www.citylines.co' },
     {
       name: 'UK Department for Transport',
@@ -53,7 +55,6 @@ export const CREDITS: Record<(typeof CREDIT_GROUPS)[number], Credit[]> = {
     { name: 'Metro do Porto', licence: CC0, url: 'https://www.metrodoporto.pt' },
   ],
   travel: [
-    { name: 'Trainline', licence: ODBL, url: 'https://github.com/trainline-eu/stations' },
     { name: 'SNCF Voyageurs', licence: ODBL, url: 'https://ressources.data.sncf.com' },
     { name: 'gtfs.de, DELFI e.V.', licence: CC_BY, url: 'https://gtfs.de' },
     { name: 'Flix', licence: ODBL, url: 'https://www.flixbus.com' },
@@ -69,6 +70,13 @@ export const CREDITS: Record<(typeof CREDIT_GROUPS)[number], Credit[]> = {
       url: 'https://github.com/vradarserver/standing-data',
     },
     { name: 'European Central Bank', licence: null, url: 'https://www.ecb.europa.eu' },
+    { name: 'Interrail', licence: null, url: 'https://www.interrail.com' },
+    { name: 'swiss-pass.ch', licence: null, url: 'https://www.swiss-pass.ch' },
+    {
+      name: 'date-holidays',
+      licence: CC_BY_SA,
+      url: 'https://github.com/commenthol/date-holidays',
+    },
   ],
   design: [
     {

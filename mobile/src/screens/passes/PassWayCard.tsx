@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Column from '../../components/Column';
-import Row from '../../components/Row';
+import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import PassNames from './PassNames';
@@ -20,16 +19,13 @@ export default function PassWayCard({ plan, onOpen }: PassWayCardProps) {
   const { formatKrw } = useLocale();
   return (
     <Card testID="pass-way">
-      <Row>
-        <Column gap="none" grows>
-          <PassNames passes={plan.passes} />
-          <Text variant="strong" color="success">
-            {t('estimate:ways.saves', { amount: formatKrw(plan.netSavingKrw) })}
-          </Text>
-          <Text variant="caption">{t('sameTime')}</Text>
-        </Column>
-        <Button isCompact label={t('seeDetails')} onPress={onOpen} />
-      </Row>
+      <SplitRow trailing={<Button isCompact label={t('seeDetails')} onPress={onOpen} />}>
+        <PassNames passes={plan.passes} />
+        <Text variant="strong" color="success">
+          {t('estimate:ways.saves', { amount: formatKrw(plan.netSavingKrw) })}
+        </Text>
+        <Text variant="caption">{t('sameTime')}</Text>
+      </SplitRow>
     </Card>
   );
 }

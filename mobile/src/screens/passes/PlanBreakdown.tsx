@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Column from '../../components/Column';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
+import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import { colors } from '../../theme/tokens';
@@ -28,7 +29,7 @@ export default function PlanBreakdown({ advice, plan }: PlanBreakdownProps) {
       {plan?.passes.map(pass => (
         <Row key={pass.id} gap="md">
           <Icon name="card" />
-          <Column gap="none" grows>
+          <SplitRow grows trailing={<Text variant="strong">{formatKrw(pass.priceKrw)}</Text>}>
             <Text variant="strong">{t(`family.${pass.family}`)}</Text>
             <Text variant="caption">{formatValidity(pass)}</Text>
             <Text variant="caption">
@@ -36,8 +37,7 @@ export default function PlanBreakdown({ advice, plan }: PlanBreakdownProps) {
                 dates: pass.usedDates.map(date => formatTravelDate(date, advice)).join(', '),
               })}
             </Text>
-          </Column>
-          <Text variant="strong">{formatKrw(pass.priceKrw)}</Text>
+          </SplitRow>
         </Row>
       ))}
       {advice.rides.map(ride => (

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import Column from '../../components/Column';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
+import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import { BOOKING_ICONS } from '../bookings/booking-icons';
@@ -27,7 +28,20 @@ export default function RideRow({ ride, dateLabel, passUse }: RideRowProps) {
   return (
     <Row gap="md" testID="pass-ride">
       <Icon name={isMountain ? 'snow' : BOOKING_ICONS[route.mode]} />
-      <Column gap="none" grows>
+      <SplitRow
+        grows
+        trailing={
+          <Column gap="none" style={styles.amounts}>
+            <Text variant="strong">
+              {passUse && costKrw === 0 ? t('included') : formatKrw(costKrw)}
+            </Text>
+            {passUse && (
+              <Text variant="caption" style={styles.replaced}>
+                {formatKrw(ticketsKrw)}
+              </Text>
+            )}
+          </Column>
+        }>
         <Text variant="strong">
           {isMountain
             ? getName(route)
@@ -42,17 +56,7 @@ export default function RideRow({ ride, dateLabel, passUse }: RideRowProps) {
             {t('withReservation', { amount: formatKrw(passUse.reservationKrw) })}
           </Text>
         )}
-      </Column>
-      <Column gap="none" style={styles.amounts}>
-        <Text variant="strong">
-          {passUse && costKrw === 0 ? t('included') : formatKrw(costKrw)}
-        </Text>
-        {passUse && (
-          <Text variant="caption" style={styles.replaced}>
-            {formatKrw(ticketsKrw)}
-          </Text>
-        )}
-      </Column>
+      </SplitRow>
     </Row>
   );
 }

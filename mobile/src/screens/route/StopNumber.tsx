@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import Text from '../../components/Text';
-import { colors, radii } from '../../theme/tokens';
+import { colors, COMPACT_MAX_FONT_SCALE, radii } from '../../theme/tokens';
 
 export const STOP_NUMBER_SIZE = 24;
 
@@ -13,7 +13,7 @@ interface StopNumberProps {
 export default function StopNumber({ index }: StopNumberProps) {
   return (
     <View style={styles.disc}>
-      <Text variant="label" color="onShell" maxFontSizeMultiplier={1.2}>
+      <Text variant="label" color="onShell" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {index + 1}
       </Text>
     </View>

@@ -42,23 +42,23 @@ export default function StartScreen() {
             {t('summary')}
           </Text>
         </Column>
-        <Column>
-          <Button
-            variant="onShell"
-            label={t('start')}
-            isLoading={accountCreation.isPending}
-            onPress={() => accountCreation.mutate({})}
-          />
-          <Text variant="caption" color="onShellMuted" isCentered>
-            {t('privacy')}
-          </Text>
-          <Touchable style={styles.link} onPress={() => navigation.navigate('RecoverTrips')}>
-            <Text variant="strong" color="onShellMuted" isCentered>
-              {t('recover')}
-            </Text>
-          </Touchable>
-        </Column>
       </ScrollView>
+      <Column style={styles.actions}>
+        <Button
+          variant="onShell"
+          label={t('start')}
+          isLoading={accountCreation.isPending}
+          onPress={() => accountCreation.mutate({})}
+        />
+        <Text variant="caption" color="onShellMuted" isCentered>
+          {t('privacy')}
+        </Text>
+        <Touchable style={styles.link} onPress={() => navigation.navigate('RecoverTrips')}>
+          <Text variant="strong" color="onShellMuted" isCentered>
+            {t('recover')}
+          </Text>
+        </Touchable>
+      </Column>
     </SafeAreaView>
   );
 }
@@ -66,6 +66,7 @@ export default function StartScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.shell },
   content: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xxl, padding: spacing.xxl },
+  actions: { paddingHorizontal: spacing.xxl, paddingBottom: spacing.sm },
   link: { justifyContent: 'center' },
-  picture: { flex: 1, minHeight: 260, marginHorizontal: -spacing.xxl, marginVertical: -spacing.xl },
+  picture: { flex: 1, minHeight: 220, marginHorizontal: -spacing.xxl, marginVertical: -spacing.xl },
 });

@@ -7,7 +7,7 @@ import CityPicker from '../../components/CityPicker';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { colors, radii, shadows, sizes, spacing } from '../../theme/tokens';
+import { colors, COMPACT_MAX_FONT_SCALE, radii, shadows, sizes, spacing } from '../../theme/tokens';
 
 interface CitySearchButtonProps {
   onSelect: (city: City) => void;
@@ -20,7 +20,11 @@ export default function CitySearchButton({ onSelect }: CitySearchButtonProps) {
     <>
       <Touchable style={styles.pill} onPress={() => setIsPickerOpen(true)}>
         <Icon name="search" color="secondary" />
-        <Text variant="lead" color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant="lead"
+          color="secondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {t('addCity')}
         </Text>
       </Touchable>

@@ -10,7 +10,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import type { RouteDraft } from '../../store/route-draft';
-import { spacing } from '../../theme/tokens';
+import { COMPACT_MAX_FONT_SCALE, spacing } from '../../theme/tokens';
 
 interface DraftSummaryProps {
   draft: RouteDraft;
@@ -29,7 +29,11 @@ export default function DraftSummary({ draft, durationMin, onSave }: DraftSummar
   return (
     <Row gap="xs" style={styles.summary}>
       <Column gap="none" grows>
-        <Text variant="subtitle" role="heading" aria-live="polite">
+        <Text
+          variant="subtitle"
+          role="heading"
+          aria-live="polite"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {isEmpty ? t('emptyTitle') : totals}
         </Text>
         {isEmpty && <Text>{t('emptyHint')}</Text>}

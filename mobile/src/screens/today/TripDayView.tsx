@@ -73,8 +73,8 @@ export default function TripDayView({ trip, countdown, clock, header }: TripDayV
               onPress={() => chooseDay(defaultDay)}
             />
           )}
-          <DayFacts cityId={cityId} now={clock.now} />
           {isToday && <NowAndNextCard {...findNowAndNext(trip, tripDay, clock)} />}
+          <DayFacts cityId={cityId} now={clock.now} />
           <TonightCard trip={trip} tripDay={tripDay} clock={isToday ? clock : null} />
           <ReadOnlySchedule tripId={trip.id} tripDay={tripDay} rows={rows} />
           <OfflineStatus tripId={trip.id} />

@@ -1,0 +1,69 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { MESSAGE_KEYS } from './messages';
+
+const MIN_TARGET_SIZE = 44;
+
+/** Runs in the page. Checks the front sheet, or else the front screen. */
+function findLayoutDefects({ minTargetSize, messageKeys }) {
+  const controlSelector = `input, textarea, button, a, ${['button', 'tab', 'radio', 'checkbox', 'link'].map(role => `[role=${role}]`).join()}`;
+  const root = [...document.querySelectorAll('[aria-modal="true"]')].at(-1) ?? document.body;
+  const defects = [];
+
+  function isInHorizontalList(element) {
+    const parent = element.parentElement;
+    return (
+      parent &&
+      (/auto|scroll/.test(getComputedStyle(parent).overflowX) || isInHorizontalList(parent))
+    );
+  }
+
+  function overflowsSideways(element) {
+    if (element.closest('[data-testid=map], [aria-hidden=true]') || isInHorizontalList(element)) {
+      return false;
+    }
+    const { left, right } = element.getBoundingClientRect();
+    return left < -1 || right > innerWidth + 1;
+  }
+
+  for (const element of root.querySelectorAll(`[dir=auto], ${controlSelector}`)) {
+    if (!element.checkVisibility({ visibilityProperty: true })) {
+      continue;
+    }
+    // Icons are glyphs in the private use area.
+    const label = (element.ariaLabel ?? element.textContent).replace(/\p{Co}/gu, '').trim();
+    const { offsetWidth, offsetHeight } = element;
+    if (element.matches(controlSelector)) {
+      if (label === '') {
+        defects.push(`unlabelled control: ${element.outerHTML.slice(0, 120)}`);
+      }
+      if (Math.min(offsetWidth, offsetHeight) < minTargetSize) {
+        defects.push(`target of ${offsetWidth}×${offsetHeight}: ${label}`);
+      }
+    }
+    if (overflowsSideways(element)) {
+      defects.push(`horizontal overflow: ${label}`);
+    }
+    if (messageKeys.includes(label) || /^[a-z]\w*(\.\w+)+$|\{\{|undefined|NaN/.test(label)) {
+      defects.push(`raw message key or value: ${label}`);
+    }
+  }
+  return defects;
+}
+
+/** Returns a line for each accessibility or layout defect of the screen that `page` shows. */
+export async function auditScreen(page) {
+  const { violations } = await new AxeBuilder({ page })
+    // Saves opening a second page for each analysis. It only skips cross-origin frames.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const axeDefects = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`));
+  const layoutDefects = await page.evaluate(findLayoutDefects, {
+    minTargetSize: MIN_TARGET_SIZE,
+    messageKeys: MESSAGE_KEYS,
+  });
+  return [...axeDefects, ...layoutDefects];
+}
