@@ -11,7 +11,7 @@ import { createHttpAdapter } from './http/http-adapter';
 import { serveOpenApiDocument } from './http/openapi';
 import { createValidationPipe } from './http/validation.pipe';
 import { logger, nestLogger } from './logging/logger';
-import { MatchingService } from './matching/matching.service';
+import { MatcherWarmUp } from './matching/matcher-warm-up';
 
 /** Migrates the database and builds the application. The caller starts it with `listen`. */
 export async function createServer(
@@ -37,9 +37,6 @@ export async function startServer(dependencies: ServerDependencies): Promise<str
   const app = await createServer(dependencies);
   app.enableShutdownHooks(['SIGTERM', 'SIGINT'], { useProcessExit: true });
   await app.listen(dependencies.settings.PORT, dependencies.settings.HOST);
-  app
-    .get(MatchingService)
-    .warmUpMatcher()
-    .catch(error => logger.warn(`matcher warm-up failed: ${String(error)}`));
+  void app.get(MatcherWarmUp).matchSampleRequests();
   return app.getUrl();
 }

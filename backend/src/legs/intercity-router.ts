@@ -75,7 +75,7 @@ export class IntercityRouter {
     if (fromIndex === undefined) {
       return toCityIds.map(cityId => (cityId === fromCityId ? 0 : Infinity));
     }
-    const tree = this.buildTree(fromIndex, this.getEdgeCosts('recommended', month));
+    const tree = this.getTree(fromIndex, { month });
     return toCityIds.map(cityId => {
       let edge = this.getInboundEdge(tree, this.cityIndexes.get(cityId) ?? fromIndex);
       let durationMin = edge || cityId === fromCityId ? 0 : Infinity;

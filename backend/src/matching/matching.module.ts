@@ -7,6 +7,7 @@ import { LegsModule } from '../legs/legs.module';
 import { PlansModule } from '../plans/plans.module';
 import { RequestsModule } from '../requests/requests.module';
 import { TripsModule } from '../trips/trips.module';
+import { MatcherWarmUp } from './matcher-warm-up';
 import { MatchingController } from './matching.controller';
 import { MatchingService } from './matching.service';
 import { RouteRequestsRepository } from './route-requests.repository';
@@ -23,6 +24,6 @@ import { RouteRequestsService } from './route-requests.service';
     TripsModule,
   ],
   controllers: [MatchingController],
-  providers: [MatchingService, RouteRequestsRepository, RouteRequestsService],
+  providers: [MatcherWarmUp, MatchingService, RouteRequestsRepository, RouteRequestsService],
 })
 export class MatchingModule {}

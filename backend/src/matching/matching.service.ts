@@ -1,6 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
-
-import { conditionsSchema, type Conditions } from '@duru/core/requests/conditions';
+import type { Conditions } from '@duru/core/requests/conditions';
 import { findArea } from '@duru/core/requests/regions';
 import { getTravelMonth } from '@duru/core/requests/travel-month';
 import { DEFAULT_TRAVELLERS } from '@duru/core/trip/new-trip';
@@ -19,12 +17,6 @@ import { listNamedCityIds } from './scope';
 
 /** Prices a request that names no time of year. */
 const SHOULDER_MONTH = 4;
-const WARM_UP_REQUESTS = [
-  { countries: ['FR', 'CH', 'IT'], nights: 10, month: 5 },
-  { countries: ['ES', 'PT'], nights: 13, month: 1 },
-  { cities: ['prague', 'vienna'], nights: 7 },
-  { nights: 30 },
-];
 
 @Injectable()
 export class MatchingService {
@@ -58,14 +50,6 @@ export class MatchingService {
       stops => computeTotal({ stops, ...pricing }).totalKrw,
     );
     return matcher.matchRoutes(conditions, blocks);
-  }
-
-  /** Builds the lazy tables and compiles the engine, so that the first user does not wait for it. */
-  async warmUpMatcher(): Promise<void> {
-    for (const request of WARM_UP_REQUESTS) {
-      await setImmediate();
-      await this.matchRoutes(conditionsSchema.parse(request));
-    }
   }
 
   private validatePlaces(conditions: Conditions): void {

@@ -54,6 +54,10 @@ export function proposeLiteralRoute(search: Search): Proposal {
   return createProposal(search, orderRoute(search, listNamedStops(search)), EMPTY_SEED);
 }
 
+export function proposeRoute(search: Search, seed = EMPTY_SEED): Proposal {
+  return createProposal(search, adaptRoute(search, seed), seed);
+}
+
 function listAnchorSeeds(search: Search): Seed[] {
   const namedStops = listNamedStops(search);
   return search.candidates
@@ -83,7 +87,7 @@ export function proposeRoutes(
 ): Proposal[] {
   const adaptSeeds = (seeds: Seed[]) =>
     seeds
-      .map(seed => createProposal(search, adaptRoute(search, seed), seed))
+      .map(seed => proposeRoute(search, seed))
       .filter(
         ({ stops }) => stops.length <= LIMITS.stopsPerTrip && countNights(stops) === search.nights,
       );

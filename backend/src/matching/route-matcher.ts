@@ -11,7 +11,12 @@ import { findProblem } from './find-problem';
 import type { Geography } from './geography';
 import { chooseTotalNights } from './nights';
 import type { Proposal } from './proposal';
-import { proposeLiteralRoute, proposeRoutes, restrictToNearbyTowns } from './propose-routes';
+import {
+  proposeLiteralRoute,
+  proposeRoute,
+  proposeRoutes,
+  restrictToNearbyTowns,
+} from './propose-routes';
 import { isExcluded, resolveScope, type Scope } from './scope';
 import { createSearch, type Search, type SearchOptions } from './search';
 import { MIN_ROUTE_COUNT, selectRoutes } from './select-routes';
@@ -21,6 +26,7 @@ export type Match = Pick<MatchResult, 'routes' | 'problem'>;
 type ComputeCostKrw = (stops: RouteStop[], conditions: Conditions) => number;
 
 const OVER_BUDGET_PENALTY = 0.2;
+const TIGHT_BUDGET_RATIO = 1.3;
 /** A scope this small, such as Monaco, has no variants within it. */
 const MAX_TINY_SCOPE_CITIES = 2;
 
@@ -40,14 +46,25 @@ export class RouteMatcher {
     }
     const nights = conditions.nights ?? chooseTotalNights(scope);
     const options = { conditions, scope, nights, prefersCheapCities: false };
+    options.prefersCheapCities = this.isBudgetTight(options);
 
     let routes = this.findRoutes(options, blocks);
     if (routes.length < MIN_ROUTE_COUNT && scope.allowedCities.length <= MAX_TINY_SCOPE_CITIES) {
       routes = this.findRoutes({ ...options, scope: this.widenScope(options) }, blocks);
-    } else if (routes.every(route => route.fitsBudget === false)) {
+    } else if (!options.prefersCheapCities && routes.every(route => route.fitsBudget === false)) {
       routes = this.findRoutes({ ...options, prefersCheapCities: true }, blocks);
     }
     return { routes, problem: null };
+  }
+
+  /** Prices one plain route, which saves a whole search when the budget is far out of reach. */
+  private isBudgetTight(options: SearchOptions): boolean {
+    const { conditions } = options;
+    if (conditions.budgetKrw === null) {
+      return false;
+    }
+    const { stops } = proposeRoute(createSearch(this.geography, options));
+    return this.computeCostKrw(stops, conditions) > TIGHT_BUDGET_RATIO * conditions.budgetKrw;
   }
 
   /** Treats a tiny scope's main cities as named, and lets labelled variants cross its border. */

@@ -1,5 +1,3 @@
-import { sumBy } from '@duru/core/collections';
-
 import { computeCloseness } from './insertion';
 import type { Proposal } from './proposal';
 import type { Search } from './search';
