@@ -1,4 +1,3 @@
-import { preloadGuides } from './catalogue/preload-guides';
 import { startServer } from './create-server';
 import { logger } from './logging/logger';
 import { createProductionDependencies } from './production-dependencies';
@@ -11,8 +10,6 @@ await runMain(async () => {
   if (!settings.PUBLIC_URL) {
     throw new Error('Invalid settings. PUBLIC_URL: must be set, since share links start with it');
   }
-  const dependencies = createProductionDependencies(settings);
-  const url = await startServer(dependencies);
+  const url = await startServer(createProductionDependencies(settings));
   logger.info(`listening on ${url}`);
-  await preloadGuides(dependencies.catalogue);
 });

@@ -7,7 +7,7 @@ import {
   findRepeatedNamePatterns,
   findUnreachableCities,
 } from './support/catalogue-checks';
-import { loadTinyCatalogue, LYON } from './support/tiny-catalogue';
+import { loadTestCatalogue, LYON } from './support/test-catalogue';
 
 describe('loading stops with the file, row and cause', () => {
   test.each([
@@ -31,15 +31,15 @@ describe('loading stops with the file, row and cause', () => {
     ['places/FR.csv, row 2: name_ko: Invalid input', { places: [{ name_ko: '' }] }],
     ['cities/FR.csv, row 2: name_ko: must contain Hangul', { cities: [{ name_ko: 'Paris' }] }],
     ['places/FR.csv, row 2: hours: must look like', { places: [{ hours: '9 to 5' }] }],
-  ])('%s', async (expectedMessage, overrides) => {
-    await expect(loadTinyCatalogue(overrides)).rejects.toThrow(expectedMessage);
+  ])('%s', (expectedMessage, overrides) => {
+    expect(() => loadTestCatalogue(overrides)).toThrow(expectedMessage);
   });
 });
 
 describe('the data checks', () => {
   function loadTownsWithMarkets(source: string) {
     const cityIds = ['paris', 'lyon', 'nice', 'lille', 'dijon', 'reims'];
-    return loadTinyCatalogue({
+    return loadTestCatalogue({
       cities: cityIds.map(id => ({ id, name: id })),
       places: cityIds.map(id => ({
         id: `${id}.market`,
@@ -50,48 +50,48 @@ describe('the data checks', () => {
     });
   }
 
-  test('catch a place far from its city', async () => {
-    const catalogue = await loadTinyCatalogue({ places: [{ lat: 49.4, importance: 3 }] });
+  test('catch a place far from its city', () => {
+    const catalogue = loadTestCatalogue({ places: [{ lat: 49.4, importance: 3 }] });
     expect(findDistantEntries(catalogue)).toEqual([expect.stringContaining('60 km from paris')]);
   });
 
-  test('allow a famous excursion further out', async () => {
-    const catalogue = await loadTinyCatalogue({ places: [{ lat: 49.4, importance: 5 }] });
+  test('allow a famous excursion further out', () => {
+    const catalogue = loadTestCatalogue({ places: [{ lat: 49.4, importance: 5 }] });
     expect(findDistantEntries(catalogue)).toEqual([]);
   });
 
-  test('catch a lodging far from its city', async () => {
-    const catalogue = await loadTinyCatalogue({ lodgings: [{ lat: 49.4 }] });
+  test('catch a lodging far from its city', () => {
+    const catalogue = loadTestCatalogue({ lodgings: [{ lat: 49.4 }] });
     expect(findDistantEntries(catalogue)).toEqual([expect.stringContaining('Ritz')]);
   });
 
-  test('catch one place under two ids', async () => {
-    const catalogue = await loadTinyCatalogue({ places: [{}, { id: 'paris.the-louvre' }] });
+  test('catch one place under two ids', () => {
+    const catalogue = loadTestCatalogue({ places: [{}, { id: 'paris.the-louvre' }] });
     expect(findDuplicatePlaces(catalogue)).toEqual(['paris.the-louvre repeats paris.louvre']);
   });
 
-  test('catch an impossible speed', async () => {
-    const catalogue = await loadTinyCatalogue({ connections: [{}, { mode: 'bus' }] });
+  test('catch an impossible speed', () => {
+    const catalogue = loadTestCatalogue({ connections: [{}, { mode: 'bus' }] });
     expect(findImpossibleSpeeds(catalogue)).toEqual(['paris to lyon by bus: 196 km/h']);
   });
 
-  test('catch a city with no connection', async () => {
-    const catalogue = await loadTinyCatalogue({ cities: [{}, LYON, { id: 'nice' }] });
+  test('catch a city with no connection', () => {
+    const catalogue = loadTestCatalogue({ cities: [{}, LYON, { id: 'nice' }] });
     expect(findUnreachableCities(catalogue)).toEqual(['nice']);
   });
 
-  test('catch a city that is reachable only in summer', async () => {
-    const catalogue = await loadTinyCatalogue({ connections: [{ months: '6-8' }] });
+  test('catch a city that is reachable only in summer', () => {
+    const catalogue = loadTestCatalogue({ connections: [{ months: '6-8' }] });
     expect(findUnreachableCities(catalogue)).toEqual(['lyon']);
   });
 
-  test('catch an unchecked name pattern repeated across cities', async () => {
-    expect(findRepeatedNamePatterns(await loadTownsWithMarkets('model'))).toEqual([
+  test('catch an unchecked name pattern repeated across cities', () => {
+    expect(findRepeatedNamePatterns(loadTownsWithMarkets('model'))).toEqual([
       expect.stringContaining('<city>market'),
     ]);
   });
 
-  test('allow a repeated name pattern that a source confirms', async () => {
-    expect(findRepeatedNamePatterns(await loadTownsWithMarkets('osm'))).toEqual([]);
+  test('allow a repeated name pattern that a source confirms', () => {
+    expect(findRepeatedNamePatterns(loadTownsWithMarkets('osm'))).toEqual([]);
   });
 });

@@ -5,16 +5,15 @@ import type { Ticket } from '@duru/core/catalogue/ticket';
 import { groupBy } from '@duru/core/collections';
 
 import type { Lodging } from './guide-rows';
-import type { LazyTable } from './lazy-table';
 import type { Connection, CuratedRoute, Operator } from './travel-rows';
 
 export interface CatalogueTables {
   countries: Country[];
   /** Most popular first. */
   cities: City[];
-  /** Most important first. It reads every country's file, so prefer `Catalogue.listPlaces`. */
-  readonly places: Place[];
-  readonly lodgings: Lodging[];
+  /** Most important first, without imported places. */
+  places: Place[];
+  lodgings: Lodging[];
   tickets: Ticket[];
   operators: Operator[];
   connections: Connection[];
@@ -32,17 +31,17 @@ export class UnknownCityError extends Error {}
 export class Catalogue {
   private readonly citiesById: Map<string, City>;
   private readonly operatorsById: Map<string, Operator>;
+  private readonly placesByCityId: Map<string, Place[]>;
+  private readonly lodgingsByCityId: Map<string, Lodging[]>;
   private readonly ticketsByCityId: Map<string, Ticket[]>;
   /** Bundled and imported places together, for the cities that have an import. */
   private readonly mergedPlacesByCityId = new Map<string, Place[]>();
 
-  constructor(
-    readonly tables: CatalogueTables,
-    private readonly places: LazyTable<Place>,
-    private readonly lodgings: LazyTable<Lodging>,
-  ) {
+  constructor(readonly tables: CatalogueTables) {
     this.citiesById = new Map(tables.cities.map(city => [city.id, city]));
     this.operatorsById = new Map(tables.operators.map(operator => [operator.id, operator]));
+    this.placesByCityId = groupBy(tables.places, place => place.cityId);
+    this.lodgingsByCityId = groupBy(tables.lodgings, lodging => lodging.cityId);
     this.ticketsByCityId = groupBy(tables.tickets, ticket => ticket.cityId);
   }
 
@@ -82,13 +81,16 @@ export class Catalogue {
   }
 
   listPlaces(cityId: string): readonly Place[] {
-    const city = this.findCity(cityId);
-    return this.mergedPlacesByCityId.get(cityId) ?? (city ? this.places.listRows(city) : []);
+    return this.mergedPlacesByCityId.get(cityId) ?? this.placesByCityId.get(cityId) ?? [];
+  }
+
+  /** Bundled and imported places, most important first. */
+  listAllPlaces(): Place[] {
+    return this.tables.cities.flatMap(city => this.listPlaces(city.id)).sort(compareByImportance);
   }
 
   listLodgings(cityId: string): readonly Lodging[] {
-    const city = this.findCity(cityId);
-    return city ? this.lodgings.listRows(city) : [];
+    return this.lodgingsByCityId.get(cityId) ?? [];
   }
 
   listTickets(cityId: string): readonly Ticket[] {

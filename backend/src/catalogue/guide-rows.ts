@@ -39,8 +39,12 @@ export function getAdmissionCurrency(localCurrency: string): string {
   return localCurrency === 'TRY' ? 'EUR' : localCurrency;
 }
 
-export function createPlaceRow(cityIdCell: z.ZodString, localCurrency: string): z.ZodType<Place> {
-  const currency = getAdmissionCurrency(localCurrency);
+type CurrencyLookup = (cityId: string) => string;
+
+export function createPlaceRow(
+  cityIdCell: z.ZodString,
+  getCurrency: CurrencyLookup,
+): z.ZodType<Place> {
   return z
     .object({
       id: placeIdSchema,
@@ -54,7 +58,7 @@ export function createPlaceRow(cityIdCell: z.ZodString, localCurrency: string): 
       minutes: integerCell.pipe(visitMinutesSchema),
       hours: createOptionalCell(hoursCell),
       openMonths: createOptionalCell(monthRangeCell),
-      admission: createOptionalCell(numberCell.transform(amount => ({ amount, currency }))),
+      admission: createOptionalCell(numberCell),
       priceYear: createOptionalCell(yearCell),
       bookAhead: createOptionalCell(bookAheadCell),
       note: createOptionalCell(textCell),
@@ -62,8 +66,12 @@ export function createPlaceRow(cityIdCell: z.ZodString, localCurrency: string): 
       source: textCell,
     })
     .refine(place => getCityIdOfPlace(place.id) === place.cityId, 'id must start with city_id')
-    .transform(({ minutes, ...place }) => ({
+    .transform(({ minutes, admission, ...place }) => ({
       ...place,
+      admission:
+        admission === null
+          ? null
+          : { amount: admission, currency: getAdmissionCurrency(getCurrency(place.cityId)) },
       category: getPlaceCategory(place.kind),
       durationMin: minutes,
     }));
@@ -89,7 +97,10 @@ const validityCell = textCell
     ticketValiditySchema.parse({ unit: text.replace(/\d+/, ''), count: parseInt(text, 10) || 1 }),
   );
 
-export function createTicketRow(cityIdCell: z.ZodString, currency: string): z.ZodType<Ticket> {
+export function createTicketRow(
+  cityIdCell: z.ZodString,
+  getCurrency: CurrencyLookup,
+): z.ZodType<Ticket> {
   return z
     .object({
       cityId: cityIdCell,
@@ -105,5 +116,9 @@ export function createTicketRow(cityIdCell: z.ZodString, currency: string): z.Zo
       priceYear: yearCell,
       source: textCell,
     })
-    .transform(ticket => ({ ...ticket, currency, isChecked: ticket.source !== 'model' }));
+    .transform(ticket => ({
+      ...ticket,
+      currency: getCurrency(ticket.cityId),
+      isChecked: ticket.source !== 'model',
+    }));
 }

@@ -1,17 +1,16 @@
+import assert from 'node:assert';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
 import type { Ticket } from '@duru/core/catalogue/ticket';
 import { groupBy } from '@duru/core/collections';
 import { getFormatter } from '@duru/core/format/formatter';
-import type { z } from 'zod';
 
 import { resolveBackendPath } from '../paths';
-import { Catalogue, compareByImportance, type CatalogueTables } from './catalogue';
+import { Catalogue, compareByImportance } from './catalogue';
 import { createReferenceCell } from './cells';
 import { countryRow, createCityRow } from './geography-rows';
 import { createLodgingRow, createPlaceRow, createTicketRow } from './guide-rows';
-import { LazyTable } from './lazy-table';
 import { createDuplicateCheck, readTable, readTables } from './read-table';
 import {
   createConnectionRow,
@@ -33,23 +32,7 @@ function summarizeTickets(tickets: Ticket[]): string {
     .join('; ');
 }
 
-function readOptionalTable<Row>(
-  filePath: string,
-  rowSchema: z.ZodType<Row>,
-  getKey: (row: Row) => string,
-): Row[] {
-  return existsSync(filePath) ? readTable(filePath, rowSchema, createDuplicateCheck(getKey)) : [];
-}
-
-/** A row starts with its place id, `<cityId>.<slug>`, so the files need no parsing for this. */
-function scanGuideCityIds(directory: string): string[] {
-  return readdirSync(directory).flatMap(
-    fileName =>
-      readFileSync(path.join(directory, fileName), 'latin1').match(/^[a-z0-9-]+(?=\.)/gm) ?? [],
-  );
-}
-
-/** @throws Error naming the file, row and cause of an invalid row; for places and lodgings, on first use. */
+/** @throws Error naming the file, row and cause of an invalid row. */
 export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catalogue {
   const resolvePath = (name: string) => path.join(dataDirectory, name);
 
@@ -80,27 +63,24 @@ export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catal
     operators.map(operator => operator.id),
   );
 
+  const currenciesByCityId = new Map(cityRows.map(city => [city.id, city.currency]));
+  const getCurrency = (cityId: string) => {
+    const currency = currenciesByCityId.get(cityId);
+    assert(currency, `cityIdCell accepted the unknown city ${cityId}`);
+    return currency;
+  };
+
   // Compiling a schema costs more than parsing a small file, so files share schemas.
+  const placeRow = createPlaceRow(cityIdCell, getCurrency);
+  const ticketRow = createTicketRow(cityIdCell, getCurrency);
   const lodgingRow = createLodgingRow(cityIdCell);
   const connectionRow = createConnectionRow(cityIdCell, operatorIdCell);
   const routeRow = createCuratedRouteRow(cityIdCell);
 
-  const places = new LazyTable(code => {
-    const rowSchema = createPlaceRow(cityIdCell, getCountry(code).currency);
-    return readOptionalTable(resolvePath(`places/${code}.csv`), rowSchema, getId).sort(
-      compareByImportance,
-    );
-  });
-  const lodgings = new LazyTable(code =>
-    readOptionalTable(resolvePath(`lodgings/${code}.csv`), lodgingRow, getNameInCity),
-  );
-  const tickets = readTables(
-    resolvePath('tickets'),
-    (code: string) => createTicketRow(cityIdCell, getCountry(code).currency),
-    getNameInCity,
-  );
+  const places = readTables(resolvePath('places'), () => placeRow, getId);
+  const tickets = readTables(resolvePath('tickets'), () => ticketRow, getNameInCity);
 
-  const guideCityIds = new Set(scanGuideCityIds(resolvePath('places')));
+  const guideCityIds = new Set(places.map(place => place.cityId));
   const transitCityIds = new Set(readdirSync(resolvePath('transit')));
   const ticketsByCityId = groupBy(tickets, ticket => ticket.cityId);
   const cities = cityRows.map(city => ({
@@ -110,15 +90,11 @@ export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catal
     passInfo: summarizeTickets(ticketsByCityId.get(city.id) ?? []) || null,
   }));
 
-  const tables: CatalogueTables = {
+  return new Catalogue({
     countries,
     cities: cities.sort((first, second) => second.popularity - first.popularity),
-    get places() {
-      return cities.flatMap(city => catalogue.listPlaces(city.id)).sort(compareByImportance);
-    },
-    get lodgings() {
-      return cities.flatMap(city => catalogue.listLodgings(city.id));
-    },
+    places: places.sort(compareByImportance),
+    lodgings: readTables(resolvePath('lodgings'), () => lodgingRow, getNameInCity),
     tickets,
     operators,
     connections: readTables(resolvePath('connections'), () => connectionRow, getConnectionKey),
@@ -127,7 +103,5 @@ export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catal
       () => routeRow,
       route => route.title,
     ),
-  };
-  const catalogue: Catalogue = new Catalogue(tables, places, lodgings);
-  return catalogue;
+  });
 }

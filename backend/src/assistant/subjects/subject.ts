@@ -31,7 +31,8 @@ function listPlaceSubjects(trip: TripContent, catalogue: Catalogue): Subject[] {
     ...trip.stops.map(({ cityId }) => cityId),
     ...trip.schedule.flatMap(({ placeId }) => (placeId ? getCityIdOfPlace(placeId) : [])),
   ]);
-  return catalogue.tables.places
+  return catalogue
+    .listAllPlaces()
     .filter(place => cityIds.has(place.cityId) || place.importance === WORLD_FAMOUS_IMPORTANCE)
     .map(place => {
       const { id, name, nameKo, cityId } = place;

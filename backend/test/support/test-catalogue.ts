@@ -4,7 +4,6 @@ import path from 'node:path';
 import { stringify } from 'csv-stringify/sync';
 
 import { loadCatalogue } from '../../src/catalogue/load-catalogue';
-import { preloadGuides } from '../../src/catalogue/preload-guides';
 import { resolveBackendPath } from '../../src/paths';
 import { createTemporaryDirectory } from './temporary-directory';
 
@@ -76,7 +75,7 @@ const DEFAULT_ROWS = {
 export const LYON = { id: 'lyon', name: 'Lyon', lat: 45.76, lon: 4.83 };
 
 /** Loads a two-city catalogue. `overrides` lists a table's rows, each as changes to its default row. */
-export async function loadTinyCatalogue(overrides: Record<string, object[]> = {}) {
+export function loadTestCatalogue(overrides: Record<string, object[]> = {}) {
   const directory = createTemporaryDirectory();
   copyFileSync(resolveBackendPath('data', 'countries.csv'), path.join(directory, 'countries.csv'));
   for (const tableName of [...Object.keys(DEFAULT_ROWS), 'tickets', 'transit']) {
@@ -90,7 +89,5 @@ export async function loadTinyCatalogue(overrides: Record<string, object[]> = {}
     }));
     writeFileSync(path.join(directory, tableName, 'FR.csv'), stringify(rows, { header: true }));
   }
-  const catalogue = loadCatalogue(directory);
-  await preloadGuides(catalogue);
-  return catalogue;
+  return loadCatalogue(directory);
 }
