@@ -62,11 +62,11 @@ it('delivers an edit to a phone on another server process', async () => {
   await pollTitle().toBe('Renamed');
 });
 
-it("tells a stranger nothing about others' trips", async () => {
-  const stranger = await server.createUser();
-  const { messages } = await connectUser(stranger);
+it("tells a non-member nothing about others' trips", async () => {
+  const nonMember = await server.createUser();
+  const { messages } = await connectUser(nonMember);
   await renameTrip('Renamed');
-  const ownTrip = await stranger.createTrip();
+  const ownTrip = await nonMember.createTrip();
   await expect
     .poll(() => messages.flatMap(message => message.tripId ?? []), POLL_OPTIONS)
     .toEqual([ownTrip.id]);

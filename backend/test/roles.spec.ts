@@ -12,7 +12,7 @@ import { setUpRecoveryServer } from './support/recovery';
 const OK = 'ok';
 
 // The owner calls last, so that a call that deletes something finds it still there.
-const ROLES = ['anonymous', 'stranger', 'viewer', 'removed', 'editor', 'owner'];
+const ROLES = ['anonymous', 'nonMember', 'viewer', 'removed', 'editor', 'owner'];
 const PUBLIC = [OK, OK, OK, OK, OK, OK];
 const ANY_ACCOUNT = [401, OK, OK, OK, OK, OK];
 const MEMBERS = [401, 404, 404, 404, OK, OK];
@@ -120,7 +120,7 @@ async function createSharedTrip() {
     context: { ...context, accountId: companion.client.accountId },
     actors: {
       anonymous: { client: server.anonymous, token: unknownToken },
-      stranger: { client: await createPackHolder(), token: unknownToken },
+      nonMember: { client: await createPackHolder(), token: unknownToken },
       viewer,
       removed,
       editor,

@@ -22,9 +22,9 @@ describe('creating', () => {
 
   test("another account's trip id reveals nothing", async () => {
     const { id, stops } = await user.createTrip();
-    const stranger = await server.createUser();
+    const nonMember = await server.createUser();
 
-    expect((await stranger.post('/v1/trips', { id, title: 'Mine', stops })).status).toBe(404);
+    expect((await nonMember.post('/v1/trips', { id, title: 'Mine', stops })).status).toBe(404);
   });
 
   test.each([

@@ -11,6 +11,20 @@ export function sumBy<T>(elements: readonly T[], getValue: (element: T) => numbe
   return elements.reduce((total, element) => total + getValue(element), 0);
 }
 
+/** The first element with the highest value. `elements` must not be empty. */
+export function maxBy<T>(elements: readonly T[], getValue: (element: T) => number): T {
+  let maxIndex = 0;
+  let maxValue = -Infinity;
+  elements.forEach((element, index) => {
+    const value = getValue(element);
+    if (value > maxValue) {
+      maxIndex = index;
+      maxValue = value;
+    }
+  });
+  return getElement(elements, maxIndex);
+}
+
 /** `Map.groupBy` is missing from Node 20. */
 export function groupBy<T, Key>(elements: Iterable<T>, getKey: (element: T) => Key): Map<Key, T[]> {
   const groups = new Map<Key, T[]>();

@@ -1,10 +1,17 @@
 import path from 'node:path';
 
-import { addDays } from '@duru/core/time/dates';
-
+import { getFutureDate } from '../../dev/server/future-date';
 import { openApp } from './open-app';
 
-export { openApp };
+export { getFutureDate, openApp };
+
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function clickButton(scope, name) {
+  return getButton(scope, name).click();
+}
 
 /** Opens `trip` from Home, and then the panel labelled `panelLabel`, if given. */
 export async function openTrip(page, user, trip, panelLabel) {
@@ -46,11 +53,6 @@ export async function fillDateTimeField(page, label, value) {
   await page.getByRole('button', { name: new RegExp(`^${label}: `) }).click();
   await page.getByTestId('picker-input').fill(value);
   await page.getByTestId('picker-done').click();
-}
-
-/** Browser tests run on the real clock, so their dates are relative. */
-export function getFutureDate(dayCount) {
-  return addDays(new Date().toISOString().slice(0, 10), dayCount);
 }
 
 /** Saves a picture when SCREENSHOT_DIRECTORY is set. */

@@ -1,6 +1,6 @@
 import { createId } from '@duru/core/ids';
 
-import { captureScreen, openTrip, openTripTool } from '../support/actions';
+import { captureScreen, getButton, openTrip, openTripTool } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { createPlannedTrip, EIFFEL_TOWER, LOUVRE } from '../support/planned-trip';
 
@@ -15,8 +15,6 @@ async function startChat(page, user, { items, label } = {}) {
   await openAssistant(page, user, trip, label);
   return trip;
 }
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function sendMessage(page, text) {
   await page.getByRole('textbox', { name: /^(Message|메시지)$/ }).fill(text);

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { captureScreen, openTrip, openTripTool } from '../support/actions';
+import { captureScreen, getButton, openTrip, openTripTool } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { createPlannedTrip, EIFFEL_TOWER, getParisTime, LOUVRE } from '../support/planned-trip';
 
@@ -15,7 +15,6 @@ const PLAN = {
 };
 
 const getViewer = page => page.frameLocator('iframe');
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function openTool(page, user, toolLabel, plan = PLAN) {
   const trip = await createPlannedTrip(user, plan);

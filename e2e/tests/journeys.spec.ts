@@ -4,6 +4,7 @@ import {
   captureScreen,
   expandDrawer,
   fillDateTimeField,
+  getButton,
   openTab,
   openTripTool,
 } from '../support/actions';
@@ -34,8 +35,6 @@ const LABELS = {
 const GUIDEBOOK_TIMEOUT_MS = 60_000;
 
 test.describe.configure({ timeout: 240_000 });
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 async function requestRoutes(page, labels, text) {
   await page.goto('/');

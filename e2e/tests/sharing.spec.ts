@@ -1,7 +1,14 @@
 import { createId } from '@duru/core/ids';
 
 import { createUser } from '../../dev/server/test-user';
-import { captureScreen, expandDrawer, openApp, openTrip, openTripTool } from '../support/actions';
+import {
+  captureScreen,
+  clickButton,
+  expandDrawer,
+  openApp,
+  openTrip,
+  openTripTool,
+} from '../support/actions';
 import { test as base, expect } from '../support/fixtures';
 import { createPlannedTrip, LOUVRE } from '../support/planned-trip';
 
@@ -21,8 +28,6 @@ const test = base.extend({
     await context.close();
   },
 });
-
-const clickButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
 
 async function readSharedUrl(page) {
   await page.getByText('Copied to the clipboard').waitFor();

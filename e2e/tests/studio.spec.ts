@@ -2,6 +2,7 @@ import { createId } from '@duru/core/ids';
 
 import {
   captureScreen,
+  clickButton,
   expandDrawer,
   fillDateTimeField,
   getFutureDate,
@@ -10,7 +11,6 @@ import {
 } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const expectStops = (page, cityNames) =>
   expect(page.getByTestId('stop-row')).toHaveText(cityNames.map(name => new RegExp(name)));
 const listRoute = trip => trip?.stops.map(stop => `${stop.cityId} ${stop.nights}`);

@@ -1,12 +1,10 @@
 import { createId } from '@duru/core/ids';
 import { addDays, getWeekdayIndex } from '@duru/core/time/dates';
 
-import { expandDrawer, getFutureDate, openTrip, openTripTool } from '../support/actions';
+import { expandDrawer, getButton, getFutureDate, openTrip, openTripTool } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 
 const MONDAY = addDays(getFutureDate(120), -getWeekdayIndex(getFutureDate(120)));
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 function createTrip(user, cityId = 'paris') {
   return user.createTrip({ startDate: MONDAY, travellers: 2, stops: [{ cityId, nights: 3 }] });

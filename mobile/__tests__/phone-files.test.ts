@@ -15,7 +15,12 @@ const { CacheDir } = BlobUtil.fs.dirs;
 const onUnauthorized = jest.fn();
 const api = new ApiClient({ baseUrl: 'http://127.0.0.1:9', getToken: () => 'abc', onUnauthorized });
 
-function download({ status = 200, contentType = 'application/pdf', body = '%PDF', version = 1 }) {
+function downloadTestFile({
+  status = 200,
+  contentType = 'application/pdf',
+  body = '%PDF',
+  version = 1,
+}) {
   BlobUtil.sendRequest.mockResolvedValue({
     status,
     headers: { 'content-type': contentType },
@@ -26,7 +31,7 @@ function download({ status = 200, contentType = 'application/pdf', body = '%PDF'
 
 function downloadError(status, code) {
   const body = JSON.stringify({ code, message: code });
-  return download({ status, contentType: 'application/json', body });
+  return downloadTestFile({ status, contentType: 'application/json', body });
 }
 
 afterEach(() => {
@@ -35,7 +40,7 @@ afterEach(() => {
 });
 
 test('sends the bearer token', async () => {
-  await download({});
+  await downloadTestFile({});
 
   expect(BlobUtil.sendRequest).toHaveBeenCalledWith('GET', 'http://127.0.0.1:9/file', {
     Authorization: 'Bearer abc',
@@ -43,14 +48,14 @@ test('sends the bearer token', async () => {
 });
 
 test('finds a downloaded file with its version', async () => {
-  const { path } = await download({ version: 7 });
+  const { path } = await downloadTestFile({ version: 7 });
 
   expect(await phoneFiles.findFile(KEY)).toEqual({ path, version: 7 });
 });
 
 test('a new download deletes the earlier copy', async () => {
-  const { path } = await download({ version: 1 });
-  await download({ version: 2 });
+  const { path } = await downloadTestFile({ version: 1 });
+  await downloadTestFile({ version: 2 });
 
   expect(existsSync(path)).toBe(false);
 });
@@ -70,26 +75,28 @@ test('reports a token that the server refuses', async () => {
 test('a network failure counts as offline', async () => {
   BlobUtil.sendRequest.mockRejectedValueOnce(new Error('connection reset'));
 
-  await expect(download({})).rejects.toMatchObject({ code: 'offline' });
+  await expect(downloadTestFile({})).rejects.toMatchObject({ code: 'offline' });
 });
 
 test('a Wi-Fi sign-in page replaces nothing and leaves no temporary file', async () => {
-  await download({});
-  await download({ contentType: 'text/html', body: '<html>', version: 2 }).catch(() => null);
+  await downloadTestFile({});
+  await downloadTestFile({ contentType: 'text/html', body: '<html>', version: 2 }).catch(
+    () => null,
+  );
 
   expect(readFileSync((await phoneFiles.findFile(KEY)).path, 'utf8')).toBe('%PDF');
   expect(readdirSync(CacheDir)).toEqual([]);
 });
 
 test('removes every file under a key prefix', async () => {
-  await download({});
+  await downloadTestFile({});
   await phoneFiles.removeFiles('trips/1/');
 
   expect(await phoneFiles.findFile(KEY)).toBeNull();
 });
 
 test('shares a named copy from the cache', async () => {
-  await phoneFiles.shareFile(await download({}), DESCRIPTION);
+  await phoneFiles.shareFile(await downloadTestFile({}), DESCRIPTION);
 
   expect(decodeURI(Share.open.mock.calls[0][0].url)).toBe(`file://${CacheDir}/shared/파리.pdf`);
 });
@@ -97,7 +104,7 @@ test('shares a named copy from the cache', async () => {
 test('cancelling the iOS document picker is not an error', async () => {
   Share.open.mockRejectedValueOnce(new Error('CANCELLED'));
 
-  expect(await phoneFiles.saveFile(await download({}), DESCRIPTION)).toBe(false);
+  expect(await phoneFiles.saveFile(await downloadTestFile({}), DESCRIPTION)).toBe(false);
 });
 
 test.each([
@@ -110,7 +117,7 @@ test.each([
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
     jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
 
-    await phoneFiles.saveFile(await download({}), DESCRIPTION);
+    await phoneFiles.saveFile(await downloadTestFile({}), DESCRIPTION);
 
     expect(BlobUtil.MediaCollection.copyToMediaStore).toHaveBeenCalledTimes(expectedCopyCount);
   },

@@ -2,12 +2,9 @@ import { loadCatalogue } from '@duru/backend/catalogue/load-catalogue';
 import { readBundledRates, toKrwRates } from '@duru/backend/rates/euro-rates';
 
 import { buildHolidayTable } from './holidays';
+import { createJsonExpression, createTableExpression } from './json-expressions';
 import { readTouristTaxes } from './tourist-taxes';
-import {
-  createJsonExpression,
-  createTableExpression,
-  writeGeneratedFile,
-} from './write-generated-file';
+import { writeGeneratedFile } from './write-generated-file';
 
 /** The only part of the catalogue that ships inside the app. */
 export function generateCityList(): void {

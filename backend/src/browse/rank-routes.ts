@@ -1,4 +1,4 @@
-import { sumBy } from '@duru/core/collections';
+import { maxBy, sumBy } from '@duru/core/collections';
 import { countNights, type RouteStop } from '@duru/core/trip/stop';
 
 /** A Korean holiday in Europe usually lasts one to two weeks and has several stops. */
@@ -31,9 +31,10 @@ export function rankRoutes<Route extends { stops: readonly RouteStop[] }>(
     sumBy(stops, stop => penaltiesByCityId.get(stop.cityId) ?? 0) / stops.length;
 
   while (candidates.size > 0) {
-    const { candidate } = [...candidates]
-      .map(entry => ({ candidate: entry, score: entry.appeal * (1 - getPenalty(entry.route)) }))
-      .reduce((best, scored) => (scored.score > best.score ? scored : best));
+    const candidate = maxBy(
+      [...candidates],
+      ({ route, appeal }) => appeal * (1 - getPenalty(route)),
+    );
     candidates.delete(candidate);
     rankedRoutes.push(candidate.route);
     penaltiesByCityId.forEach((penalty, cityId) =>

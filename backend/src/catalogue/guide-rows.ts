@@ -4,6 +4,7 @@ import {
   getPlaceCategory,
   placeIdSchema,
   placeKindSchema,
+  placeSchema,
   type Place,
 } from '@duru/core/catalogue/place';
 import {
@@ -12,6 +13,7 @@ import {
   ticketValiditySchema,
   type Ticket,
 } from '@duru/core/catalogue/ticket';
+import { lodgingOptionSchema } from '@duru/core/estimate/options';
 import { z } from 'zod';
 
 import {
@@ -32,7 +34,7 @@ export const hoursCell = textCell.regex(
   OPENING_HOURS_PATTERN,
   'must look like "Tu-Su 09:00-18:00"',
 );
-export const bookAheadCell = z.enum(['recommended', 'required']);
+export const bookAheadCell = placeSchema.shape.bookAhead.unwrap();
 
 /** Turkish sights set their prices for foreign visitors in euros. */
 export function getAdmissionCurrency(localCurrency: string): string {
@@ -81,9 +83,9 @@ export function createLodgingRow(cityIdCell: z.ZodString) {
   return z.object({
     cityId: cityIdCell,
     name: textCell,
-    kind: z.enum(['hostel', 'hotel', 'apartment']),
+    kind: lodgingOptionSchema.shape.kind,
     stars: createOptionalCell(integerCell.min(1).max(5)),
-    priceLevel: z.enum(['budget', 'midrange', 'upscale', 'luxury']),
+    priceLevel: lodgingOptionSchema.shape.priceLevel,
     lat: latitudeCell,
     lon: longitudeCell,
     source: textCell,

@@ -1,6 +1,6 @@
 import type { BodyOf } from '@duru/core/api/endpoint';
 import type { createEstimate } from '@duru/core/api/estimates';
-import { getElement } from '@duru/core/collections';
+import { getEarliestStartDate } from '@duru/core/edits/route-edits';
 import { DEFAULT_CHOICES, isUnavailable, type Estimate } from '@duru/core/estimate/estimate';
 import { applyRoomSettings } from '@duru/core/estimate/total';
 import { createDerivedId } from '@duru/core/ids';
@@ -96,10 +96,11 @@ export class EstimatesService {
     });
   }
 
-  /** Today at the first stop, which is how a trip's start date is checked too. */
   getEarliestStartDate({ stops }: Pick<TripContent, 'stops'>): string {
-    const { timeZone } = this.catalogue.getCity(getElement(stops, 0).cityId);
-    return getDateInZone(this.clock.getNow(), timeZone);
+    return getEarliestStartDate(stops, {
+      now: this.clock.getNow(),
+      findCity: cityId => this.catalogue.findCity(cityId),
+    });
   }
 
   /** Without a client-made id, the same inputs on the same KST day count as a resend. */

@@ -4,6 +4,7 @@ import type { Language } from '@duru/core/language';
 import { addDays } from '@duru/core/time/dates';
 import { addMinutes, createZonedTime } from '@duru/core/time/zoned-time';
 import type { Booking } from '@duru/core/trip/booking';
+import { DEFAULT_DURATION_MIN } from '@duru/core/trip/day-timeline';
 import { listTripDays, type TripDay } from '@duru/core/trip/days';
 import { getItemTitle, type ScheduleItem } from '@duru/core/trip/schedule-item';
 import type { Trip } from '@duru/core/trip/trip';
@@ -15,8 +16,6 @@ import createCalendar, {
 
 import type { Catalogue } from '../catalogue/catalogue';
 import { describeBooking, removeControlCharacters } from './export-text';
-
-const DEFAULT_DURATION_MIN = 60;
 
 function createLocation(record: Booking | ScheduleItem, title: string): ICalEventData['location'] {
   return hasCoordinates(record)

@@ -4,7 +4,7 @@ import { getExpenseKrw } from '@duru/core/trip/expense';
 import type { TripContent } from '@duru/core/trip/trip';
 import { stringify } from 'csv-stringify/sync';
 
-import { TRIP_LABELS } from './trip-labels';
+import { TRIP_LABELS } from '../trip-labels';
 
 const ENGLISH = {
   columns: {

@@ -1,7 +1,7 @@
 import type { Language } from '@duru/core/language';
 import type { Booking } from '@duru/core/trip/booking';
 
-import { TRIP_LABELS } from './trip-labels';
+import { TRIP_LABELS } from '../trip-labels';
 
 /** XML and iCalendar forbid these characters, and their parsers reject a file that has one. */
 export function removeControlCharacters(text: string): string {

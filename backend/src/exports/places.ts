@@ -7,7 +7,7 @@ import type { TripContent } from '@duru/core/trip/trip';
 import { XMLBuilder } from 'fast-xml-parser';
 
 import { removeControlCharacters } from './export-text';
-import { TRIP_LABELS } from './trip-labels';
+import { TRIP_LABELS } from '../trip-labels';
 
 /** Fixed notation, because a longitude near Greenwich would otherwise print with an exponent. */
 const COORDINATE_DIGITS = 6;

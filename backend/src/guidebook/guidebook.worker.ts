@@ -7,9 +7,10 @@ import { drawBookings } from './sections/bookings';
 import { drawWithContents, type Section } from './sections/contents';
 import { drawCover } from './sections/cover';
 import { createDaySection, drawUnscheduled } from './sections/day';
+import { describeStay } from './sections/descriptions';
 import { drawOverview } from './sections/overview';
 import { drawPracticalFacts } from './sections/practical-facts';
-import { describeStay, drawStop } from './sections/stop';
+import { drawStop } from './sections/stop';
 
 function listSections(book: Book): Section[] {
   const { trip, messages } = book;

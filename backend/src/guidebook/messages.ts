@@ -1,6 +1,6 @@
 import { formatCount } from '@duru/core/text/format-count';
 
-import { TRIP_LABELS } from '../exports/trip-labels';
+import { TRIP_LABELS } from '../trip-labels';
 
 /** The 24-hour call centre of Korea's Ministry of Foreign Affairs. */
 const CONSULAR_PHONE_NUMBER = '+82-2-3210-0404';

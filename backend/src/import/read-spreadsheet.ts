@@ -1,6 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 
+import { maxBy } from '@duru/core/collections';
 import { parse } from 'csv-parse/sync';
 import type { z } from 'zod';
 
@@ -48,10 +49,13 @@ function parseRecords(text: string, delimiter: string): string[][] {
 function parseTable(text: string, requiredColumnNames: string[]) {
   const listMissingNames = (cells: string[]) =>
     requiredColumnNames.filter(name => !cells.map(toColumnKey).includes(toColumnKey(name)));
-  const { line: headerLine, missingNames } = text
+  const candidates = text
     .split('\n', MAX_HEADER_ROW)
-    .map(line => ({ line, missingNames: listMissingNames(line.split(/[",;\t|]/)) }))
-    .reduce((best, next) => (next.missingNames.length < best.missingNames.length ? next : best));
+    .map(line => ({ line, missingNames: listMissingNames(line.split(/[",;\t|]/)) }));
+  const { line: headerLine, missingNames } = maxBy(
+    candidates,
+    candidate => -candidate.missingNames.length,
+  );
   if (missingNames.length > 0) {
     throw new Error(`the header lacks required columns: ${missingNames.join(', ')}`);
   }

@@ -1,5 +1,6 @@
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Database, Queryable } from '../database/database';
+import { getErrorMessage } from '../error-message';
 import type { ImportContext, Importer } from './importer';
 import { readSpreadsheet, type SpreadsheetFormat } from './read-spreadsheet';
 
@@ -19,8 +20,9 @@ function readRows<Row>(context: ImportContext, filePath: string, format: Spreads
     }
     return rows;
   } catch (error) {
-    const message = error instanceof Error ? error.message : String(error);
-    throw new Error(`${filePath}: ${message}. Nothing was imported.`, { cause: error });
+    throw new Error(`${filePath}: ${getErrorMessage(error)}. Nothing was imported.`, {
+      cause: error,
+    });
   }
 }
 

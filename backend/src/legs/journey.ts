@@ -1,5 +1,5 @@
 import type { TravelMode } from '@duru/core/api/legs';
-import { listAdjacentPairs, sumBy } from '@duru/core/collections';
+import { listAdjacentPairs, maxBy, sumBy } from '@duru/core/collections';
 
 import type { Connection } from '../catalogue/travel-rows';
 
@@ -42,11 +42,7 @@ export function createJourney(connections: Connection[]): Journey {
     );
   return {
     connections,
-    mode: connections
-      .map(connection => connection.mode)
-      .reduce((mainMode, mode) =>
-        getModeMinutes(mode) > getModeMinutes(mainMode) ? mode : mainMode,
-      ),
+    mode: maxBy(connections, ({ mode }) => getModeMinutes(mode)).mode,
     durationMin:
       sumBy(connections, getConnectionMinutes) +
       sumBy(listAdjacentPairs(connections), pair => getChangeMinutes(...pair)),

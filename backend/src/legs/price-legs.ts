@@ -1,4 +1,5 @@
 import { listAdjacentPairs, sumBy } from '@duru/core/collections';
+import { clampValue } from '@duru/core/math';
 import { convertToKrw, roundToHundredKrw, type Money, type Rates } from '@duru/core/money/money';
 import { countDaysBetween, getMonth } from '@duru/core/time/dates';
 import { listStays } from '@duru/core/trip/days';
@@ -48,7 +49,7 @@ export function priceConnection(
   rates: Rates,
 ): PricedConnection {
   const { advanceFare, walkUpFare, currency } = connection;
-  const lateness = Math.min(1, Math.max(0, 1 - daysAhead / ADVANCE_FARE_DAYS));
+  const lateness = clampValue(1 - daysAhead / ADVANCE_FARE_DAYS, 0, 1);
   // Most of the rise comes in the last week.
   const amount = advanceFare + (walkUpFare - advanceFare) * lateness ** 2;
   const fare = { amount: Number(amount.toFixed(2)), currency };

@@ -1,5 +1,6 @@
 import type { PackKind } from '@duru/core/api/packs';
 
+import { getErrorMessage } from '../error-message';
 import { ApiError } from '../http/api-error';
 import type { ReceiptVerifier, VerifiedPurchase } from './receipt-verifier';
 
@@ -15,8 +16,7 @@ export function createOfflineVerifier(
       try {
         return await verify(receipt, kind);
       } catch (error) {
-        const cause = error instanceof Error ? error.message : String(error);
-        throw new ApiError('invalid_receipt', `receipt is invalid: ${cause}`);
+        throw new ApiError('invalid_receipt', `receipt is invalid: ${getErrorMessage(error)}`);
       }
     },
   };

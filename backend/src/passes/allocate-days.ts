@@ -1,4 +1,4 @@
-import { getElement, sumBy } from '@duru/core/collections';
+import { getElement, maxBy, sumBy } from '@duru/core/collections';
 
 import { computeDaySavingKrw, type Activation, type TravelDay } from './activations';
 
@@ -88,9 +88,5 @@ export function allocateDays(
     }
     allocations = nextAllocations;
   }
-  return listDailyActivations(
-    [...allocations.values()].reduce((best, other) =>
-      other.savingKrw > best.savingKrw ? other : best,
-    ),
-  );
+  return listDailyActivations(maxBy([...allocations.values()], ({ savingKrw }) => savingKrw));
 }

@@ -1,4 +1,4 @@
-import { TRIP_LABELS } from '../exports/trip-labels';
+import { TRIP_LABELS } from '../trip-labels';
 
 const en = {
   ...TRIP_LABELS.en,

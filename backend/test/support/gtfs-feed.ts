@@ -1,8 +1,7 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { onTestFinished } from 'vitest';
+import { createTemporaryDirectory } from './temporary-directory';
 
 /** A fictional tram that runs north through three stops near Colmar. */
 export const FEED_FILES = {
@@ -37,8 +36,7 @@ weekend,0,0,0,0,0,1,1,20270104,20270131
 
 /** Writes the feed to a directory that lasts for the current test. A null override omits the file. */
 export function writeFeed(overrides = {}) {
-  const directory = mkdtempSync(path.join(tmpdir(), 'duru-gtfs-'));
-  onTestFinished(() => rmSync(directory, { recursive: true }));
+  const directory = createTemporaryDirectory();
   for (const [fileName, content] of Object.entries({ ...FEED_FILES, ...overrides })) {
     if (content !== null) {
       writeFileSync(path.join(directory, fileName), content);

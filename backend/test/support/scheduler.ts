@@ -11,6 +11,7 @@ import { planSchedule } from '../../src/scheduling/plan-schedule';
 import planCities from '../../src/scheduling/scheduling.worker';
 import { readBundledNetwork } from '../../src/transit/bundled-network';
 import type { TransitNetwork } from '../../src/transit/network';
+import { parseRoute } from './estimates';
 
 // Runs the scheduler on the bundled catalogue, without a server or a worker thread.
 
@@ -32,10 +33,7 @@ export function findNetwork(cityId: string): TransitNetwork | null {
 
 /** `route` looks like `paris:3 rome:2`. The default start date is a Monday. */
 export function createTrip(route: string, fields: Partial<NewTrip> = {}): TripContent {
-  const stops = route.split(' ').map(stop => {
-    const [cityId, nights] = stop.split(':');
-    return { cityId, nights: Number(nights) };
-  });
+  const stops = parseRoute(route);
   return createTripContent(
     { title: 'Trip', startDate: '2027-05-03', stops, ...fields },
     editContext,

@@ -6,7 +6,7 @@ import { createClient, createUser } from '../../../dev/server/test-user';
 import { createServer } from '../../src/create-server';
 import { Database } from '../../src/database/database';
 
-export const TEST_NOW = '2027-01-08T03:00:00Z';
+const TEST_NOW = '2027-01-08T03:00:00Z';
 
 /**
  * Runs the real server on its own database for the enclosing suite.

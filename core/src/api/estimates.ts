@@ -5,9 +5,9 @@ import { choicesSchema, estimateSchema } from '../estimate/estimate';
 import { dateSchema, idSchema } from '../schemas';
 import { travellersSchema } from '../trip/trip';
 import type { Endpoint } from './endpoint';
+import { tripParamsSchema } from './trips';
 
-const tripParams = z.object({ id: idSchema });
-const estimateParams = tripParams.extend({ estimateId: idSchema });
+const estimateParams = tripParamsSchema.extend({ estimateId: idSchema });
 const estimateResponse = z.object({ estimate: estimateSchema });
 
 export const createEstimate = {
@@ -15,7 +15,7 @@ export const createEstimate = {
   path: '/v1/trips/:id/estimates',
   summary: "Price the trip's flights, lodging and legs, which uses one estimate",
   status: 201,
-  params: tripParams,
+  params: tripParamsSchema,
   body: z.object({
     id: idSchema
       .optional()
@@ -32,7 +32,7 @@ export const getLatestEstimate = {
   method: 'GET',
   path: '/v1/trips/:id/estimates/latest',
   summary: "Get the trip's newest estimate",
-  params: tripParams,
+  params: tripParamsSchema,
   response: z.object({ estimate: estimateSchema.nullable() }),
 } satisfies Endpoint;
 

@@ -11,16 +11,10 @@ export const RECOVERY_CODE = {
   sendLimit: 5,
 } as const;
 
-export const emailSchema = z
-  .string()
-  .max(254)
-  .normalize('NFKC')
-  .trim()
-  .toLowerCase()
-  .check(z.email());
+const emailSchema = z.string().max(254).normalize('NFKC').trim().toLowerCase().check(z.email());
 
 /** Accepts a code as it was pasted: with spaces, hyphens, full-width digits or a label around it. */
-export const recoveryCodeSchema = z
+const recoveryCodeSchema = z
   .string()
   .max(200)
   .normalize('NFKC')

@@ -1,4 +1,5 @@
 import { getElement, listAdjacentPairs, sumBy } from '../collections';
+import { clampValue } from '../math';
 import { addDays, listDates } from '../time/dates';
 import { countMinutesBetween, createZonedTime, getLocalDate } from '../time/zoned-time';
 import { isTransportBooking, type Booking } from '../trip/booking';
@@ -13,7 +14,7 @@ const MIN_NIGHT_TRAVEL_MIN = 180;
 function isNightOnBoard(bookings: readonly Booking[], date: string, timeZone: string): boolean {
   const midnight = createZonedTime(addDays(date, 1), '00:00', timeZone);
   const clampToNight = (instant: string) =>
-    Math.min(NIGHT_MIN, Math.max(0, countMinutesBetween(midnight, instant)));
+    clampValue(countMinutesBetween(midnight, instant), 0, NIGHT_MIN);
   const travelMin = sumBy(
     bookings.filter(isTransportBooking),
     ({ startAt, endAt }) => clampToNight(endAt ?? startAt) - clampToNight(startAt),

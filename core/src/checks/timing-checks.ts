@@ -1,13 +1,12 @@
 import { groupBy } from '../collections';
 import { computeDistanceKm, hasCoordinates } from '../geo/distance';
-import { parseClockTime } from '../time/clock-time';
+import { MILLISECONDS_PER_MINUTE, parseClockTime } from '../time/clock-time';
 import { addDays } from '../time/dates';
 import { createZonedTime, getLocalDate } from '../time/zoned-time';
 import { isTransportBooking } from '../trip/booking';
 import type { ScheduleItem } from '../trip/schedule-item';
 import type { CheckContext, DatedTrip, Finding, Plan } from './finding';
 
-const MILLISECONDS_PER_MINUTE = 60_000;
 /** A longer tour or ticket is a pass, which occupies no time. */
 const MAX_ACTIVITY_MIN = 12 * 60;
 const SAME_PLACE_KM = 0.3;

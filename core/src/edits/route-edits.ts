@@ -79,6 +79,15 @@ export function changeRoute(
   return replaceStops(trip, steps.reduce<NewStop[]>(applyRouteStep, trip.stops), context);
 }
 
+/** The date at the first stop, at `instant`. */
+export function getEarliestStartDate(
+  stops: readonly NewStop[],
+  context: EditContext,
+  instant: string | Date = context.now,
+): string {
+  return getDateInZone(instant, context.findCity(getElement(stops, 0).cityId)?.timeZone ?? 'UTC');
+}
+
 export function setStartDate(
   trip: TripContent,
   { startDate, chosenAt }: EditPayload<'setStartDate'>,
@@ -87,8 +96,7 @@ export function setStartDate(
   if (startDate === trip.startDate) {
     return trip;
   }
-  const timeZone = context.findCity(getElement(trip.stops, 0).cityId)?.timeZone ?? 'UTC';
-  const today = getDateInZone(chosenAt ?? context.now, timeZone);
+  const today = getEarliestStartDate(trip.stops, context, chosenAt);
   if (startDate < today) {
     const message = `startDate ${startDate} is in the past; today is ${today}`;
     throw new EditRejectedError('start_date_in_past', message);

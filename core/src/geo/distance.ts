@@ -1,10 +1,11 @@
+import { RADIANS_PER_DEGREE } from '../math';
+
 export interface Coordinates {
   lat: number;
   lon: number;
 }
 
 const EARTH_RADIUS_KM = 6371;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Great-circle distance by the haversine formula. */
 export function computeDistanceKm(from: Coordinates, to: Coordinates): number {

@@ -1,10 +1,10 @@
 import type { Coordinates } from '../geo/distance';
+import { clampValue, RADIANS_PER_DEGREE } from '../math';
 import {
   computeBounds,
   containsPoint,
   getWorldSize,
   projectCoordinates,
-  RADIANS_PER_DEGREE,
   TILE_SIZE,
   type Point,
   type Size,
@@ -37,11 +37,6 @@ const DEFAULT_FOCUS = [
   { lat: 52.5, lon: -3.5 },
   { lat: 41, lon: 18 },
 ];
-
-function clampValue(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(maximum, Math.max(minimum, value));
-}
 
 /** Keeps the camera over Europe, within the zoom and pitch limits. */
 export function constrainCamera({ x, y, zoom, pitch }: Camera): Camera {

@@ -1,4 +1,5 @@
 import { computeDistanceKm, type Coordinates } from '../geo/distance';
+import { clampValue } from '../math';
 
 /** One move of the 3D preview's camera. */
 export interface Flight {
@@ -26,7 +27,7 @@ export function planFlights(stops: readonly Coordinates[]): Flight[] {
       MIN_DURATION_MS + DURATION_PER_DOUBLING_MS * Math.log2(1 + (previousKm ?? 0));
     return {
       target,
-      zoom: Math.min(MAX_FLIGHT_ZOOM, Math.max(MIN_FLIGHT_ZOOM, zoom)),
+      zoom: clampValue(zoom, MIN_FLIGHT_ZOOM, MAX_FLIGHT_ZOOM),
       durationMs: Math.round(Math.min(MAX_DURATION_MS, durationMs)),
     };
   });

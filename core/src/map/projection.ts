@@ -1,4 +1,5 @@
 import type { Coordinates } from '../geo/distance';
+import { clampValue, RADIANS_PER_DEGREE } from '../math';
 
 export interface Point {
   x: number;
@@ -19,13 +20,12 @@ export interface Box {
 
 /** The world's width in points at zoom 0, as on every slippy map. */
 export const TILE_SIZE = 256;
-export const RADIANS_PER_DEGREE = Math.PI / 180;
 const EQUATOR_METRES = 40_075_017;
 const MAX_LATITUDE = 85;
 
 /** Web Mercator. A "world point" runs from 0 to 1, eastwards and southwards. */
 export function projectCoordinates({ lat, lon }: Coordinates): Point {
-  const latitude = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * RADIANS_PER_DEGREE;
+  const latitude = clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latitude)) / (2 * Math.PI) };
 }
 

@@ -1,3 +1,4 @@
+export const MILLISECONDS_PER_MINUTE = 60_000;
 export const MINUTES_PER_DAY = 1440;
 
 /** Converts `HH:MM` to minutes after midnight. */

@@ -1,6 +1,7 @@
 // Hermes' Intl rejects some valid zone names, so the zone rules are bundled.
 import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';
 
+import { MILLISECONDS_PER_MINUTE } from './clock-time';
 import { addDays } from './dates';
 
 // A zoned time is an ISO instant written with its own zone's offset, such as
@@ -42,10 +43,10 @@ export function shiftZonedTime(zonedTime: string, timeZone: string, dayCount: nu
 }
 
 export function countMinutesBetween(startAt: string, endAt: string): number {
-  return Math.round((Date.parse(endAt) - Date.parse(startAt)) / 60_000);
+  return Math.round((Date.parse(endAt) - Date.parse(startAt)) / MILLISECONDS_PER_MINUTE);
 }
 
 /** The instant `minuteCount` minutes after `instant`, written in `timeZone`. */
 export function addMinutes(instant: string, minuteCount: number, timeZone: string): string {
-  return toZonedTime(Date.parse(instant) + minuteCount * 60_000, timeZone);
+  return toZonedTime(Date.parse(instant) + minuteCount * MILLISECONDS_PER_MINUTE, timeZone);
 }

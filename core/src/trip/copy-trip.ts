@@ -1,9 +1,8 @@
-import { getElement } from '../collections';
 import { diffTrip } from '../edits/diff';
 import type { EditDraft } from '../edits/edit';
 import type { EditContext } from '../edits/edit-context';
+import { getEarliestStartDate } from '../edits/route-edits';
 import { createId } from '../ids';
-import { getDateInZone } from '../time/zoned-time';
 import { createTripContent, type NewTrip } from './new-trip';
 import type { TripContent } from './trip';
 
@@ -23,8 +22,7 @@ export function copyTrip(
     id: createId(),
     stopId: stops[trip.stops.findIndex(stop => stop.id === entity.stopId)]?.id ?? null,
   });
-  const timeZone = context.findCity(getElement(stops, 0).cityId)?.timeZone ?? 'UTC';
-  const isPast = trip.startDate !== null && trip.startDate < getDateInZone(context.now, timeZone);
+  const isPast = trip.startDate !== null && trip.startDate < getEarliestStartDate(stops, context);
 
   const newTrip = { title, season: trip.season, stops };
   const copy: TripContent = {

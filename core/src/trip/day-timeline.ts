@@ -4,6 +4,9 @@ import type { TripDay } from './days';
 import type { ScheduleItem } from './schedule-item';
 import type { TripContent } from './trip';
 
+/** The assumed length of an entry that has no duration or end. */
+export const DEFAULT_DURATION_MIN = 60;
+
 export interface ItemEntry {
   kind: 'item';
   time: string | null;

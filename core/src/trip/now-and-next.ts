@@ -1,11 +1,9 @@
+import { MILLISECONDS_PER_MINUTE } from '../time/clock-time';
 import { createZonedTime } from '../time/zoned-time';
-import { buildDayTimeline, type TimelineEntry } from './day-timeline';
+import { buildDayTimeline, DEFAULT_DURATION_MIN, type TimelineEntry } from './day-timeline';
 import type { TripDay } from './days';
 import type { TripContent } from './trip';
 import type { TripClock } from './trip-clock';
-
-const DEFAULT_DURATION_MIN = 60;
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 export interface NowAndNext {
   current: TimelineEntry | null;

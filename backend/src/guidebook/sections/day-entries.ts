@@ -11,7 +11,7 @@ import type { Book } from '../book';
 import type { Paragraph } from '../layout/rows';
 import { STYLES } from '../layout/theme';
 import { getEndLabel } from './bookings';
-import { describeJourney, describePrice } from './stop';
+import { describeJourney, describePrice } from './descriptions';
 
 function findPlace({ guidesByCityId }: Book, placeId: string): Place | undefined {
   return guidesByCityId.get(getCityIdOfPlace(placeId))?.places.find(({ id }) => id === placeId);

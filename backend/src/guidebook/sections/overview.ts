@@ -6,7 +6,7 @@ import { getItemTitle } from '@duru/core/trip/schedule-item';
 import type { Book } from '../book';
 import { drawParagraphs, drawTableRow } from '../layout/rows';
 import { COLORS, CONTENT_WIDTH, STYLES } from '../layout/theme';
-import { describeJourney, describeStay } from './stop';
+import { describeJourney, describeStay } from './descriptions';
 
 const MAX_HIGHLIGHTS = 4;
 const STAY_WIDTH = 125;

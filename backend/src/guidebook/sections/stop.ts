@@ -3,51 +3,20 @@ import type { Ticket } from '@duru/core/catalogue/ticket';
 import { formatClosingDays } from '@duru/core/format/opening-hours';
 import { computeDistanceKm } from '@duru/core/geo/distance';
 import { createRouteContent } from '@duru/core/map/map-content';
-import type { Money } from '@duru/core/money/money';
 import { joinDetails } from '@duru/core/text/join-details';
-import { listStays } from '@duru/core/trip/days';
 import type { Stop } from '@duru/core/trip/stop';
 
 import type { Book } from '../book';
 import { createBackdrop, drawMap } from '../layout/draw-map';
 import { drawParagraphs, drawSubheading, drawTableRow } from '../layout/rows';
 import { CONTENT_WIDTH, STYLES } from '../layout/theme';
+import { describePrice } from './descriptions';
 
 const PICK_COUNTS = { see: 6, eat: 3, shop: 2 };
 /** The map is not fitted to picks beyond this, so that the centre stays legible. */
 const CENTRE_RADIUS_KM = 6;
 const MAP_HEIGHT = 210;
 const PRICE_WIDTH = 70;
-
-export function describeStay({ trip, messages, formatter }: Book, stop: Stop): string {
-  const stays = trip.startDate ? listStays(trip.stops, trip.startDate) : [];
-  const stay = stays.find(candidate => candidate.stop === stop);
-  return joinDetails([
-    stay && formatter.formatDateRange(stay.checkInDate, stay.checkOutDate),
-    messages.nights(stop.nights),
-  ]);
-}
-
-export function describeJourney(
-  { journeysByStopId, messages, formatter }: Book,
-  stop: Stop,
-): string | null {
-  const journey = journeysByStopId.get(stop.id);
-  if (!journey) {
-    return null;
-  }
-  return joinDetails([
-    messages.usualJourney(
-      messages.bookingType[journey.mode],
-      formatter.formatDuration(journey.durationMin),
-    ),
-    journey.changes > 0 && messages.changes(journey.changes),
-  ]);
-}
-
-export function describePrice({ messages, formatter }: Book, price: Money): string {
-  return price.amount === 0 ? messages.free : formatter.formatMoney(price);
-}
 
 function drawPick(book: Book, place: Place, pinNumber: number): void {
   const { writer, messages, formatter } = book;

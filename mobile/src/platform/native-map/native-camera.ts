@@ -3,10 +3,10 @@ import type { Camera } from '@duru/core/map/camera';
 import {
   getMetresPerPoint,
   projectCoordinates,
-  RADIANS_PER_DEGREE,
   unprojectPoint,
   type Point,
 } from '@duru/core/map/projection';
+import { RADIANS_PER_DEGREE } from '@duru/core/math';
 import type { Camera as NativeCamera, LatLng } from 'react-native-maps';
 
 /** MapKit has no zoom level, only an altitude. Its vertical field of view is about 30°. */

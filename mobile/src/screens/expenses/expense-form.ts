@@ -28,7 +28,7 @@ export type ExpenseFormValues = z.input<typeof valuesSchema>;
 export type SplitInput = ExpenseFormValues['shares'];
 
 /** An unreadable amount becomes NaN, so that it never sums to the price. */
-export function toShares({ mode, rows }: SplitInput, currency: string): Expense['shares'] {
+function toShares({ mode, rows }: SplitInput, currency: string): Expense['shares'] {
   return rows
     .filter(row => (mode === 'equal' ? row.isIncluded : row.text.trim() !== ''))
     .map(({ participantId, text }) => ({

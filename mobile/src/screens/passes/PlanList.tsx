@@ -14,10 +14,10 @@ interface PlanListProps {
 
 /** The recommendation, the Eurail pass for every rail day, and the best of each family. */
 function listFeaturedPlans({ plans, recommended, eurail }: PassAdvice): PassPlan[] {
-  const familyBests = passFamilySchema.options.map(family =>
+  const bestPlansByFamily = passFamilySchema.options.map(family =>
     plans.find(plan => plan.passes.every(pass => pass.family === family)),
   );
-  const featuredIds = [recommended, eurail, ...familyBests].map(plan => plan?.id);
+  const featuredIds = [recommended, eurail, ...bestPlansByFamily].map(plan => plan?.id);
   return plans.filter(plan => featuredIds.includes(plan.id));
 }
 

@@ -8,16 +8,22 @@ import { useLayoutSize } from '../../components/map/use-layout-size';
 import { useRouteMapContent } from '../../components/map/use-route-map-content';
 import { CITIES } from '../../lib/cities';
 
-const GRAND_TOUR = ['london', 'prague', 'budapest', 'rome', 'interlaken', 'barcelona', 'paris'].map(
-  cityId => ({ cityId }),
-);
+const SAMPLE_ROUTE = [
+  'london',
+  'prague',
+  'budapest',
+  'rome',
+  'interlaken',
+  'barcelona',
+  'paris',
+].map(cityId => ({ cityId }));
 const FADE_HEIGHT = 80;
 const ROUTE_PADDING = 56;
 
 /** A route all around Europe, over a dot for every city in the catalogue. */
 export default function StartMap() {
   const { size, handleLayout } = useLayoutSize();
-  const { markers, lines } = useRouteMapContent(GRAND_TOUR);
+  const { markers, lines } = useRouteMapContent(SAMPLE_ROUTE);
   const scene = useMemo(
     () =>
       size && buildStaticScene({ ...size, markers, lines, dots: CITIES, padding: ROUTE_PADDING }),

@@ -14,6 +14,6 @@ export function chooseTextColor(lineColor: string): ColorName {
 
 /** A white or very pale line needs a grey outline to show on a white surface. */
 export function chooseOutlineColor(lineColor: string): string {
-  const isPale = colord(lineColor).contrast(colors.surface) < MIN_SURFACE_CONTRAST;
-  return isPale ? colors.secondary : lineColor;
+  const hasLowContrast = colord(lineColor).contrast(colors.surface) < MIN_SURFACE_CONTRAST;
+  return hasLowContrast ? colors.secondary : lineColor;
 }
