@@ -36,6 +36,20 @@ describe('export', () => {
     });
   });
 
+  test("leaves out the assistant's replies once the pack has gone", async () => {
+    const { user, trip } = await createPricedTrip(server);
+    const { kind, paymentRef: receipt } = await user.buyPack('ai');
+    const text = 'when should I book?';
+    await user.post(`/v1/trips/${trip.id}/assistant`, { text });
+    await (await server.createUser()).post('/v1/packs', { kind, platform: 'dev', receipt });
+
+    const { records } = (await user.get('/v1/me/export')).body;
+
+    expect(records.assistant_exchanges).toEqual([
+      { id: expect.any(String), trip_id: trip.id, text },
+    ]);
+  });
+
   test('has no token hash', async () => {
     const user = await server.createUser();
 

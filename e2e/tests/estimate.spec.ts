@@ -139,3 +139,9 @@ test('the estimate is readable after a restart without the server', async ({ pag
     estimate.totalKrw.toLocaleString('en'),
   );
 });
+
+test('a flight that leaves no time for its transfer has a warning', async ({ page, user }) => {
+  await openEstimate(page, user, { stops: [{ cityId: 'lofoten', nights: 3 }] });
+
+  await expect(page.getByText(/^(Lands late|Leaves early): .*Lofoten/).first()).toBeVisible();
+});

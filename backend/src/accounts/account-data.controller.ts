@@ -10,8 +10,8 @@ export class AccountDataController {
   constructor(private readonly accountData: AccountDataService) {}
 
   @Route(exportAccount)
-  exportAccount(@CurrentCaller() { accountId }: Caller): Promise<AccountExport> {
-    return this.accountData.exportAccount(accountId);
+  exportAccount(@CurrentCaller() caller: Caller): Promise<AccountExport> {
+    return this.accountData.exportAccount(caller);
   }
 
   @Route(deleteAccount)

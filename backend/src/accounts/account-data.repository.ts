@@ -3,6 +3,7 @@ import { Injectable } from '@nestjs/common';
 
 import { Database, type Queryable } from '../database/database';
 import { ACCOUNT_TABLES } from './account-tables';
+import type { Caller } from './caller';
 
 /** The operations that span all of an account's data. */
 @Injectable()
@@ -19,10 +20,11 @@ export class AccountDataRepository {
     return rows.map(row => row.id);
   }
 
-  async readRecords(accountId: string): Promise<AccountExport['records']> {
+  async readRecords({ accountId, packKind }: Caller): Promise<AccountExport['records']> {
     const records: AccountExport['records'] = {};
-    for (const { table, exportQuery } of ACCOUNT_TABLES) {
-      records[table] = await this.database.query(exportQuery, [accountId]);
+    for (const { table, exportQuery, aiPackExportQuery = exportQuery } of ACCOUNT_TABLES) {
+      const query = packKind === 'ai' ? aiPackExportQuery : exportQuery;
+      records[table] = await this.database.query(query, [accountId]);
     }
     return records;
   }

@@ -5,6 +5,7 @@ import { Clock } from '../clock';
 import { LivePublisher } from '../live/live-publisher';
 import { AccountDataRepository } from './account-data.repository';
 import { AccountsService } from './accounts.service';
+import type { Caller } from './caller';
 
 @Injectable()
 export class AccountDataService {
@@ -15,11 +16,11 @@ export class AccountDataService {
     private readonly clock: Clock,
   ) {}
 
-  async exportAccount(accountId: string): Promise<AccountExport> {
+  async exportAccount(caller: Caller): Promise<AccountExport> {
     return {
       exportedAt: this.clock.getNow().toISOString(),
-      account: await this.accounts.getAccount(accountId),
-      records: await this.repository.readRecords(accountId),
+      account: await this.accounts.getAccount(caller.accountId),
+      records: await this.repository.readRecords(caller),
     };
   }
 

@@ -4,8 +4,10 @@ interface AccountTable {
   column: string;
   /** Give the rows of account `$2` to account `$1`. Rows left behind are deleted with `$2`. */
   mergeStatements: string[];
-  /** Selects the rows of account `$1`, without secrets. */
+  /** Selects the rows of account `$1`, without secrets or paid content. */
   exportQuery: string;
+  /** Replaces `exportQuery` while the account holds an AI Self Pack. */
+  aiPackExportQuery?: string;
 }
 
 /** By default, a merge reassigns every row and an export has every column. */
@@ -75,5 +77,8 @@ export const ACCOUNT_TABLES: readonly AccountTable[] = [
   defineTable('plans', { mergeStatements: [] }),
   defineTable('packs'),
   defineTable('estimates'),
-  defineTable('assistant_exchanges'),
+  defineTable('assistant_exchanges', {
+    exportQuery: 'SELECT id, trip_id, text FROM assistant_exchanges WHERE account_id = $1',
+    aiPackExportQuery: 'SELECT * FROM assistant_exchanges WHERE account_id = $1',
+  }),
 ];
