@@ -18,7 +18,8 @@ function transformWorklets(code: string, filename: string): string {
       filename,
       babelrc: false,
       configFile: false,
-      parserOpts: { plugins: ['jsx'] },
+      // The dependency scanner passes TypeScript that has not been transformed yet.
+      parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['jsx', 'typescript'] },
       plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
     });
     mkdirSync(CACHE_DIRECTORY, { recursive: true });
