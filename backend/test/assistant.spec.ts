@@ -215,3 +215,20 @@ describe('history', () => {
     ).toBe(404);
   });
 });
+
+describe('follow-up questions and dislikes', () => {
+  it('answers "얼마야?" after a journey with its fare', async () => {
+    const { sendMessage } = await startChat();
+    await sendMessage('파리에서 인터라켄 어떻게 가?');
+
+    expect((await sendMessage('얼마야?')).reply).toMatch(/미리 예매하면 1인 [\d,]+원/);
+  });
+
+  it('replans a city without a kind of place that the traveller dislikes', async () => {
+    const { acceptReply } = await startChat();
+    const hasLouvre = trip => trip.schedule.some(({ placeId }) => placeId === LOUVRE.placeId);
+
+    expect(hasLouvre(await acceptReply('plan paris'))).toBe(true);
+    expect(hasLouvre(await acceptReply("we don't like museums"))).toBe(false);
+  });
+});

@@ -2,6 +2,8 @@ import type { Exchange } from '@duru/core/api/assistant';
 import { getFormatter } from '@duru/core/format/formatter';
 import { getLocalizedName, type Language } from '@duru/core/language';
 import { LIMITS } from '@duru/core/limits';
+import { getEndDate } from '@duru/core/trip/days';
+import { countNights } from '@duru/core/trip/stop';
 import type { TripContent } from '@duru/core/trip/trip';
 
 import { listClosureWarnings } from './actions/opening-checks';
@@ -33,12 +35,21 @@ function createTurn(
   };
 }
 
+function listLengthChanges({ trip, messages, format }: Turn, proposedTrip: TripContent): string[] {
+  const nights = countNights(proposedTrip.stops);
+  const endDate = getEndDate(proposedTrip);
+  return nights === countNights(trip.stops)
+    ? []
+    : [messages.tripLength(nights, endDate && format.formatDateWithWeekday(endDate))];
+}
+
 function listSideEffects(turn: Turn, proposedTrip: TripContent): string[] {
   const scheduledIds = new Set(turn.trip.schedule.filter(({ day }) => day).map(({ id }) => id));
   const unscheduledCount = proposedTrip.schedule.filter(
     ({ id, day }) => !day && scheduledIds.has(id),
   ).length;
   return [
+    ...listLengthChanges(turn, proposedTrip),
     ...listClosureWarnings(turn, proposedTrip),
     ...(unscheduledCount > 0 ? [turn.messages.unscheduled(unscheduledCount)] : []),
   ];

@@ -12,6 +12,7 @@ import { EstimatesService } from '../estimates/estimates.service';
 import { TypicalTotalsService } from '../estimates/typical-totals.service';
 import { IntercityRouter } from '../legs/intercity-router';
 import { PassesService } from '../passes/passes.service';
+import { RatesService } from '../rates/rates.service';
 import { SchedulingService } from '../scheduling/scheduling.service';
 import { TicketsService } from '../tickets/tickets.service';
 import { TransitService } from '../transit/transit.service';
@@ -25,6 +26,7 @@ export class AssistantTools {
     readonly estimates: EstimatesService,
     readonly intercityRouter: IntercityRouter,
     readonly passes: PassesService,
+    readonly rates: RatesService,
     readonly scheduling: SchedulingService,
     readonly tickets: TicketsService,
     readonly transit: TransitService,

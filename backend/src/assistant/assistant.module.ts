@@ -4,6 +4,7 @@ import { EstimatesModule } from '../estimates/estimates.module';
 import { LegsModule } from '../legs/legs.module';
 import { PassesModule } from '../passes/passes.module';
 import { RequestsModule } from '../requests/requests.module';
+import { RatesModule } from '../rates/rates.module';
 import { SchedulingModule } from '../scheduling/scheduling.module';
 import { TicketsModule } from '../tickets/tickets.module';
 import { TransitModule } from '../transit/transit.module';
@@ -19,6 +20,7 @@ import { AssistantService } from './assistant.service';
     LegsModule,
     PassesModule,
     RequestsModule,
+    RatesModule,
     SchedulingModule,
     TicketsModule,
     TransitModule,

@@ -1,7 +1,7 @@
 import { convertToKrw, type Rates } from '@duru/core/money/money';
 
 import { parseNumeral } from './text/number-words';
-import { findTableValue, regex, type PatternTable } from './text/patterns';
+import { findTableValue, regex, toGlobal, type PatternTable } from './text/patterns';
 import type { Scanner } from './text/scanner';
 
 const CURRENCIES: PatternTable<string> = [
@@ -27,7 +27,10 @@ const CURRENCY = new RegExp(CURRENCIES.map(([, pattern]) => pattern.source).join
 const DIGITS = /\d+(?:\.\d+)?/;
 const KOREAN_NUMERAL = regex`(?:${DIGITS} ?[십백천만억]+(?: (?=\d+[십백천만]))?)+(?:[일이삼사오육칠팔구][십백천만]+)*
   |(?<![가-힣](?<!예산|인당))(?:[일이삼사오육칠팔구]?[십백천])+ ?만`;
-const BUDGET_CUE = /예산[은이]?|경비[는가]?|비용|인당|\bbudget(?: of| is)?|\bunder|\bmax|\bup to/;
+const BUDGET_CUE =
+  /예산[은이]?|경비[는가]?|비용|인당|합[쳐해]서?|\bbudget(?: of| is)?|\bunder|\bmax|\bup to/;
+const BUDGET_FILLER =
+  /(?:약|총|대략|최대|다|합[쳐해]서?|(?:항공권?|비행기) ?(?:포함|제외)|about|around|roughly) /;
 const MULTIPLIER = /(?:k|thousand|grand|m|mil|million)\b/;
 /** A range counts as its upper bound. */
 const LOWER_BOUND = regex`${DIGITS} ?[-~] ?(?=\d{3})`;
@@ -39,17 +42,21 @@ const MONEY_SIGNAL = regex`${BUDGET_CUE}\D{0,9}\d{3}
   |${LOWER_BOUND}?${KOREAN_NUMERAL}
   |${LOWER_BOUND}?${DIGITS} ?(?:${CURRENCY_SUFFIX}|${MULTIPLIER})`;
 const MONEY = regex`(?<![\d.])(?=${MONEY_SIGNAL})
-  (?:${BUDGET_CUE}:? ?(?:약 |총 |about |around )?)?
+  (?:${BUDGET_CUE}:? ?${BUDGET_FILLER}{0,3})?
   (?:(?<prefix>${CURRENCY}) ?)?
   ${LOWER_BOUND}?(?<numeral>${KOREAN_NUMERAL}|${DIGITS})
   (?: (?<multiplier>${MULTIPLIER}))?
   (?: ?(?<suffix>${CURRENCY_SUFFIX}))?`;
 
-const PER_PERSON =
-  /인당|1 ?(?:명|사람) ?당|1인(?= ?(?:예산|기준)? ?\d+ ?[백천만])|각자|두당|\b(?:per (?:person|head)|pp|a head|a person)\b/;
-/** The 1 of `1인당` or `1박 20만원`, which is neither a party size nor a length. */
-const RATE_QUANTITY =
-  /(?<!\d)1(?= ?(?:인|명|사람|박) ?당|[인박]에? ?(?:예산|기준)? ?\d+ ?[백천만])/;
+const PER_PERSON = /인당|각자|두당|\b(?:per (?:person|head)|pp|a head|a person)\b/;
+/** `1인당`, `1명당`, and the 1인 of `1인 350`. Their 1 is not the party's size. */
+const ONE_PERSON_RATE = regex`(?<!\d)1 ?(?:인|명|사람)
+  (?: ?당|(?: ?(?:예산|경비|기준|에)[은는]?)*(?= ?(?:\d+ ?[백천만]|\d{3}(?!\d))))`;
+/** The 1 of `1박 20만원`, which is not a length. */
+const ONE_NIGHT_RATE = /(?<!\d)1(?= ?박 ?당|박에? ?(?:예산|기준)? ?\d+ ?[백천만])/;
+/** `1200 예산으로` and `400 이내` mean `예산 1200` and `예산 400`. */
+const CUE_AFTER_AMOUNT =
+  /(?<![\d.€$£~-])(?!20[23]\d)(\d{3,4}) ?(?:예산|경비|이[내하]|정도|안[쪽으에]|선|내외|미만)/;
 const EACH_AFTER = /^ ?(?:each\b|씩)/;
 const PER_DAY = /하루에?|1일 ?(?:예산|경비)|\b(?:(?:per|a) day|daily)\b|\/ ?day\b/;
 const ROOM_RATE_BEFORE = /(?:_ 박[에당]?|숙소[는비]?|숙박비?|호텔은?) ?$/;
@@ -90,8 +97,10 @@ function isRoomRate(match: RegExpExecArray): boolean {
 }
 
 export function extractBudget(scanner: Scanner, rates: Rates): Budget | null {
+  scanner.text = scanner.text.replace(toGlobal(ONE_PERSON_RATE), ' 인당');
+  scanner.text = scanner.text.replace(CUE_AFTER_AMOUNT, '예산 $1 ');
   const hasPerPersonCue = PER_PERSON.test(scanner.text);
-  scanner.takeAll(RATE_QUANTITY);
+  scanner.takeAll(ONE_NIGHT_RATE);
   const match = scanner.takeAll(MONEY).find(candidate => !isRoomRate(candidate));
   const amountKrw = match && convertAmount(match, rates);
   if (!match || !amountKrw) {

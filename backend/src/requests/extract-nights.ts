@@ -4,7 +4,7 @@ import { STAY_MARK } from './places/extract-places';
 import { findTableValue, regex, toGlobal, type PatternTable } from './text/patterns';
 import type { Scanner } from './text/scanner';
 
-const NIGHT_UNIT = /박|밤|(?:nights?|nites?|nts?|n)\b/;
+const NIGHT_UNIT = /박|밤|(?:nights?|nighter|nites?|nts?|n)\b/;
 const DAY_UNIT = /일(?!차|정(?!도))|(?:days?|d)\b/;
 const WEEK_UNIT = /주일?|(?:weeks?|wks?|w)\b/;
 const MONTH_UNIT = /달|개월|months?\b/;
@@ -20,7 +20,7 @@ const UNIT_DAYS: PatternTable<number> = [
 const COUNT = /\d+(?:\.\d+)?/;
 const DURATION = regex`(?<![\d.])(?<low>${COUNT})
   (?:(?:일|박|주| days| nights| weeks)?(?:[-~]| ?(?:~|to|or|에서|이?나|내지|또는) ?)(?<high>${COUNT}))?
-  \+?[ -]?(?:full |whole |ish )?
+  \+?[ -]?(?:(?:full|whole|ish|free|spare|extra|more|vacation|or so|[a-z]+(?:ing|ful|ous|y)) )?
   (?<unit>${NIGHT_UNIT}|${WEEK_UNIT}|${DAY_UNIT}|${MONTH_UNIT}|${YEAR_UNIT}
     |(?<=(?:24|36|48|72|96) ?)${HOUR_UNIT})`;
 
@@ -56,8 +56,10 @@ interface Duration {
 function readDuration(match: RegExpExecArray): Duration {
   const { low, high = low, unit = '' } = match.groups ?? {};
   const unitDays = findTableValue(UNIT_DAYS, unit);
+  // In `10 days to 2 weeks`, the lower bound has another unit.
+  const lowCount = Math.min(Number(low), Number(high));
   return {
-    length: Math.floor(((Number(low) + Number(high)) / 2) * (unitDays ?? 1)),
+    length: Math.floor(((lowCount + Number(high)) / 2) * (unitDays ?? 1)),
     isInDays: unitDays === null && DAY_UNIT.test(unit),
     start: match.index,
     end: match.index + match[0].length,

@@ -10,21 +10,26 @@ const CHILD_KO = regex`아이(?![스디폰템돌])들?|(?<![가-힣])(?:애(?:�
   |아기|아들|자녀|어린이(?!날)|아동|유아|소아|청소년|[초중고]딩|초등학?생|중학생|고등학생`;
 const ADULT_KO = /성인|어른|대인/;
 const PARTNER = regex`\b(?:wife|husband|hubby|spouse|partner|[gb]f|(?:girl|boy)friend|fiancee?)\b
-  |남편|아내|와이프|신랑|배우자|[여남]자 ?친구|[여남]친|애인|연인|짝꿍`;
+  |남편|아내|와이프|신랑|배우자|[여남]자 ?친구|[여남]친|애인|연인|짝꿍|오빠|여보|집사람`;
+/** `결혼 _` is `결혼 5주년` once its number has been read. */
 const COUPLE =
-  /\bcouple\b(?! of)|\bcouple'?s\b|\banniversary|커플|부부|모녀|모자 ?여행|부자 ?여행|부녀|결혼 ?(?:\d+ ?주년|기념)/;
-const PARENTS = /\b(?:grand)?parents\b|\bin-laws\b|부모/;
-const RELATIVE = regex`\b(?:m[ou]m|mother|dad|father|sister|brother|grand(?:ma|pa|mother|father))\b
-  |엄마|어머[니님]|아빠|아버[지님]|할머니|언니|누나|동생|장모님|(?<![가-힣])형(?=이랑|과|하고)`;
-const FRIEND = regex`\b(?:friends?|mates?|budd(?:y|ies)|pals|besties?|classmates|colleagues|coworkers)\b
-  |(?<![여남]자 ?)친구|동기|동창|동료|절친|베프`;
+  /\bcouple\b(?! of)|\bcouple'?s\b|\banniversary|\bbabymoon|커플|부부|모녀|모자 ?여행|부자 ?여행|부녀|결혼 ?(?:_|기념)/;
+const PARENTS = /\b(?:grand)?parents\b|\bin-laws\b|부모|엄빠|어르신/;
+const RELATIVE = regex`\b(?:m[ou]m|mother|dad|father|sister|brother|aunt|uncle|cousin|grand(?:ma|pa|mother|father))\b
+  |엄마|어머[니님]|아빠|아버[지님]|할머니|언니|누나|이모|고모|삼촌|사촌|동생|장모님|(?<![가-힣])형(?=이랑|과|하고)`;
+const FRIEND = regex`\b(?:friends?|mates?|budd(?:y|ies)|pals|besties?|(?:class|room|flat|team)mates|colleagues|coworkers)\b
+  |(?<![여남]자 ?)친구|동기|동창|동료|절친|베프|룸메|선배|후배|지인|동호회`;
 
 const TRIP_TYPES: PatternTable<TripType> = [
-  ['honeymoon', /honey ?moon|newly ?wed|just married|after (?:our|the) wedding|신혼|신행|허니문/],
+  [
+    'honeymoon',
+    regex`(?:honey|mini) ?moon|newly ?wed|(?:just|just got|getting) married|after (?:our|the) wedding
+      |신혼|신행|예비 ?(?:부부|신[랑부])|결혼 ?(?:하는|예정|앞)|허니문|결혼식 ?(?:끝|마치|올리|후|직후)`,
+  ],
   [
     'family',
     regex`\bfamil(?:y|ies)|\b${CHILD_EN}|${CHILD_KO}|${PARENTS}|${RELATIVE}|\bgenerations|\bsiblings|\bsisters
-      |\b(?:\d|1[0-7])[ -](?:years?|yrs?)[ -]olds?|가족|식구|효도|모녀|부녀|자매|남매|형제|환갑|칠순|조카`,
+      |\b(?:\d|1[0-7])[ -](?:years?|yrs?)[ -]olds?|가족|식구|효도|모녀|부녀|자매|남매|형제|환갑|칠순|팔순|조카|손[주자녀]|[3삼]대[가 ]|\b(?:niece|nephew|aunt|uncle|cousin|grandkid)`,
   ],
   ['backpack', /back ?pack|배낭|베낭|백패[킹커]/],
   [
@@ -50,20 +55,23 @@ const CHILD_COUNT = createRolePattern(CHILD_EN, CHILD_KO);
 const OTHER_FRIEND_COUNT = regex`\b(?:with|me and|me \+|me plus|i and) (?:my )?(\d{1,2}) (?:[a-z]+ ){0,2}?${FRIEND}
   |(\d{1,2}) ${FRIEND} and (?:i|me)\b
   |${FRIEND}들? ?(\d{1,2}) ?명?(?:이?랑|[과와]|하고| ?데리고)`;
+const PARENT_COUNT = /(?:부모님|어르신) ?(\d) ?분/;
 const PARENT_AND_CHILD =
   /(?<!my )\b(?:mother|m[ou]m|father|dad)(?:[ -]| and | & )(?:daughter|son)\b/;
 const COUPLE_COUNT = /(\d) ?(?:couples|커플|쌍)/;
 const STATED_TOTAL = regex`\b(?:family|group|party|total) of ${BARE_COUNT}|(\d+) of us\b
-  |(?:총|모두|포함|전부|합쳐서?) ?(\d+) ?[명인]|(\d+) ?(?:인 ?가족|식구)|인원[은수는: ]*${BARE_COUNT}
-  |\b(?:travell?ers|people|pax): ?${BARE_COUNT}`;
+  |(?:총|모두|포함|전부|합쳐서?) ?(\d+) ?[명인]|(\d+) ?(?:인 ?가족|식구|명이서)|인원[은수는: ]*${BARE_COUNT}
+  |\b(?:travell?ers|people|pax): ?${BARE_COUNT}|(?<=\b(?:friends|people|students) )x ${BARE_COUNT}`;
 const HEAD_COUNT = regex`(?<![\d.])(\d+)[ -]?(?:명|인(?![실당])|사람
-  |(?:people|persons?|ppl|pax|travell?ers?|guests|students|guys|girls|women|men|ladies)\b)
+  |(?:people|persons?|ppl|pax|travell?ers?|guests|students|guys|girls|lads|boys|women|men|ladies)\b)
   |(?<![\d.])(\d+) (?:(?:best|close|college|old) )?(?=[a-z])${FRIEND}`;
 const IMPLICIT_COUNT = regex`\b(?:for|we are|we're) ${BARE_COUNT}`;
 const SOLO = /\b(?:solo|alone|by myself|on my own|just me)\b|혼자|홀로|혼행|혼여|솔로/;
-const ONE_FRIEND = /\bmy (?:best )?(?:friend|mate|buddy|bestie)\b/;
+const ONE_FRIEND =
+  /\bmy (?:best )?(?:friend|(?:room)?mate|buddy|bestie|colleague|coworker)\b|친구(?:랑|와|하고) [나저](?:랑|\s|$)/;
 const ONE_CHILD =
-  /\b(?:son|daughter|baby|toddler|(?<=(?:our|my) )(?:kid|child))\b|아들(?!들)|딸(?![들기린])/;
+  /\b(?:son|daughter|baby|toddler|(?<=(?:our|my) )(?:kid|child))\b|[아애]기(?!들)|(?<=_ )아이(?!들)|아들(?!들)|딸(?![들기린])/;
+const WITH_ONE_CHILD = /\bmy (?:[a-z]+ )?(?:son|daughter)\b(?! and (?!i\b|me\b))/;
 const ANY_CHILD = regex`\b${CHILD_EN}|${CHILD_KO}`;
 const UNCOUNTED_GROUP = regex`${ANY_CHILD}|${FRIEND}|\bfamily|가족`;
 
@@ -82,7 +90,10 @@ function countImpliedAdults(text: string): number | null {
 function extractStatedCount(scanner: Scanner): number | null {
   const pairSize = scanner.takeAll(PARENT_AND_CHILD).length > 0 ? 2 : undefined;
   const [total = pairSize] = scanner.takeNumbers(STATED_TOTAL);
-  const [otherFriendCount] = scanner.takeNumbers(OTHER_FRIEND_COUNT);
+  const [companionCount] = [
+    ...scanner.takeNumbers(OTHER_FRIEND_COUNT),
+    ...scanner.takeNumbers(PARENT_COUNT),
+  ];
   const adultCount =
     sumCounts(scanner.takeNumbers(ADULT_COUNT)) + 2 * sumCounts(scanner.takeNumbers(COUPLE_COUNT));
   const childCount = sumCounts(scanner.takeNumbers(CHILD_COUNT));
@@ -97,8 +108,8 @@ function extractStatedCount(scanner: Scanner): number | null {
     return headCount;
   }
   const impliedCount = countImpliedAdults(scanner.text);
-  if (otherFriendCount) {
-    return otherFriendCount + (impliedCount ?? 1);
+  if (companionCount) {
+    return companionCount + (impliedCount ?? 1);
   }
   const knownChildCount = childCount || new Set(scanner.text.match(toGlobal(ONE_CHILD))).size;
   return impliedCount && knownChildCount > 0 ? impliedCount + knownChildCount : null;
@@ -123,6 +134,9 @@ export function countTravellers(
     return count;
   }
   if (party.tripType === 'honeymoon' || ONE_FRIEND.test(scanner.text)) {
+    return 2;
+  }
+  if (WITH_ONE_CHILD.test(scanner.text)) {
     return 2;
   }
   if (party.hasGroup) {

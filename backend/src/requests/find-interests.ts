@@ -26,7 +26,7 @@ const INTEREST_WORDINGS: Record<CityTag, RegExp> = {
 };
 
 const REFUSED_INTEREST =
-  /\b(?:no|not into|without|skip|avoid|hate) [a-z]+|[가-힣]+ ?(?:말고|빼고|제외|싫|별로|관심 ?없)/g;
+  /\b(?:no|not into|without|skip|avoid|hate) [a-z]+|(?<![가-힣])[가-힣]+ ?(?:말고|빼고|제외|싫|별로|관심 ?없)/g;
 
 export function findInterests(text: string): CityTag[] {
   const affirmedText = text.replace(REFUSED_INTEREST, '');

@@ -194,7 +194,57 @@ describe('party and budget', () => {
   });
 });
 
+describe('implied conditions', () => {
+  it('adds the city of an event to the named cities', () => {
+    expect(parseText('Oktoberfest then Prague').cities).toEqual(['munich', 'prague']);
+  });
+
+  it.each(['로마 4박 콜로세움은 빼고', '로마 4박 바티칸은 빼고'])(
+    'keeps a city whose sight is refused in %s',
+    text => {
+      expect(parseText(text)).toMatchObject({ cities: ['rome'], excludeCities: [] });
+    },
+  );
+
+  it.each(['이탈리아 남부 빼고 12일', '이탈리아 12일 남부는 제외', 'Italy but not the south'])(
+    'keeps the rest of the country in %s',
+    text => {
+      expect(parseText(text)).toMatchObject({
+        countries: ['IT'],
+        excludeCities: expect.arrayContaining(['naples']),
+      });
+    },
+  );
+
+  it('reads 1인 before an amount as a rate and not as the party', () => {
+    expect(parseText('스페인 3명 예산 1인 350')).toMatchObject({
+      travellers: 3,
+      budgetKrw: 10_500_000,
+    });
+  });
+
+  it.each([
+    ['스페인 9월 둘째주', '2027-09-06'],
+    ['스페인 9월 첫 주', '2027-09-01'],
+    ['Spain, last week of May', '2027-05-24'],
+    ['스페인 내년 3월 2주차', '2028-03-06'],
+  ])('starts %s on the first day of that week', (text, startDate) => {
+    expect(parseText(text)).toMatchObject({ startDate, nights: null });
+  });
+});
+
 describe('scope', () => {
+  it.each(['10 days in Narnia', '나니아 10일'])('refuses the unknown destination of %s', text => {
+    expect(parseText(text).outOfScope).toBe(true);
+  });
+
+  it.each(['10 days in October', '2 weeks in total', '추석 9일', '힐링 여행 7박', '셋이서 열흘'])(
+    'finds no unknown destination in %s',
+    text => {
+      expect(parseText(text).outOfScope).toBe(false);
+    },
+  );
+
   it.each(['다낭 4박 5일', 'Peru for three weeks', 'roast turkey recipe', '파리 날씨', 'hello'])(
     'refuses %s',
     text => {

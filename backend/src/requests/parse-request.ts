@@ -14,7 +14,8 @@ import { countTravellers, extractParty } from './extract-party';
 import { findInterests } from './find-interests';
 import { extractPlaces } from './places/extract-places';
 import type { Gazetteer } from './places/gazetteer';
-import { isOutOfScope } from './scope';
+import { listDestinationWords } from './places/unknown-destination';
+import { describesTrip, isOutOfScope } from './scope';
 import { normalizeRequest } from './text/normalize-request';
 import { replaceNumberWords } from './text/number-words';
 import { Scanner } from './text/scanner';
@@ -44,12 +45,7 @@ function limitValue(value: number | null, maxValue: number): number | null {
   return value === null ? null : Math.min(value, maxValue);
 }
 
-/** Reads a one-line trip request in English, Korean or both. */
-export function parseRequestText(
-  request: string,
-  { gazetteer, today, rates }: ParserContext,
-): Conditions {
-  const text = correctKeywords(normalizeRequest(request));
+function readConditions(text: string, { gazetteer, today, rates }: ParserContext) {
   const places = extractPlaces(text, gazetteer);
 
   // Each extractor removes what it reads, so the least ambiguous wordings go first.
@@ -69,5 +65,18 @@ export function parseRequestText(
     budgetKrw: budget && getTotalBudget(budget, travellers, nights),
     interests: findInterests(text),
   };
-  return { ...conditions, outOfScope: isOutOfScope(text, conditions, places) };
+  return { conditions, places };
+}
+
+/** Reads a one-line trip request in English, Korean or both. */
+export function parseRequestText(request: string, context: ParserContext): Conditions {
+  const text = correctKeywords(normalizeRequest(request));
+  const { conditions, places } = readConditions(text, context);
+  const hasUnknownDestination =
+    !places.namesEurope &&
+    listDestinationWords(replaceNumberWords(places.remainingText)).some(
+      word => !describesTrip(word, readConditions(word, context).conditions),
+    );
+  const evidence = { ...places, hasUnknownDestination };
+  return { ...conditions, outOfScope: isOutOfScope(text, conditions, evidence) };
 }

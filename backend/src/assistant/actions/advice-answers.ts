@@ -2,6 +2,7 @@ import { listAdjacentPairs } from '@duru/core/collections';
 import { addDays } from '@duru/core/time/dates';
 import { BOOKING_PERIODS } from '@duru/core/trip/booking-advice';
 import { getArrivalDays } from '@duru/core/trip/days';
+import type { ScheduleItem } from '@duru/core/trip/schedule-item';
 
 import { findItemPlace } from '../../scheduling/items/item-roles';
 import type { Action } from '../parser/action';
@@ -60,13 +61,23 @@ function listRideLines(turn: Turn): string[] {
   });
 }
 
+function describeVisitDate({ trip, messages, format }: Turn, item?: ScheduleItem): string | null {
+  const date = findDayDate(trip, item?.day);
+  return item && date ? messages.bookFor(format.formatDateWithWeekday(date), item.startTime) : null;
+}
+
 export function answerBooking(turn: Turn, _action: Action, subjects: Subject[]): Outcome {
   const { trip, tools, messages, getName } = turn;
-  const places = subjects.flatMap(({ place }) => place ?? []);
-  if (places.length > 0) {
-    return {
-      lines: places.map(place => messages.bookAhead[place.bookAhead ?? 'optional'](getName(place))),
-    };
+  const placeLines = subjects.flatMap(({ place, items: [item] }) =>
+    place
+      ? [
+          messages.bookAhead[place.bookAhead ?? 'optional'](getName(place)),
+          place.bookAhead && describeVisitDate(turn, item),
+        ]
+      : [],
+  );
+  if (placeLines.length > 0) {
+    return { lines: placeLines };
   }
   const requiredNames = trip.schedule
     .flatMap(item => findItemPlace(tools.catalogue, item) ?? [])

@@ -1,6 +1,7 @@
 import type { Directions } from '@duru/core/api/transit';
-import { getElement } from '@duru/core/collections';
+import { getElement, sumBy } from '@duru/core/collections';
 
+import { ADVANCE_FARE_DAYS, priceConnection } from '../../legs/price-legs';
 import { getBase, listSegments } from '../../scheduling/days/segments';
 import { findItemPoint } from '../../scheduling/items/item-roles';
 import type { Action } from '../parser/action';
@@ -20,11 +21,11 @@ function findOriginCityId(turn: Turn, cityId: string): string | undefined {
   return routeCityIds.sort((first, second) => getJourneyMin(first) - getJourneyMin(second))[0];
 }
 
-function describeJourney(
+async function describeJourney(
   turn: Turn,
   toCityId: string,
   fromCityId = findOriginCityId(turn, toCityId),
-): Outcome {
+): Promise<Outcome> {
   const { messages, format, getCityName } = turn;
   if (!fromCityId) {
     return { lines: [messages.firstStop(getCityName(toCityId))] };
@@ -33,6 +34,11 @@ function describeJourney(
   if (!journey) {
     return { lines: [messages.noJourney(getCityName(fromCityId), getCityName(toCityId))] };
   }
+  const { rates } = await turn.tools.rates.getRates();
+  const fareKrw = sumBy(
+    journey.connections,
+    connection => priceConnection(connection, ADVANCE_FARE_DAYS, rates).fareKrw,
+  );
   return {
     lines: [
       messages.travelTime(
@@ -45,6 +51,7 @@ function describeJourney(
           `• ${messages.modes[mode]}: ${getCityName(from)} → ${getCityName(to)} · ${format.formatDuration(minutes)}`,
       ),
       journey.connections.some(({ mode }) => mode === 'flight') && messages.includesAirport,
+      messages.fare(format.formatKrw(fareKrw)),
     ],
   };
 }

@@ -129,6 +129,16 @@ export async function schedulePlace(
   }
 
   const placed = await placeSubject(turn, turn.trip, { subject, item, segment, time });
+  if (!placed.isFitted && !day) {
+    const remainingSegments = otherSegments.filter(other => other !== segment);
+    if (remainingSegments.length > 0) {
+      return askForDay(
+        turn,
+        `${messages.noRoom(name, segment.day)} ${messages.otherDay}`,
+        remainingSegments,
+      );
+    }
+  }
   const describe = item?.day ? messages.moved : messages.added;
   return {
     trip: placed.trip,

@@ -2,8 +2,7 @@ import { getElement } from '@duru/core/collections';
 import { diffStops } from '@duru/core/edits/diff';
 import { createId } from '@duru/core/ids';
 import { LIMITS } from '@duru/core/limits';
-import { getEndDate } from '@duru/core/trip/days';
-import { countNights, nightsSchema, type NewStop } from '@duru/core/trip/stop';
+import { nightsSchema, type NewStop } from '@duru/core/trip/stop';
 
 import type { Action } from '../parser/action';
 import { findTripJourney, measureRouteMin } from './journeys';
@@ -16,19 +15,15 @@ import type { Outcome, Turn } from './turn';
 const MAX_SUBURB_JOURNEY_MIN = 45;
 
 function proposeStops(turn: Turn, stops: NewStop[], line: string): Outcome {
-  const { messages, format } = turn;
+  const { messages } = turn;
   if (stops.some(({ nights }) => !nightsSchema.safeParse(nights).success)) {
     return { lines: [messages.overLimit(LIMITS)] };
   }
   const trip = applyDrafts(turn, turn.trip, diffStops(turn.trip.stops, stops));
-  const endDate = getEndDate(trip);
-  const nights = countNights(stops);
   return {
     trip,
     lines: [
       line,
-      nights !== countNights(turn.trip.stops) &&
-        messages.tripLength(nights, endDate && format.formatDateWithWeekday(endDate)),
       trip.bookings.some(({ status }) => status === 'booked') && messages.checkBookings,
     ],
   };

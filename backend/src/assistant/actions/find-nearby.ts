@@ -59,7 +59,7 @@ function findSearchArea(
 
 function searchPlaces(
   turn: Turn,
-  { category, isSnack }: Action,
+  { category, isSnack, placeKinds = [] }: Action,
   { cityId, point, day }: SearchArea,
 ): Place[] {
   const getDistanceKm = (place: Place) => (point ? computeDistanceKm(point, place) : 0);
@@ -69,6 +69,7 @@ function searchPlaces(
     .filter(place => !isClosed(place, findDayDate(turn.trip, day)));
   return narrowCandidates(
     openPlaces,
+    ({ kind }) => placeKinds.includes(kind),
     ({ kind }) => (CATEGORIES_BY_KIND.get(kind) === 'snack') === isSnack,
   )
     .sort((first, second) => getDistanceKm(first) - getDistanceKm(second))
@@ -90,9 +91,10 @@ export function findNearby(
     return { lines: [messages.nothingNearby(area.name)] };
   }
 
+  const isOtherKind = action.placeKinds?.every(kind => kind !== places[0]?.kind);
   const newPlaces = places.filter(({ id }) => !trip.schedule.some(({ placeId }) => placeId === id));
-  if (action.addsResult && newPlaces.length > 0) {
-    const results = listSubjects(trip, turn.tools.catalogue).filter(
+  if (action.addsResult && !isOtherKind && newPlaces.length > 0) {
+    const results = listSubjects(trip, turn.tools.catalogue, [area.cityId]).filter(
       ({ id }) => id === newPlaces[0]?.id,
     );
     return schedulePlace(turn, { ...action, contextDay: area.day ?? null }, results);
@@ -104,6 +106,7 @@ export function findNearby(
   });
   return {
     lines: [
+      isOtherKind && messages.noExactMatch,
       (point ? messages.nearest : messages.bestInCity)(
         messages.categories[action.category ?? 'see'],
         area.name,

@@ -5,6 +5,7 @@ import { getMonth } from '@duru/core/time/dates';
 
 import type { Action } from '../parser/action';
 import type { Subject } from '../subjects/subject';
+import { answerDirections } from './directions-answers';
 import { describeAdmission } from './place-answers';
 import type { Outcome, Turn } from './turn';
 
@@ -22,12 +23,15 @@ async function findTripTotal({ trip, tools, today }: Turn) {
 
 export async function answerCost(
   turn: Turn,
-  _action: Action,
+  action: Action,
   subjects: Subject[],
 ): Promise<Outcome> {
   const places = subjects.flatMap(({ place }) => place ?? []);
   if (places.length > 0) {
     return { lines: places.map(place => describeAdmission(turn, place)) };
+  }
+  if (action.cityIds.length === 2 && !action.isWholeTrip) {
+    return answerDirections(turn, action, []);
   }
   const {
     messages,
@@ -47,6 +51,7 @@ export async function answerCost(
           total.totalKrw > budgetKrw,
         ),
       isEstimate ? messages.fromEstimate : messages.fromTypicalPrices,
+      action.asksForSavings && messages.savingTips,
     ],
   };
 }

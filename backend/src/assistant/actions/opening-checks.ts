@@ -48,7 +48,7 @@ export function listClosureWarnings(turn: Turn, proposedTrip: TripContent): stri
     `${id}/${findDayDate(trip, day)}/${startTime}`;
   const existingKeys = new Set(turn.trip.schedule.map(item => getVisitKey(turn.trip, item)));
 
-  return listSubjects(proposedTrip, turn.tools.catalogue).flatMap(({ place, items }) =>
+  return listSubjects(proposedTrip, turn.tools.catalogue, []).flatMap(({ place, items }) =>
     items.flatMap(item => {
       const date = findDayDate(proposedTrip, item.day);
       const isNew = !existingKeys.has(getVisitKey(proposedTrip, item));

@@ -117,6 +117,7 @@ export async function placeSubject(turn: Turn, sourceTrip: TripContent, placemen
   return {
     trip,
     time: item?.startTime ?? null,
+    isFitted: fittedTrip !== null,
     notes: [
       describeDroppedItems(turn, editedTrip, trip),
       !fittedTrip && turn.messages.unplaced(turn.getName(subject)),

@@ -13,7 +13,7 @@ import {
   listActionSegments,
   listItems,
 } from './day-scope';
-import { releaseItems } from './trip-changes';
+import { describeDroppedItems, releaseItems } from './trip-changes';
 import type { Outcome, Turn } from './turn';
 
 const PREFERENCES_BY_STYLE: Record<DayStyle, SchedulePreferences> = {
@@ -34,7 +34,7 @@ function createPreferences(
   subjects: Subject[],
   segments: DatedSegment[],
 ): SchedulePreferences {
-  const { styles = [], isReplan, excludesSubjects } = action;
+  const { styles = [], isReplan, excludesSubjects, placeKinds = [] } = action;
   const placeIds = subjects.flatMap(({ place }) => place?.id ?? []);
   const startTime =
     action.time ?? (styles.includes('later') ? computeLaterStart(turn.trip, segments) : null);
@@ -43,17 +43,21 @@ function createPreferences(
     .flatMap(segment => listLeastMissedSights(turn, segment))
     .filter(isSuggestedItem)
     .flatMap(({ placeId }) => placeId ?? []);
+  const refusedPlaceIds = [...new Set(segments.map(({ stop }) => stop.cityId))]
+    .flatMap(cityId => turn.tools.catalogue.listPlaces(cityId))
+    .flatMap(({ id, kind }) => (placeKinds.includes(kind) ? id : []));
+  const otherExcludedIds = excludesSubjects
+    ? placeIds
+    : stalePlaceIds.filter(id => !placeIds.includes(id));
   return {
-    ...(isReplan && { existingItems: 'replace' }),
+    ...((placeKinds.length > 0 || isReplan) && { existingItems: 'replace' }),
     ...styles.reduce(
       (preferences, style) => ({ ...preferences, ...PREFERENCES_BY_STYLE[style] }),
       {},
     ),
     ...(startTime && { startTime }),
     includePlaceIds: excludesSubjects ? [] : placeIds,
-    excludePlaceIds: excludesSubjects
-      ? placeIds
-      : stalePlaceIds.filter(id => !placeIds.includes(id)),
+    excludePlaceIds: [...refusedPlaceIds, ...otherExcludedIds],
   };
 }
 
@@ -84,7 +88,7 @@ export async function planDays(turn: Turn, action: Action, subjects: Subject[]):
     return question;
   }
   const segments = listActionSegments(turn.trip, action);
-  const adjustment = await adjustDays(turn, action, segments);
+  const adjustment = action.placeKinds ? null : await adjustDays(turn, action, segments);
   if (adjustment) {
     return adjustment;
   }
@@ -104,6 +108,7 @@ export async function planDays(turn: Turn, action: Action, subjects: Subject[]):
     lines: [
       messages.planned(describeScope(turn, action)),
       ...styles.map(style => messages.styles[style]),
+      action.placeKinds && describeDroppedItems(turn, turn.trip, trip),
       preferences.startTime && messages.startsAt(preferences.startTime),
       places.length > 0 &&
         messages.highlights(places.length, places.slice(0, MAX_HIGHLIGHTS).map(turn.getName)),

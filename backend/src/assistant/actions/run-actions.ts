@@ -1,3 +1,4 @@
+import { getCityIdOfPlace } from '@duru/core/catalogue/place';
 import { EditRejectedError } from '@duru/core/edits/rejection';
 import { LIMITS } from '@duru/core/limits';
 import type { TripContent } from '@duru/core/trip/trip';
@@ -41,7 +42,10 @@ const HANDLERS: Record<ActionKind, Handler> = {
   booking: answerBooking,
   tickets: answerTickets,
   decide: ({ messages }) => ({ lines: [messages.useButtons] }),
-  help: turn => ({ lines: [turn.messages.abilities], choices: listExamples(turn) }),
+  help: turn => ({
+    lines: [turn.messages.greeting, turn.messages.abilities],
+    choices: listExamples(turn),
+  }),
   thanks: ({ messages }) => ({ lines: [messages.welcome] }),
   unsupported: turn => ({
     lines: [turn.messages.unsupported, turn.messages.abilities],
@@ -68,8 +72,9 @@ function expandAction(action: Action, { stops }: TripContent): Action[] {
 }
 
 async function runAction(turn: Turn, action: Action): Promise<Outcome> {
+  const cityIds = [...action.subjectIds, ...action.subjectOptions].map(getCityIdOfPlace);
   const subjects =
-    action.subjectIds.length > 0 ? listSubjects(turn.trip, turn.tools.catalogue) : [];
+    action.subjectIds.length > 0 ? listSubjects(turn.trip, turn.tools.catalogue, cityIds) : [];
   const findSubjects = (ids: string[]) =>
     ids.flatMap(id => subjects.find(subject => subject.id === id) ?? []);
   const clarification = findClarification(turn, action, findSubjects(action.subjectOptions));

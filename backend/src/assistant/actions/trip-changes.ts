@@ -12,6 +12,7 @@ import type { Turn } from './turn';
 
 /** Allowed for the way from the lodging to a day's first item. */
 const FIRST_HOP_MIN = 20;
+const MEALS_PER_DAY = 2;
 
 /** @throws EditRejectedError when the result would break a limit of the trip. */
 export function applyDrafts(turn: Turn, trip: TripContent, drafts: EditDraft[]): TripContent {
@@ -60,8 +61,7 @@ export function listOptionalSights({ tools }: Turn, items: ScheduleItem[]): Sche
     );
 }
 
-/** Gives a day new times and a new order, adding no place. Without `newStartTime`, an untimed day stays so. */
-export async function retimeSegment(
+async function computeTimes(
   { tools }: Turn,
   trip: TripContent,
   segment: DatedSegment,
@@ -88,6 +88,43 @@ export async function retimeSegment(
   return { ...trip, schedule };
 }
 
+/** Visits to restaurants, and the scheduler's meal breaks, which have no place. */
+function countMeals({ tools }: Turn, items: ScheduleItem[]): number {
+  return items.filter(item =>
+    item.placeId
+      ? findItemPlace(tools.catalogue, item)?.kind === 'restaurant'
+      : isSuggestedItem(item),
+  ).length;
+}
+
+/**
+ * Gives a day new times and a new order, adding no place. It gives up a suggested sight rather
+ * than a meal. Without `newStartTime`, an untimed day stays so.
+ */
+export async function retimeSegment(
+  turn: Turn,
+  trip: TripContent,
+  segment: DatedSegment,
+  newStartTime?: string,
+): Promise<TripContent> {
+  const items = listSegmentItems(trip, segment);
+  const keepsMeals = (candidate: TripContent) =>
+    countMeals(turn, listSegmentItems(candidate, segment)) >=
+    Math.min(countMeals(turn, items), MEALS_PER_DAY);
+  const retimedTrip = await computeTimes(turn, trip, segment, newStartTime);
+  const sight = listOptionalSights(turn, items).find(isSuggestedItem);
+  if (keepsMeals(retimedTrip) || !sight) {
+    return retimedTrip;
+  }
+  const shorterTrip = await computeTimes(
+    turn,
+    removeItems(turn, trip, [sight]),
+    segment,
+    newStartTime,
+  );
+  return keepsMeals(shorterTrip) ? shorterTrip : retimedTrip;
+}
+
 export function formatTitles({ language }: Turn, items: ScheduleItem[]): string {
   return items.map(item => getItemTitle(item, language)).join(', ');
 }
@@ -98,9 +135,12 @@ export function describeDroppedItems(
   before: TripContent,
   after: TripContent,
 ): string | null {
-  const keptIds = new Set(after.schedule.filter(({ day }) => day).map(({ id }) => id));
+  const keptIds = new Set(
+    after.schedule.filter(({ day }) => day).map(({ id, placeId }) => placeId ?? id),
+  );
   const items = before.schedule.filter(
-    item => item.day && !keptIds.has(item.id) && (item.placeId ?? !isSuggestedItem(item)),
+    item =>
+      item.day && !keptIds.has(item.placeId ?? item.id) && (item.placeId ?? !isSuggestedItem(item)),
   );
   return items.length > 0 ? turn.messages.leftOut(formatTitles(turn, items)) : null;
 }

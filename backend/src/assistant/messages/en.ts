@@ -4,6 +4,7 @@ import { formatCount } from '@duru/core/text/format-count';
 import { LABELS } from '@duru/core/text/labels';
 
 const PASS_NAMES = LABELS.en.passFamily;
+const nameList = new Intl.ListFormat('en-GB');
 const formatSlot = (day: number, time: string | null) => `day ${day}${time ? ` at ${time}` : ''}`;
 
 export const en = {
@@ -27,7 +28,7 @@ export const en = {
     `${town} takes a whole day. Which day's plan shall it replace?`,
   whichWeek: 'That falls on more than one day of your trip. Which one?',
   whichCity: 'Sure. In which city?',
-  whichOne: 'More than one place has that name. Which do you mean?',
+  whichOne: 'More than one place fits. Which do you mean?',
   whichPlace: "Which place? I couldn't find one in that message. Tap one or type its name.",
   whatAbout: (scope: string) => `I'm not sure what you'd like for ${scope}. Is it one of these?`,
   otherDay: 'Shall we try another day?',
@@ -57,12 +58,13 @@ export const en = {
   startsAt: (time: string) =>
     `You set out at ${time} or later, apart from times that you fixed yourself.`,
   highlights: (count: number, names: string[]) =>
-    `It has ${formatCount(count, 'place')}${count > names.length ? ', including' : ':'} ${names.join(', ')}.`,
+    `It has ${formatCount(count, 'place')}${count > names.length ? ', including' : ':'} ${nameList.format(names)}.`,
   adjusted: (scope: string) => `Here's how I'd change ${scope}.`,
   planUnchanged: (scope: string) =>
     `I found nothing to change for ${scope}. I work within opening hours and travel times, and never move bookings or times that you set.`,
   undatedPlan: "Set a start date and I'll check closing days too.",
   unplaced: (names: string) => `I found no time for ${names}: closed then, or the day is full.`,
+  noRoom: (name: string, day: number) => `There's no room for ${name} on day ${day}.`,
   leftOut: (names: string) => `That leaves out ${names}.`,
   unscheduled: (count: number) =>
     `Nothing of yours is lost: ${formatCount(count, 'item')} will move to Unscheduled.`,
@@ -112,6 +114,7 @@ export const en = {
   categories: { eat: 'places to eat', shop: 'shops', see: 'sights' },
   nearest: (category: string, name: string) => `The guide's ${category} closest to ${name}:`,
   bestInCity: (category: string, city: string) => `The guide's top ${category} in ${city}:`,
+  noExactMatch: 'Our guide has no exact match, but these may suit.',
   nothingNearby: (name: string) => `Our guide has nothing like that around ${name}.`,
 
   openOn: (name: string, date: string, hours: string) => `${name} is open ${hours} on ${date}.`,
@@ -141,6 +144,7 @@ export const en = {
   cityCentre: 'the city centre',
   travelTime: (from: string, to: string, duration: string) =>
     `From ${from} to ${to} takes about ${duration}.`,
+  fare: (amount: string) => `Booked ahead, it's about ${amount} a person.`,
   includesAirport: 'The total includes getting to and from the airports.',
   straightLine: (distance: string) =>
     `That's an estimate for ${distance} in a straight line, as I have no transit route for it.`,
@@ -157,6 +161,8 @@ export const en = {
   fromEstimate: 'This is from your latest estimate. Meals and admissions are extra.',
   fromTypicalPrices:
     'These are typical prices, without meals and admissions. Estimate has the details.',
+  savingTips:
+    'To spend less, try other dates, flights and lodgings in Estimate, or ask me to cut a night.',
   transitFree: 'local transport is free, or free with a guest card.',
   transitSingles: (cost: string, rideCount: number) =>
     `no pass needed. Single tickets cost about ${cost} a person for ${formatCount(rideCount, 'ride')}.`,
@@ -172,16 +178,19 @@ export const en = {
   ticketsTotal: (amount: string) => `Tickets alone come to about ${amount}.`,
   eurailLoses: (amount: string) => `Eurail would cost ${amount} more, with seat reservations.`,
   seePasses: 'Passes, in the trip tools, has the full comparison.',
+  bookFor: (date: string, time: string | null) =>
+    `Your visit is on ${date}${time ? ` at ${time}` : ''}. Book as soon as that date goes on sale.`,
   whenToBook: "Here's when to book:",
   bookNow: 'now',
   daysAhead: (count: number) => `${count} days ahead`,
   bookingEdges: { from: (date: string) => `from ${date}`, by: (date: string) => `by ${date}` },
 
+  greeting: 'Hello! What shall we do with your trip?',
   abilities:
     'I can plan and change your days, add nights or cities, find food or shops, and answer questions on cost, passes, when to book, opening hours and directions.',
   unsupported:
     "Sorry, I can't help with that. I don't book or pay, and I know only Duru's guides and prices, with nothing live such as the weather.",
-  notUnderstood: "Sorry, I didn't understand that, or it's something I can't do.",
+  notUnderstood: "Sorry, I didn't understand that. Could you put it another way?",
   useButtons: 'I never change the trip myself. Use Accept, Reject or Undo on the proposal.',
   welcome: "You're welcome. Ask me any time.",
   tooManyRequests: (count: number) =>

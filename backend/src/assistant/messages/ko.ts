@@ -27,7 +27,7 @@ export const ko: Messages = {
   whichDayToReplace: town => `${markTopic(town)} 하루가 통째로 필요해요. 어느 날 일정과 바꿀까요?`,
   whichWeek: '여행 중에 그런 날이 여러 번 있어요. 어느 날인가요?',
   whichCity: '좋아요. 어느 도시로 할까요?',
-  whichOne: '같은 이름의 장소가 여러 곳이에요. 어디를 말씀하시나요?',
+  whichOne: '해당하는 곳이 여러 군데예요. 어디로 할까요?',
   whichPlace: '어느 장소인지 찾지 못했어요. 아래에서 고르거나 이름을 적어 주세요.',
   whatAbout: scope => `${scope} 일정을 어떻게 도와드릴까요?`,
   otherDay: '다른 날은 어떠세요?',
@@ -61,6 +61,7 @@ export const ko: Messages = {
     `${scope} 일정은 더 바꿀 부분을 찾지 못했어요. 운영 시간과 이동 시간에 맞추고, 예약과 직접 정한 시간은 옮기지 않거든요.`,
   undatedPlan: '출발일을 정하면 휴무일도 확인해 드릴게요.',
   unplaced: names => `${markTopic(names)} 문을 닫거나 하루가 꽉 차서 시간을 잡지 못했어요.`,
+  noRoom: (name, day) => `${day}일차에는 ${markObject(name)} 넣을 시간이 없어요.`,
   leftOut: names => `${markTopic(names)} 빠져요.`,
   unscheduled: count => `빠지는 일정 ${count}개는 지우지 않고 '날짜 미정'에 남겨 둘게요.`,
   cleared: scope => `${scope} 일정을 이렇게 비울까요?`,
@@ -101,6 +102,7 @@ export const ko: Messages = {
   nearest: (category, name) =>
     `가이드에서 ${josa(name, '와/과')} 가장 가까운 ${josa(category, '이에요/예요')}.`,
   bestInCity: (category, city) => `가이드가 추천하는 ${city} ${josa(category, '이에요/예요')}.`,
+  noExactMatch: '딱 맞는 곳은 없어서 다른 곳을 골라 봤어요.',
   nothingNearby: name => `가이드에는 ${name} 주변에 그런 곳이 없어요.`,
 
   openOn: (name, date, hours) => `${name}의 ${date} 운영 시간은 ${hours}이에요.`,
@@ -129,6 +131,7 @@ export const ko: Messages = {
   lodging: '숙소',
   cityCentre: '시내 중심',
   travelTime: (from, to, duration) => `${from}에서 ${to}까지 ${duration}쯤 걸려요.`,
+  fare: amount => `미리 예매하면 1인 ${amount} 정도예요.`,
   includesAirport: '공항을 오가는 시간까지 포함했어요.',
   straightLine: distance => `대중교통 경로가 없어 직선거리 ${distance} 기준으로 어림한 시간이에요.`,
   noJourney: (from, to) => `그 시기에 ${from}에서 ${to}까지 가는 교통편은 정보가 없어요.`,
@@ -140,6 +143,8 @@ export const ko: Messages = {
   fromEstimate: '최근 견적 기준이고 식비와 입장료는 별도예요.',
   fromTypicalPrices:
     '일반적인 가격 기준이고 식비와 입장료는 별도예요. 자세한 내용은 견적에서 볼 수 있어요.',
+  savingTips:
+    '경비를 줄이려면 견적에서 날짜나 항공편, 숙소를 바꿔 보세요. 숙박을 줄이는 건 제가 도와드릴게요.',
   transitFree: '시내 교통이 무료이거나 숙박객 카드로 탈 수 있어요.',
   transitSingles: (cost, rideCount) =>
     `패스 없이 1회권이 가장 싸요. ${rideCount}번 타면 1인 ${cost} 정도예요.`,
@@ -155,16 +160,19 @@ export const ko: Messages = {
   ticketsTotal: amount => `구간권만 사면 총 ${amount} 정도예요.`,
   eurailLoses: amount => `유레일 패스는 좌석 예약비까지 ${amount} 더 들어요.`,
   seePasses: '자세한 비교는 여행 도구의 패스 화면에 있어요.',
+  bookFor: (date, time) =>
+    `${date}${time ? ` ${time}` : ''} 방문 예정이니 그날 표가 열리면 바로 예약하세요.`,
   whenToBook: '이때 예약하면 좋아요.',
   bookNow: '지금',
   daysAhead: count => `${count}일 전`,
   bookingEdges: { from: date => `${date}부터`, by: date => `${date}까지` },
 
+  greeting: '안녕하세요! 무엇을 도와드릴까요?',
   abilities:
     '일정 짜기와 고치기, 숙박이나 도시 추가, 맛집과 쇼핑 찾기를 도와드려요. 경비, 패스, 예약 시기, 운영 시간, 가는 길도 물어보세요.',
   unsupported:
     '죄송하지만 그건 도와드릴 수 없어요. 예약이나 결제는 하지 못하고, 날씨처럼 두루 가이드에 없는 정보는 몰라요.',
-  notUnderstood: '죄송해요, 이해하지 못했거나 제가 할 수 없는 일이에요.',
+  notUnderstood: '죄송해요, 잘 이해하지 못했어요. 조금 다르게 말씀해 주시겠어요?',
   useButtons: '제가 여행을 직접 바꾸지는 않아요. 제안 카드에서 수락, 거절, 되돌리기를 눌러 주세요.',
   welcome: '도움이 되어 기뻐요. 언제든 물어보세요.',
   tooManyRequests: count => `요청 ${count}개까지만 살펴봤어요. 나머지는 따로 보내 주세요.`,

@@ -1,4 +1,4 @@
-import type { PlaceCategory } from '@duru/core/catalogue/place';
+import type { PlaceCategory, PlaceKind } from '@duru/core/catalogue/place';
 
 export type ActionKind =
   | 'plan'
@@ -17,6 +17,7 @@ export type ActionKind =
   | 'hours'
   | 'directions'
   | 'cost'
+  // Rail passes, city transit tickets, and when to book.
   | 'pass'
   | 'tickets'
   | 'booking'
@@ -57,6 +58,10 @@ export interface Action {
   category?: PlaceCategory;
   isSnack?: boolean;
   addsResult?: boolean;
+  // nearby, and a plan that avoids them
+  placeKinds?: PlaceKind[];
+  // cost
+  asksForSavings?: boolean;
   // nights and addCity
   nights?: number;
   nightChange?: number;

@@ -1,11 +1,20 @@
 import type { TripDay } from '@duru/core/trip/days';
 
+import { anyOf } from '../../requests/text/patterns';
+import { narrowCandidates } from '../narrow-candidates';
 import type { Subject } from '../subjects/subject';
 import type { Action, ActionKind, Focus } from './action';
 import { readArguments } from './read-arguments';
 import { resolveDay, resolveSubject, type DayContext } from './resolve-references';
 import type { Clause } from './tagged-text';
-import { MOVE, REFERENCE, REVERSED_SWAP, WHOLE_TRIP } from './wording/changes';
+import {
+  AGREES_TO_VISIT,
+  MOVE,
+  REFERENCE,
+  REPLACES_PLACE,
+  REVERSED_SWAP,
+  WHOLE_TRIP,
+} from './wording/changes';
 
 export interface ActionContext {
   tripDays: TripDay[];
@@ -40,9 +49,12 @@ const CITY_KINDS: ActionKind[] = ['nights', 'nearby', 'tickets', 'dayTrip'];
 
 const DESTINATION_FIRST = /[PC].*\bfrom (?:the )?[PC][^PC]*$/;
 /** Korean leaves out an object that is understood, as in 토요일에 넣어줘. */
-const IMPLIED_PLACE =
-  /nearby|근처|주변|입장료|어떻게 ?가|가는 ?[법길]|예약|(?:^|[DT](?:에|으?로)?|그냥|그럼) ?(?:넣|추가|옮|빼|삭제|바꿔)/;
+const IMPLIED_PLACE = anyOf({
+  question: /nearby|근처|주변|입장료|어떻게 ?가|가는 ?[법길]|예약/,
+  bareVerb: /(?:^|[DT](?:에|으?로)?|그냥|그럼|역시|다시|아니[야다]?) ?(?:넣|추가|옮|빼|삭제|바꿔)/,
+});
 const TRIP_TOPIC = /\b(?:flights?|trains?|hotels?)\b|항공|비행기|기차|숙소|호텔/;
+const TO_FOCUS_DAY = /P (?:in )?there\b|거기에?다?가? ?P/;
 const DAY_RANGE = /D ?(?:[-~]|to|through|until|부터|에서) ?D/;
 
 function addFocusSubject(
@@ -55,11 +67,13 @@ function addFocusSubject(
   if (named.length === 0) {
     const isAboutTrip =
       ['cost', 'booking'].includes(kind) && (WHOLE_TRIP.test(text) || TRIP_TOPIC.test(text));
-    const isImplied = kind === 'hours' || IMPLIED_PLACE.test(text);
+    const isImplied = kind === 'hours' || IMPLIED_PLACE.test(text) || AGREES_TO_VISIT.test(text);
     const isMeant = (REFERENCE.test(text) || isImplied) && !isAboutTrip;
     return isMeant && (cityIds.length === 0 || kind === 'schedule') ? [[focusSubject]] : [];
   }
-  const hasSecondEnd = kind === 'swap' || (kind === 'directions' && /\bthere\b|거기/.test(text));
+  const hasSecondEnd =
+    (kind === 'swap' && !REPLACES_PLACE.test(text)) ||
+    (kind === 'directions' && /\bthere\b|거기/.test(text));
   if (named.length > 1 || !hasSecondEnd) {
     return named;
   }
@@ -124,7 +138,12 @@ export function buildAction(kind: ActionKind, clause: Clause, context: ActionCon
   // A day narrows a name to one city, and then the place narrows a weekday to one week.
   const subjects = resolveSubjects(kind, clause, dayContext, focusSubject);
   const subject = subjects[0]?.[0];
-  const days = clause.days.map(reference => {
+  // In "we drink the day before, so start day 7 late", the relative day is only background.
+  const dayReferences = narrowCandidates(
+    clause.days,
+    ({ by }) => kind !== 'plan' || by !== 'focus' || focus.day !== null,
+  );
+  const days = dayReferences.map(reference => {
     const isRelativeToItem = reference.by === 'focus' && reference.offset !== 0;
     const focusDay = (isRelativeToItem ? subject?.items[0]?.day : null) ?? focus.day;
     return resolveDay(reference, { ...dayContext, placeCityId: subject?.cityId, focusDay });
@@ -133,16 +152,20 @@ export function buildAction(kind: ActionKind, clause: Clause, context: ActionCon
   const isReversed =
     (kind === 'swap' && REVERSED_SWAP.test(text)) ||
     (kind === 'directions' && DESTINATION_FIRST.test(text));
+  const isToFocusDay = kind === 'schedule' && days.length === 0 && TO_FOCUS_DAY.test(text);
   const orderIds = (ids: string[]) => [...new Set(isReversed ? ids.toReversed() : ids)];
   const action: Action = {
     kind,
     subjectIds: orderIds(subjects.flatMap(([first]) => first?.id ?? [])),
     cityIds: orderIds(clause.cityIds),
-    days: selectDays(
-      kind,
-      text,
-      days.flatMap(([first]) => first ?? []),
-    ),
+    days:
+      isToFocusDay && focus.day
+        ? [focus.day]
+        : selectDays(
+            kind,
+            text,
+            days.flatMap(([first]) => first ?? []),
+          ),
     subjectOptions: subjects.find(options => options.length > 1)?.map(({ id }) => id) ?? [],
     dayOptions: days.find(options => options.length > 1) ?? [],
     hasUnknownDay: !DAYLESS_KINDS.includes(kind) && days.some(options => options.length === 0),

@@ -1,45 +1,8 @@
-import { findTableValue, regex } from '../../requests/text/patterns';
 import type { ActionKind } from './action';
+import { describeClause, findKind, type ClauseContext, type Rule } from './clause-facts';
 import type { Clause } from './tagged-text';
 import * as changes from './wording/changes';
-import { findDayStyles } from './wording/day-styles';
 import * as questions from './wording/questions';
-
-export interface ClauseContext {
-  routeCityIds: string[];
-  /** True when the conversation has a place that "it" can refer to. */
-  hasFocusSubject: boolean;
-}
-
-function describeClause(clause: Clause, { routeCityIds, hasFocusSubject }: ClauseContext) {
-  const { text, places, cityIds, days, times } = clause;
-  const refersToPlace = hasFocusSubject && changes.REFERENCE.test(text);
-  return {
-    /** True when any of `patterns` matches. */
-    says: (...patterns: RegExp[]) => patterns.some(pattern => pattern.test(text)),
-    placeCount: places.length,
-    dayCount: days.length,
-    cityCount: cityIds.length,
-    refersToPlace,
-    hasPlace: places.length > 0 || refersToPlace,
-    hasNewCity: cityIds.some(cityId => !routeCityIds.includes(cityId)),
-    hasStyle: findDayStyles(text).length > 0,
-    hasCategory:
-      findTableValue(questions.CATEGORIES, text) !== null && !questions.MEAL_AS_TIME.test(text),
-    hasClockTime: times.length > 0,
-    hasTiming:
-      days.length + times.length > 0 ||
-      findTableValue(changes.SHIFT_SIGNS, text) !== null ||
-      findTableValue(changes.PARTS_OF_DAY, text) !== null,
-  };
-}
-
-type ClauseFacts = ReturnType<typeof describeClause>;
-type Rule = [ActionKind, (facts: ClauseFacts) => boolean];
-
-function findKind(rules: Rule[], facts: ClauseFacts): ActionKind {
-  return rules.find(([, holds]) => holds(facts))?.[0] ?? 'unknown';
-}
 
 const QUESTION_RULES: Rule[] = [
   ['decide', ({ says }) => says(questions.DECISION)],
@@ -51,14 +14,25 @@ const QUESTION_RULES: Rule[] = [
   ],
   ['pass', ({ says }) => says(questions.ANY_PASS)],
   ['booking', ({ says }) => says(questions.BOOKING)],
-  ['unsupported', ({ says }) => says(questions.UNSUPPORTED, questions.FORECAST)],
-  ['nearby', ({ says, hasCategory }) => hasCategory && says(questions.NEAR)],
+  ['unsupported', ({ says }) => says(questions.UNSUPPORTED_TASK, questions.FORECAST)],
+  // Such a topic can also be the reason for a change: "it isn't safe, so drop it".
+  [
+    'unsupported',
+    ({ says, placeCount, dayCount }) =>
+      says(questions.UNSUPPORTED_TOPIC) &&
+      !(placeCount > 0 && says(changes.REMOVE, changes.MOVE, changes.ADD_COMMAND)) &&
+      !(dayCount > 0 && says(changes.PLAN_VERB)),
+  ],
+  ['nearby', ({ says, hasCategory }) => hasCategory && says(questions.NEAR, questions.SAVING)],
   [
     'hours',
     ({ says }) => says(questions.HOURS) && !says(changes.CLEAR, changes.MOVE, questions.FREE_DAY),
   ],
   ['cost', ({ says }) => says(questions.COST) && !says(questions.PRICE_COMPLAINT)],
-  ['directions', ({ says }) => says(questions.DIRECTIONS) && !says(/보는 ?데|\bhow about\b/)],
+  [
+    'directions',
+    ({ says }) => says(questions.DIRECTIONS) && !says(/보는 ?데|관람|\bhow about\b|for the day/),
+  ],
 ];
 
 const NAMED_PLACE_RULES: Rule[] = [
@@ -68,11 +42,18 @@ const NAMED_PLACE_RULES: Rule[] = [
       says(changes.SWAP) &&
       (placeCount > 1 ? !says(/(?:to [DT]|[DT] ?으?로)/) : refersToPlace && !hasTiming),
   ],
+  ['swap', ({ says, hasTiming }) => !hasTiming && says(changes.REPLACES_PLACE)],
   ['plan', ({ says }) => says(changes.PLAN_VERB, /\bre-?(?:plan|do)\b/)],
   ['nearby', ({ says, hasCategory }) => hasCategory && says(questions.SEARCH)],
   ['remove', ({ says }) => says(changes.REMOVE) && !says(changes.NEGATED_REMOVE)],
   ['nearby', ({ says, hasClockTime }) => says(questions.NEAR) && !hasClockTime],
   ['about', ({ says }) => says(questions.ABOUT)],
+  // In "day 3 is too much with the Louvre", the place is only the reason.
+  [
+    'plan',
+    ({ says, dayCount, hasPace }) =>
+      dayCount > 0 && hasPace && (says(/\bmore\b/) || !says(changes.ADD, changes.MOVE)),
+  ],
   ['show', ({ says }) => says(questions.SHOW)],
   [
     'schedule',
@@ -108,6 +89,9 @@ const ROUTE_RULES: Rule[] = [
   ],
 ];
 
+/** "Remove the museum" is about one place, and "skip the museums" about a kind. */
+const ONE_PLACE = /\bthe [a-z]+(?<!s)\b/;
+
 const DAY_RULES: Rule[] = [
   [
     'swap',
@@ -124,8 +108,8 @@ const DAY_RULES: Rule[] = [
   ],
   [
     'nearby',
-    ({ says, hasCategory }) =>
-      hasCategory && !says(changes.PLAN_VERB, changes.REMOVE, changes.MOVE),
+    ({ says, hasCategory, hasStartTime }) =>
+      hasCategory && !hasStartTime && !says(changes.PLAN_VERB, changes.REMOVE, changes.MOVE),
   ],
   [
     'plan',
@@ -134,6 +118,18 @@ const DAY_RULES: Rule[] = [
       (hasClockTime && says(/\b(?:start|begin|leave|head out)|시작|출발|부터|나[가갈]/)),
   ],
   ['clear', ({ says }) => says(changes.CLEAR)],
+  [
+    'plan',
+    ({ says, hasPlaceKind, refersToPlace }) =>
+      hasPlaceKind && !refersToPlace && says(changes.REMOVE, changes.TOO_MANY) && !says(ONE_PLACE),
+  ],
+  [
+    'nearby',
+    ({ says, hasPlaceKind, refersToPlace, hasTiming }) =>
+      (hasPlaceKind || says(questions.TOP_SIGHTS)) &&
+      !(refersToPlace && hasTiming) &&
+      !says(changes.PLAN_VERB, changes.REPLAN, changes.REMOVE, changes.MOVE),
+  ],
   ['plan', ({ says }) => says(changes.REPLAN, /\b(?:don'?t|not) like D/)],
   ['remove', ({ says, refersToPlace }) => refersToPlace && says(changes.REMOVE)],
   [
@@ -171,45 +167,14 @@ const DAY_RULES: Rule[] = [
   [
     'plan',
     ({ says }) =>
-      says(changes.PLAN_VERB) || (says(changes.PLAN) && !says(/\badd\b|넣|추가/, changes.REMOVE)),
+      says(changes.PLAN_VERB) ||
+      (says(changes.PLAN) && !says(/\badd\b|넣|추가|포함/, changes.REMOVE)),
   ],
   ['thanks', ({ says }) => says(questions.THANKS)],
   // The verb is clear but the place is not in the guides, which the reply then says.
   ['remove', ({ says }) => says(/\b(?:remove|delete|drop|skip)\b|빼|삭제|지워/)],
-  ['schedule', ({ says }) => says(/\b(?:add|put|move|include)\b|넣|추가|옮/)],
+  ['schedule', ({ says }) => says(/\b(?:add|put|move|include)\b|넣|추가|포함|옮/)],
 ];
-
-/** A message that is only names and these words answers or repeats the previous request. */
-const FRAGMENT = regex`^(?:[^a-z가-힣]|\b(?:and|what|how|about|the|on|in|at|to|for|then|no|ok|okay|actually|make|that|it|instead|please|too|1|same|now)\b
-  |[은는이가도에로요]|으로|그럼|아니[다야]?|그냥|해 ?줘|하자|있는 ?거|똑같이|어때)*$`;
-
-// A guess is safe, because a change is only ever proposed.
-const GUESS_RULES: Rule[] = [
-  [
-    'directions',
-    ({ says, placeCount, cityCount }) =>
-      placeCount + cityCount > 1 && says(/\b(?:from|between)\b|에서/),
-  ],
-  ['nearby', ({ placeCount, hasCategory }) => placeCount > 0 && hasCategory],
-  [
-    'schedule',
-    ({ says, placeCount }) =>
-      placeCount > 0 && !says(/\b(?:not?|never|is|was|who|why)\b|n't|안 |없|\?/),
-  ],
-  ['addCity', ({ says, hasNewCity }) => hasNewCity && !says(changes.REMOVE)],
-  [
-    'plan',
-    ({ says, placeCount, dayCount, cityCount }) =>
-      placeCount === 0 && dayCount + cityCount > 0 && says(changes.PLAN_HINT),
-  ],
-];
-
-/** Judges a clause with no known wording by what it names. */
-export function guessKind(clause: Clause, context: ClauseContext): ActionKind {
-  return FRAGMENT.test(clause.text)
-    ? 'unknown'
-    : findKind(GUESS_RULES, describeClause(clause, context));
-}
 
 /** The first rule that holds decides, so specific wordings precede general ones. */
 export function classifyClause(clause: Clause, context: ClauseContext): ActionKind {

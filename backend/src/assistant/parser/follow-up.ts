@@ -1,3 +1,5 @@
+import { getCityIdOfPlace } from '@duru/core/catalogue/place';
+
 import type { Subject } from '../subjects/subject';
 import type { Action, ActionKind, Focus, Memory } from './action';
 
@@ -5,6 +7,7 @@ import type { Action, ActionKind, Focus, Memory } from './action';
 const REPEATABLE_KINDS: ActionKind[] = [
   'plan',
   'schedule',
+  'nights',
   'nearby',
   'show',
   'about',
@@ -15,6 +18,7 @@ const REPEATABLE_KINDS: ActionKind[] = [
   'booking',
 ];
 const SCOPED_KINDS: ActionKind[] = ['plan', 'clear', 'show', 'nearby', 'tickets'];
+const PLACE_QUESTION_KINDS: ActionKind[] = ['about', 'hours', 'booking'];
 export const SMALL_TALK_KINDS: ActionKind[] = ['decide', 'help', 'thanks'];
 
 /** Puts `answers` in the place of the ambiguous value, or else of all values. */
@@ -29,14 +33,23 @@ function fillValues<T>(values: T[], options: T[], answers: T[], isAppended: bool
   return isAppended ? [...values.slice(0, 1), ...answers].slice(-2) : answers;
 }
 
-/** Completes or repeats the last action with a message that only names something. */
-export function applyFollowUp(fragment: Action, { lastAction, isAwaitingAnswer }: Memory): Action {
+/** Completes or repeats the last action with a message that only names something, if it can. */
+export function applyFollowUp(
+  fragment: Action,
+  { lastAction, isAwaitingAnswer }: Memory,
+): Action | null {
   const { subjectIds, days, cityIds, time, hasUnknownDay, isWholeTrip } = fragment;
   const hasSubject = subjectIds.length > 0;
   const hasDay = days.length > 0 || hasUnknownDay;
   const hasScope = hasDay || cityIds.length > 0 || (isAwaitingAnswer && isWholeTrip);
+  if (
+    fragment.nights !== undefined &&
+    (lastAction?.kind === 'nights' || lastAction?.kind === 'addCity')
+  ) {
+    return { ...lastAction, nights: fragment.nights, nightChange: undefined };
+  }
   if (!lastAction || !(hasSubject || hasScope || time)) {
-    return fragment;
+    return null;
   }
   const { kind } = lastAction;
   const canRepeat =
@@ -45,7 +58,7 @@ export function applyFollowUp(fragment: Action, { lastAction, isAwaitingAnswer }
       ? lastAction.subjectIds.length > 0
       : hasDay || !!time || lastAction.cityIds.length > 0 || SCOPED_KINDS.includes(kind));
   if (!isAwaitingAnswer && !canRepeat) {
-    return fragment;
+    return null;
   }
 
   // "The one in Rome" answers a question about namesakes.
@@ -83,10 +96,39 @@ export function applyFollowUp(fragment: Action, { lastAction, isAwaitingAnswer }
   };
 }
 
-/** After a search for food, "and near the Orsay?" is for food too. */
-export function inheritCategory(action: Action, { lastAction }: Memory): Action {
-  return action.kind === 'nearby' && !action.category
-    ? { ...action, category: lastAction?.category ?? 'see', isSnack: lastAction?.isSnack ?? false }
+function continueSearch(action: Action, lastSearch: Action | null): Action {
+  const { subjectIds, cityIds, days, category } = action;
+  if (!category) {
+    return {
+      ...action,
+      category: lastSearch?.category ?? 'see',
+      isSnack: lastSearch?.isSnack ?? false,
+      placeKinds: lastSearch?.placeKinds,
+    };
+  }
+  const lastSubjectIds = lastSearch?.subjectIds.filter(id =>
+    cityIds.includes(getCityIdOfPlace(id)),
+  );
+  return subjectIds.length + days.length === 0
+    ? { ...action, subjectIds: lastSubjectIds ?? [] }
+    : action;
+}
+
+/** "And near the Orsay?" continues a search for food, and "how much?" the last question. */
+export function inheritArguments(action: Action, { lastAction }: Memory): Action {
+  const { kind, subjectIds, cityIds, isWholeTrip } = action;
+  if (kind === 'nearby') {
+    return continueSearch(action, lastAction?.kind === 'nearby' ? lastAction : null);
+  }
+  const isUnscoped = subjectIds.length + cityIds.length === 0 && !isWholeTrip;
+  if (kind !== 'cost' || !isUnscoped || action.asksForSavings || !lastAction) {
+    return action;
+  }
+  if (lastAction.kind === 'directions') {
+    return { ...action, cityIds: lastAction.cityIds };
+  }
+  return PLACE_QUESTION_KINDS.includes(lastAction.kind)
+    ? { ...action, subjectIds: lastAction.subjectIds }
     : action;
 }
 

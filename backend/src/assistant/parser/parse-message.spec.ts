@@ -75,6 +75,35 @@ describe('parseMessage', () => {
     expect(parseMessage(text, context).language).toBe(language);
   });
 
+  it('finds a famous place in a country that is not on the route', () => {
+    expect(parseActions('add big ben')).toMatchObject([{ subjectIds: ['london.big-ben'] }]);
+  });
+
+  it.each([
+    ['surprise me on day 2', 'plan'],
+    ['is there a queue at the louvre', 'booking'],
+    ['who designed the louvre?', 'about'],
+    ['what is the emergency number?', 'unsupported'],
+  ])('guesses the kind of "%s"', (text, kind) => {
+    expect(parseActions(text)).toMatchObject([{ kind }]);
+  });
+
+  it('searches by a kind of place', () => {
+    expect(parseActions('로마 야경 어디가 좋아?')).toMatchObject([
+      { kind: 'nearby', cityIds: ['rome'], placeKinds: ['viewpoint', 'tower'] },
+    ]);
+  });
+
+  it('does not repeat the last question for a new one that names a city', () => {
+    const memory = { ...EMPTY_MEMORY, lastAction: parseActions('do I need a metro pass')[0] };
+    expect(parseActions('surprise me in rome', { memory })).toMatchObject([{ kind: 'plan' }]);
+  });
+
+  // With a pattern that backtracks exponentially, these never return.
+  it.each(['1 ', '수락'])('reads a long repetition of "%s"', unit => {
+    expect(parseActions(`${unit.repeat(60)}x`)).toMatchObject([{ kind: 'unknown' }]);
+  });
+
   it.each([en, ko])('reads back the choices that replies offer (%#)', messages => {
     const memory = { ...EMPTY_MEMORY, focus: { ...EMPTY_MEMORY.focus, subjectId: LOUVRE_ID } };
     const choices = [

@@ -1,18 +1,23 @@
+import { getCityIdOfPlace } from '@duru/core/catalogue/place';
 import type { Language } from '@duru/core/language';
 import { listTripDays } from '@duru/core/trip/days';
 import type { TripContent } from '@duru/core/trip/trip';
 
 import type { Catalogue } from '../../catalogue/catalogue';
+import { findNames } from '../../requests/places/find-names';
 import type { Gazetteer } from '../../requests/places/gazetteer';
+import { normalizeRequest } from '../../requests/text/normalize-request';
 import { narrowCandidates } from '../narrow-candidates';
 import { listSubjects } from '../subjects/subject';
-import type { Action, Focus, Memory } from './action';
+import type { Action, ActionKind, Focus, Memory } from './action';
 import { buildAction } from './build-action';
-import { classifyClause, guessKind } from './classify-clause';
-import { applyFollowUp, inheritCategory, SMALL_TALK_KINDS, updateFocus } from './follow-up';
+import { classifyClause } from './classify-clause';
+import { applyFollowUp, inheritArguments, SMALL_TALK_KINDS, updateFocus } from './follow-up';
+import { countContentWords, guessKind } from './guess-kind';
 import { splitRequests } from './split-requests';
 import { tagMessage } from './tag-message';
 import { joinClauses, type Clause } from './tagged-text';
+import { TRANSFER } from './wording/changes';
 
 export interface MessageContext {
   catalogue: Catalogue;
@@ -45,12 +50,39 @@ function isSameRequest(first: Clause, second: Clause): boolean {
   return !hasTwoScopes && (first.places.length === 0 || second.places.length === 0);
 }
 
+/** "Move a night from Paris to Rome" shortens one stay and lengthens the other. */
+function splitNightTransfer(action: Action, { text }: Clause): Action[] {
+  if (action.kind !== 'nights' || action.cityIds.length !== 2 || !TRANSFER.test(text)) {
+    return [action];
+  }
+  const nightCount = Math.abs(action.nights ?? action.nightChange ?? 1);
+  return action.cityIds.map((cityId, index) => ({
+    ...action,
+    cityIds: [cityId],
+    nights: undefined,
+    nightChange: index === 0 ? -nightCount : nightCount,
+  }));
+}
+
+/** The cities that `text` names or implies by a landmark, and those of the places in focus. */
+function listMentionedCityIds(
+  text: string,
+  { gazetteer, memory: { focus } }: MessageContext,
+): string[] {
+  return [
+    ...findNames(normalizeRequest(text), gazetteer).flatMap(
+      ({ destination }) => destination.cityIds,
+    ),
+    ...[focus.subjectId ?? [], focus.listedIds].flat().map(getCityIdOfPlace),
+  ];
+}
+
 /** Reads a chat message in English or Korean. It changes nothing and does no I/O. */
 export function parseMessage(text: string, context: MessageContext): ParsedMessage {
   const { catalogue, gazetteer, trip, today, memory } = context;
   const tripDays = listTripDays(trip);
   const routeCityIds = trip.stops.map(({ cityId }) => cityId);
-  const subjects = listSubjects(trip, catalogue);
+  const subjects = listSubjects(trip, catalogue, listMentionedCityIds(text, context));
   const findSubject = (id: string | null | undefined) =>
     subjects.find(subject => subject.id === id);
   const message = tagMessage(text, {
@@ -64,20 +96,14 @@ export function parseMessage(text: string, context: MessageContext): ParsedMessa
     const focusSubject = findSubject(focusBefore.subjectId);
     const clauseContext = { routeCityIds, hasFocusSubject: !!focusSubject };
     const statedKind = classifyClause(clause, clauseContext);
-    const kind =
-      statedKind === 'unknown' && !memory.isAwaitingAnswer
-        ? guessKind(clause, clauseContext)
-        : statedKind;
-    const statedAction = buildAction(kind, clause, {
-      tripDays,
-      today,
-      focus: focusBefore,
-      focusSubject,
-    });
+    const createAction = (kind: ActionKind) =>
+      buildAction(kind, clause, { tripDays, today, focus: focusBefore, focusSubject });
+    const canFollowUp =
+      statedKind === 'unknown' && (memory.isAwaitingAnswer || countContentWords(clause) === 0);
+    const followUp = canFollowUp ? applyFollowUp(createAction(statedKind), memory) : null;
     const action =
-      kind === 'unknown'
-        ? applyFollowUp(statedAction, memory)
-        : inheritCategory(statedAction, memory);
+      followUp ??
+      inheritArguments(createAction(guessKind(statedKind, clause, clauseContext)), memory);
     const focus = updateFocus(
       focusBefore,
       action,
@@ -108,7 +134,7 @@ export function parseMessage(text: string, context: MessageContext): ParsedMessa
   return {
     language: detectLanguage(text, message.text),
     actions: narrowCandidates(
-      requests.map(({ action }) => action),
+      requests.flatMap(({ action, clause }) => splitNightTransfer(action, clause)),
       ({ kind }) => !SMALL_TALK_KINDS.includes(kind),
       ({ kind }) => kind !== 'decide',
     ),

@@ -1,9 +1,12 @@
+import { getPlaceCategory } from '@duru/core/catalogue/place';
+
 import { findTableValue, toGlobal } from '../../requests/text/patterns';
 import type { Action, ActionKind, DayStyle } from './action';
 import type { Clause } from './tagged-text';
 import * as changes from './wording/changes';
 import { findDayStyles } from './wording/day-styles';
-import { CATEGORIES, SIGHTS, SNACK } from './wording/questions';
+import { PLACE_KINDS } from './wording/place-kinds';
+import { CATEGORIES, SAVING, SIGHTS, SNACK, TRANSIT_CARDS } from './wording/questions';
 
 const DEFAULT_SHIFT_MIN = 60;
 const MIN_LATE_START = '10:00';
@@ -47,17 +50,38 @@ function readNights(text: string): Partial<Action> {
     : { nights: count };
 }
 
-function readPlan({ text, times }: Clause): Partial<Action> {
+function readPlan({ text, times, places }: Clause): Partial<Action> {
   const statedStyles = findDayStyles(text);
   const isLateStart = statedStyles.length === 0 && (times.at(-1) ?? '') >= MIN_LATE_START;
   const styles: DayStyle[] = isLateStart ? ['later'] : statedStyles;
   const startsAfterLunch = styles.includes('later') && AFTERNOON_START.test(text);
+  const isRefusal = changes.REMOVE.test(text) || changes.TOO_MANY.test(text);
+  const refusedKinds = isRefusal && places.length === 0 ? findTableValue(PLACE_KINDS, text) : null;
   return {
     styles,
+    placeKinds: refusedKinds ?? undefined,
     time: times.at(-1) ?? (startsAfterLunch ? '13:00' : null),
     isReplan: changes.REPLAN.test(text),
     excludesSubjects: changes.REMOVE.test(text),
   };
+}
+
+function readSearch(text: string): Partial<Action> {
+  // The "museum" of "near the Louvre museum" belongs to the name.
+  const placeKinds = findTableValue(PLACE_KINDS, text.replace(/P (?:museum|cathedral|park)/, 'P'));
+  const [kindCategory] = placeKinds?.map(getPlaceCategory) ?? [];
+  return {
+    category:
+      findTableValue(CATEGORIES, text) ?? kindCategory ?? (SIGHTS.test(text) ? 'see' : undefined),
+    placeKinds: placeKinds ?? undefined,
+    isSnack: SNACK.test(text),
+    addsResult: /\b(?:add|put)\b|넣|추가/.test(text),
+  };
+}
+
+function readTransitCard(text: string): Partial<Action> {
+  const cityId = findTableValue(TRANSIT_CARDS, text);
+  return cityId ? { cityIds: [cityId] } : {};
 }
 
 /** The arguments that only some kinds of action have. */
@@ -76,11 +100,14 @@ export function readArguments(kind: ActionKind, clause: Clause): Partial<Action>
         position: findTableValue(changes.POSITIONS, text) ?? undefined,
       };
     case 'nearby':
-      return {
-        category: findTableValue(CATEGORIES, text) ?? (SIGHTS.test(text) ? 'see' : undefined),
-        isSnack: SNACK.test(text),
-        addsResult: /\b(?:add|put)\b|넣|추가/.test(text),
-      };
+      return readSearch(text);
+    case 'cost':
+      return { asksForSavings: SAVING.test(text) };
+    case 'tickets':
+      return readTransitCard(text);
+    case 'unknown':
+      // "Make it 2" can correct the last count of nights.
+      return clause.cityIds.length === 0 ? { nights: readNightCount(text) } : {};
     default:
       return {};
   }

@@ -1,6 +1,6 @@
 import { findNames } from '../../requests/places/find-names';
 import type { Gazetteer } from '../../requests/places/gazetteer';
-import { findMentions } from '../../requests/places/mentions';
+import { rejectHomonyms } from '../../requests/places/mentions';
 import { normalizeRequest } from '../../requests/text/normalize-request';
 import { replaceNumberWords } from '../../requests/text/number-words';
 import { regex, splitList } from '../../requests/text/patterns';
@@ -38,6 +38,16 @@ const SPELLING_VARIANTS: [RegExp, string][] = [
   [/바[까꺼꽈](?= ?[줘주조])/g, '바꿔'],
 ];
 
+/** Chat shorthand in bare consonants, which normalisation would drop. */
+const SHORTHAND: [RegExp, string][] = [
+  [/ㄱㅅ/g, '감사'],
+  [/ㄴㄴ/g, '노노'],
+  [/ㅇㅇ|ㅇㅋ/g, '응'],
+  [/ㅊㅊ/g, '추천'],
+  [/ㄱㄱ/g, '가자'],
+  [/ㅎㅇ/g, '하이'],
+];
+
 /** After these verbs, a name that is also a word, such as Nice or Split, is the city. */
 const CITY_VERB_BEFORE = /\b(?:add|remove|drop|plan|replan|extend|shorten|with|after|before) $/;
 const CITY_END_AFTER = /^(?:$| ?[^a-z ]| (?:for|to|after|before|and|by|from|too|please|instead)\b)/;
@@ -51,11 +61,16 @@ export interface Vocabulary {
   minDate: string;
 }
 
+function replaceVariants(text: string, variants: [RegExp, string][]): string {
+  return variants.reduce((result, [variant, word]) => result.replace(variant, word), text);
+}
+
 function tagCities(message: TaggedText, gazetteer: Gazetteer): void {
   const { text } = message;
-  const mentionStarts = new Set(findMentions(text, gazetteer).map(({ start }) => start));
+  const names = findNames(text, gazetteer);
+  const mentionStarts = new Set(rejectHomonyms(text, names).map(({ start }) => start));
   message.tagSpans(
-    findNames(text, gazetteer)
+    names
       .filter(({ destination }) => destination.kind === 'city')
       // A common word with a particle, such as 오늘로, is not a misspelt city.
       .filter(({ key }) => gazetteer.findExact(key) ?? ![key, key.slice(0, -1)].some(isCommonWord))
@@ -80,7 +95,9 @@ function tagListPositions(message: TaggedText, listedSubjects: Subject[]): void 
 
 /** Finds the places, cities, days and times of a message. */
 export function tagMessage(text: string, vocabulary: Vocabulary): TaggedText {
-  const message = new TaggedText(normalizeRequest(text.replaceAll('\n', '; ')));
+  const message = new TaggedText(
+    normalizeRequest(replaceVariants(text, SHORTHAND).replaceAll('\n', '; ')),
+  );
   // Places come first, because their names contain city names, numbers and weekdays.
   message.tagSpans(
     findSubjectMentions(message.text, vocabulary.subjects, vocabulary.gazetteer).map(
@@ -90,9 +107,9 @@ export function tagMessage(text: string, vocabulary: Vocabulary): TaggedText {
       }),
     ),
   );
-  message.text = SPELLING_VARIANTS.reduce(
-    (result, [variant, word]) => result.replace(variant, word),
+  message.text = replaceVariants(
     correctKeywords(message.text, KEYWORDS, KEYWORD_LOOKALIKES),
+    SPELLING_VARIANTS,
   );
   tagCities(message, vocabulary.gazetteer);
   message.text = replaceNumberWords(message.text);

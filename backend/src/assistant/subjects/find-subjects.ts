@@ -23,16 +23,33 @@ interface SubjectMention {
 /** In letters or jamo. A shorter name must be spelt right, give or take similar jamo. */
 const MIN_LENGTH_FOR_TYPO = { famousLatin: 5, famousHangul: 6, onRoute: 7, elsewhere: 9 };
 const MIN_LENGTH_FOR_TWO_TYPOS = 9;
+const MAX_TYPO_WORD_COUNT = 3;
 const MIN_DISTINCTIVE_SYLLABLES = 3;
 /** A longer match wins if it covers this many more characters for each of its typos. */
 const TYPO_PENALTY = 3;
 const KOREAN_WORD_AFTER = /^(?:타워|공원|성당|박물관|미술관|근처|주변|추가|넣|빼|대신)/;
 const KOREAN_WORD_BEFORE = /(?:일차|날|요일|내일|오늘)[에은는]?$/;
+const MAX_CONTEXT_LENGTH = 3;
+/** How much longer than a name its misspelling can be, with at most two typos. */
+const LENGTH_DIFFERENCES = [-2, -1, 0, 1, 2];
 
+/** Names by their exact key, and by the initial and the length of their phonetic key. */
 function createNameIndex(subjects: Subject[]) {
   const entries = subjects.flatMap(subject => subject.keys.map(name => ({ subject, name })));
-  return groupBy(entries, ({ name }) => name.phoneticKey.charAt(0));
+  const getShape = (phoneticKey: string, lengthDifference = 0) =>
+    `${phoneticKey.charAt(0)}${phoneticKey.length + lengthDifference}`;
+  const entriesByKey = groupBy(entries, ({ name }) => name.key);
+  const entriesByShape = groupBy(entries, ({ name }) => getShape(name.phoneticKey));
+  return {
+    listExact: (key: string) => entriesByKey.get(key) ?? [],
+    listSimilar: (phoneticKey: string) =>
+      LENGTH_DIFFERENCES.map(
+        difference => entriesByShape.get(getShape(phoneticKey, difference)) ?? [],
+      ),
+  };
 }
+
+type NameIndex = ReturnType<typeof createNameIndex>;
 
 function isFamous({ place }: Subject): boolean {
   return (place?.importance ?? 0) >= FAMOUS_IMPORTANCE;
@@ -53,13 +70,17 @@ function getTypoAllowance(subject: Subject, { key, phoneticKey }: NameKey): numb
 }
 
 /** Korean is often typed without spaces, so a long name that is spelt right needs no boundary. */
-function listNameSpans(text: string, start: number, gazetteer: Gazetteer) {
+function listNameSpans(text: string, start: number, gazetteer: Gazetteer, index: NameIndex) {
   const isKorean = isHangul(text.charAt(start));
   const startsWord =
-    isWordStart(text, start) || (isKorean && KOREAN_WORD_BEFORE.test(text.slice(0, start)));
+    isWordStart(text, start) ||
+    (isKorean &&
+      KOREAN_WORD_BEFORE.test(text.slice(Math.max(0, start - MAX_CONTEXT_LENGTH), start)));
   const spans = startsWord || isKorean ? listSpans(text, start) : [];
-  return spans.flatMap(span => {
-    const { key, end, wordCount } = span;
+  const isCandidate = ({ key, wordCount }: (typeof spans)[number]) =>
+    index.listExact(key).length > 0 ||
+    (startsWord && wordCount <= MAX_TYPO_WORD_COUNT && !/\d/.test(key));
+  return spans.filter(isCandidate).flatMap(({ key, end, wordCount }) => {
     const isWord = startsWord && (isWordEnd(text, end) || KOREAN_WORD_AFTER.test(text.slice(end)));
     const isLong = key.length >= MIN_DISTINCTIVE_SYLLABLES + wordCount - 1;
     if (!isWord && !(isKorean && isLong)) {
@@ -68,7 +89,8 @@ function listNameSpans(text: string, start: number, gazetteer: Gazetteer) {
     const isCity = gazetteer.findExact(key)?.kind === 'city';
     const mayBeMisspelt =
       isWord && isLong && !text.slice(start, end).split(' ').every(isCommonWord) && !isCity;
-    return { ...span, isCity, phoneticKey: mayBeMisspelt ? toPhoneticKey(key) : null };
+    const phoneticKey = mayBeMisspelt ? toPhoneticKey(key) : null;
+    return { key, wordCount, length: end - start, isCity, phoneticKey };
   });
 }
 
@@ -92,17 +114,20 @@ function countNameTypos(span: NameSpan, subject: Subject, name: NameKey): number
 }
 
 /** Each subject's best match. A misspelt match counts only if no better one exists. */
-function matchSubjects(
-  spans: NameSpan[],
-  entries: { subject: Subject; name: NameKey }[],
-): SubjectMatch[] {
+function matchSubjects(spans: NameSpan[], index: NameIndex): SubjectMatch[] {
   const matches = new Map<Subject, SubjectMatch & { score: number }>();
   for (const span of spans) {
-    const length = span.end - span.start;
-    for (const { subject, name } of entries) {
-      const score = length - TYPO_PENALTY * (countNameTypos(span, subject, name) ?? Infinity);
-      if (score > (matches.get(subject)?.score ?? -Infinity)) {
-        matches.set(subject, { subject, length, score });
+    const { length } = span;
+    const groups = span.phoneticKey
+      ? index.listSimilar(span.phoneticKey)
+      : [index.listExact(span.key)];
+    for (const entries of groups) {
+      for (const { subject, name } of entries) {
+        const typoCount = countNameTypos(span, subject, name);
+        const score = length - TYPO_PENALTY * (typoCount ?? Infinity);
+        if (typoCount !== null && score > (matches.get(subject)?.score ?? -Infinity)) {
+          matches.set(subject, { subject, length, score });
+        }
       }
     }
   }
@@ -122,8 +147,8 @@ export function findSubjectMentions(
   const mentions: SubjectMention[] = [];
   let start = 0;
   while (start < text.length) {
-    const entries = index.get(toPhoneticKey(text.charAt(start)).charAt(0));
-    const matches = entries ? matchSubjects(listNameSpans(text, start, gazetteer), entries) : [];
+    const spans = listNameSpans(text, start, gazetteer, index);
+    const matches = spans.length > 0 ? matchSubjects(spans, index) : [];
     const end = start + Math.max(1, ...matches.map(({ length }) => length));
     if (matches.length > 0) {
       mentions.push({ start, end, matches });

@@ -1,6 +1,7 @@
 import { splitList } from '../../requests/text/patterns';
 import * as changes from '../parser/wording/changes';
 import { STYLES } from '../parser/wording/day-styles';
+import * as hints from '../parser/wording/hints';
 import * as questions from '../parser/wording/questions';
 
 // Model-written.
@@ -14,7 +15,7 @@ export const GENERIC_WORDS = new Set(
     placa, plaza, piazza, park, parc, garden, gardens, fountain, market, marche, mercato, mercado,
     street, via, rue, quarter, hill, beach, lake, monument, casa, villa, cafe, caffe, restaurant,
     trattoria, bar, 박물관, 미술관, 대성당, 성당, 교회, 사원, 수도원, 궁전, 궁, 성, 탑, 타워, 다리, 광장, 공원,
-    정원, 분수, 시장, 거리, 지구, 언덕, 해변, 호수, 전망대, 백화점, 유람선, 카페, 식당, 카사, 산, 산타, 드, 데,
+    정원, 분수, 시장, 거리, 지구, 언덕, 해변, 호수, 전망대, 온천, 백화점, 유람선, 카페, 식당, 카사, 산, 산타, 드, 데,
     델, 라, 르, 엘`),
 );
 
@@ -36,7 +37,7 @@ const ORDINARY_WORDS = new Set(
 
 /** The literal words of the wording patterns, so that "money" is never a misspelt Monet. */
 const REQUEST_WORDS = new Set(
-  [...Object.values(changes), ...Object.values(questions), STYLES]
+  [...Object.values(changes), ...Object.values(questions), ...Object.values(hints), STYLES]
     .flat(2)
     .filter(value => value instanceof RegExp)
     .flatMap(({ source }) => source.replace(/\\[a-z]/g, ' ').match(/[a-z]{3,}|[가-힣]{2,}/g) ?? [])
@@ -53,11 +54,18 @@ export const NICKNAMES_BY_PLACE_ID: Record<string, string> = {
   'paris.palais-garnier': 'opera garnier, opera house',
   'rome.vatican-museums': 'sistine chapel, 시스티나',
   'rome.spanish-steps': 'piazza di spagna, 스페인 광장',
+  'rome.castel-santangelo': '천사의 성',
   'rome.colosseum': 'coliseum, colosseo',
   'barcelona.casa-mila': 'pedrera, 페드레라',
   'barcelona.camp-nou': '캄프 누, 캄 누, nou camp',
+  'barcelona.bunkers-del-carmel': '벙커',
+  'barcelona.magic-fountain-of-montjuic': 'fountain show, 몬주익 분수, 몬주익 분수쇼, 분수쇼',
   'barcelona.la-rambla': 'ramblas, 람블라',
   'interlaken.jungfraujoch': 'jungfrau, 융프라우',
+  'vienna.belvedere-palace': 'klimt, 클림트',
+  'florence.accademia-gallery': "statue of david, michelangelo's david, 다비드상",
+  'madrid.reina-sofia-museum': 'guernica, 게르니카',
+  'amsterdam.rijksmuseum': 'night watch',
   'london.british-museum': '대영 박물관, 영국 박물관',
 };
 

@@ -25,14 +25,23 @@ export interface Subject {
 /** Places this famous are recognised outside the trip's cities too. */
 const WORLD_FAMOUS_IMPORTANCE = 5;
 
-function listPlaceSubjects(trip: TripContent, catalogue: Catalogue): Subject[] {
+function listPlaceSubjects(
+  trip: TripContent,
+  catalogue: Catalogue,
+  mentionedCityIds: string[],
+): Subject[] {
   const itemsByPlaceId = groupBy(trip.schedule, item => item.placeId);
   const cityIds = new Set([
     ...trip.stops.map(({ cityId }) => cityId),
     ...trip.schedule.flatMap(({ placeId }) => (placeId ? getCityIdOfPlace(placeId) : [])),
   ]);
-  return catalogue
-    .listAllPlaces()
+  // The catalogue reads guides a country at a time, so other countries are read only when mentioned.
+  const countries = new Set(trip.stops.map(({ cityId }) => catalogue.getCity(cityId).country));
+  const domesticCityIds = catalogue.tables.cities.flatMap(({ id, country }) =>
+    countries.has(country) ? id : [],
+  );
+  return [...new Set([...cityIds, ...domesticCityIds, ...mentionedCityIds])]
+    .flatMap(cityId => catalogue.listPlaces(cityId))
     .filter(place => cityIds.has(place.cityId) || place.importance === WORLD_FAMOUS_IMPORTANCE)
     .map(place => {
       const { id, name, nameKo, cityId } = place;
@@ -53,13 +62,18 @@ function listPlaceSubjects(trip: TripContent, catalogue: Catalogue): Subject[] {
     });
 }
 
-export function listSubjects(trip: TripContent, catalogue: Catalogue): Subject[] {
-  const subjects = listPlaceSubjects(trip, catalogue);
+export function listSubjects(
+  trip: TripContent,
+  catalogue: Catalogue,
+  mentionedCityIds: string[],
+): Subject[] {
+  const subjects = listPlaceSubjects(trip, catalogue, mentionedCityIds);
   const cities = trip.stops.map(({ cityId }) => catalogue.getCity(cityId));
   // Reversed, so that the most important place keeps a key that several share.
   const subjectsByCityKey = new Map(
     subjects
-      .toReversed()
+      .filter(({ isOnRoute }) => isOnRoute)
+      .reverse()
       .flatMap(subject => subject.keys.map(({ key }) => [`${subject.cityId}/${key}`, subject])),
   );
 

@@ -5,6 +5,7 @@ import type { Scanner } from '../text/scanner';
 import { extractCalendarDates } from './calendar-dates';
 import { findHolidayMonth } from './holidays';
 import { MONTH_NAME, parseMonth } from './month-names';
+import { extractWeekIndex, findWeekStart } from './week-of-month';
 
 const SEASONS: PatternTable<Season> = [
   ['spring', /(?<!hot )\bspring(?:time)?\b|(?<![가해와])봄/],
@@ -17,8 +18,6 @@ const MONTH = regex`(?<!\d)(1[0-2]|0?[1-9])(?:[-~,/·] ?\d{1,2})? ?월|(${MONTH_
 const PERIOD = regex`${MONTH}|spring|summer|autumn|winter|봄|여름|가을|겨울`;
 const REFUSED_PERIOD = regex`\b(?:not|avoid|avoiding|except) (?:in |during |the )*${PERIOD}
   |${PERIOD}[은는을]? ?(?:말고|빼고|피[해하]|제외)`;
-/** These look like lengths, but say when. */
-const WEEK_OF_MONTH = /\d ?(?:주 ?차|째 ?주)/;
 
 const NEXT_YEAR = /내년|next year/;
 const MONTH_OFFSETS: PatternTable<number> = [
@@ -95,13 +94,17 @@ function getMinDate(text: string, today: string): string {
 /** Reads when the trip is. `nights` is set only by a range of dates. */
 export function extractTiming(scanner: Scanner, fullText: string, today: string) {
   scanner.takeAll(REFUSED_PERIOD);
-  scanner.takeAll(WEEK_OF_MONTH);
+  const weekIndex = extractWeekIndex(scanner);
   resolveRelativeMonths(scanner, today);
   const minDate = getMinDate(scanner.text, today);
   const dates = extractCalendarDates(scanner, minDate);
   const relativeDate = extractRelativeDate(scanner, today);
   const statedMonth = scanner.takeAll(MONTH)[0]?.slice(1).find(Boolean);
-  const startDate = dates?.startDate ?? (statedMonth ? null : relativeDate);
+  const weekStart =
+    statedMonth && weekIndex !== null
+      ? findWeekStart(parseMonth(statedMonth), weekIndex, minDate)
+      : null;
+  const startDate = dates?.startDate ?? (statedMonth ? weekStart : relativeDate);
   const undatedMonth = statedMonth ? parseMonth(statedMonth) : findHolidayMonth(fullText, minDate);
   return {
     // A trip cannot start in the past, but the month still says which routes suit.

@@ -24,19 +24,23 @@ const MOVABLE_HOLIDAYS: PatternTable<(date: string) => boolean> = [
 ];
 
 const FIXED_HOLIDAY_MONTHS: PatternTable<number> = [
-  [12, /크리스마스|성탄|클스마스|크마|연말|[올내][해년] ?말|christmas|x-?mas|new year|\bnye\b/],
+  [
+    12,
+    /크리스마스|성탄|클스마스|크마|연말|[올내][해년] ?말|christmas|x-?mas|new year|\bnye\b|hogmanay/,
+  ],
   [12, /year[ -]end|end of (?:the|this|next) year/],
   [1, /연초|새해|신정|내년 ?초|겨울 ?방학|early next year|winter (?:school )?(?:break|vacation)/],
-  [2, /봄 ?방학|[발밸]렌타인|valentine/],
-  [3, /삼일절/],
-  [4, /튤립|tulip/],
+  [2, /봄 ?방학|[발밸]렌타인|valentine|카니발|carnival/],
+  [3, /삼일절|패트릭 ?데이|las fallas|patrick'?s day/],
+  [4, /튤립|[큐쾨]켄호프|tulip|keukenhof|king'?s day/],
   [5, /어린이날|근로자의 ?날|가정의 ?달|children'?s day/],
   [6, /현충일|백야|midsummer|midnight sun/],
   [
     7,
     /여름 ?방학|라벤더|summer (?:school (?:holiday|break|vacation)|break)|school summer|lavender/,
   ],
-  [8, /광복절/],
+  [7, /윔블던|산 ?페르민|wimbledon|san fermin|running of the bulls/],
+  [8, /광복절|토마티나|토마토 ?축제|프린지|tomatina|\bfringe\b/],
   [9, /옥토버 ?페스트|o[kc]toberfest/],
   [10, /개천절|한글날|[할핼]러윈|할로윈|halloween/],
   [11, /수능|thanksgiving/],

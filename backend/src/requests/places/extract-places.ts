@@ -14,6 +14,18 @@ const PARTIAL_CUE =
 /** All that stands between a place and its country in an address. */
 const ADDRESS_SEPARATOR = /^[\s,(:-]*(?:in|의)?\s*$/;
 
+/** The traveller only changes planes in such a place, or is there before the trip starts. */
+const LAYOVER_BEFORE = /\b(?:layover|connection|chang(?:e|ing) planes) (?:in|at) $/;
+const LAYOVER_AFTER =
+  /^(?:[은는]|에서)? ?(?:경유만|환승|layover|(?:어학 ?연수|교환 ?학생) ?(?:끝|마치|후))/;
+
+function rejectLayovers(mentions: Mention[]): Mention[] {
+  const stays = mentions.filter(
+    ({ before, after }) => !LAYOVER_BEFORE.test(before) && !LAYOVER_AFTER.test(after),
+  );
+  return stays.length > 0 ? stays : mentions;
+}
+
 function listUnique<T>(values: readonly T[]): T[] {
   return [...new Set(values)];
 }
@@ -61,6 +73,17 @@ function listNamedCountries(included: readonly Mention[]): string[] {
     .flatMap(({ destination }) => destination.countries);
 }
 
+/** `이탈리아 남부 빼고` asks for the rest of Italy, unless a wider destination is named. */
+function listRemainderCountries(
+  excluded: readonly Mention[],
+  destinations: readonly Destination[],
+) {
+  return excluded
+    .filter(({ key, destination }) => destination.kind === 'area' && /[남북]부$/.test(key))
+    .filter(({ destination }) => !destinations.some(other => isWithin(destination, other)))
+    .flatMap(({ destination }) => destination.countries);
+}
+
 function maskMentions(text: string, mentions: readonly Mention[], included: readonly Mention[]) {
   const isStay = (mention: Mention) =>
     mention === included.find(({ destination }) => destination === mention.destination) &&
@@ -74,17 +97,22 @@ function maskMentions(text: string, mentions: readonly Mention[], included: read
 /** Reads the place conditions in the normalised `text`, and returns the text without the names. */
 export function extractPlaces(text: string, gazetteer: Gazetteer) {
   const mentions = findMentions(text, gazetteer);
-  const excluded = findExcludedMentions(mentions).map(mention => mention.destination);
-  const remaining = mentions.filter(({ destination }) => !excluded.includes(destination));
+  const excludedMentions = findExcludedMentions(mentions);
+  const excluded = excludedMentions.map(mention => mention.destination);
+  const remaining = rejectLayovers(
+    mentions.filter(({ destination }) => !excluded.includes(destination)),
+  );
   const included = remaining.filter(({ destination }) => destination.kind !== 'uncovered');
   const destinations = included.map(mention => mention.destination);
   const routeEnds = findRouteEnds(included);
   const isWhole = (region: Destination) => !isNarrowed(region, included, Object.values(routeEnds));
 
   const regions = destinations.filter(({ kind }) => kind === 'region');
+  const remainderCountries = listRemainderCountries(excludedMentions, destinations);
   const requiredCountries = destinations
     .filter(({ kind }) => kind !== 'region')
-    .flatMap(({ countries }) => countries);
+    .flatMap(({ countries }) => countries)
+    .concat(remainderCountries);
   const excludeCountries = excluded
     .filter(({ cityIds }) => cityIds.length === 0)
     .flatMap(({ countries }) => countries)
@@ -98,7 +126,7 @@ export function extractPlaces(text: string, gazetteer: Gazetteer) {
     conditions: {
       countries: listUnique([...requiredCountries, ...optionalCountries]),
       optionalCountries: listUnique(optionalCountries),
-      namedCountries: listUnique(listNamedCountries(included)),
+      namedCountries: listUnique([...listNamedCountries(included), ...remainderCountries]),
       cities: listIds(destinations, 'city'),
       areas: listIds(destinations, 'area'),
       excludeCountries: listUnique(excludeCountries),

@@ -6,9 +6,9 @@ import type { CatalogueTables } from '../../catalogue/catalogue';
 import { splitList } from '../text/patterns';
 import { countTypos, toPhoneticKey } from '../text/spelling';
 import { AMBIGUOUS_NAMES, NAME_LOOKALIKES, TRAVEL_WORD_NAMES } from './homonyms';
+import { CITY_LANDMARKS } from './landmarks';
 import {
   AREA_WORDINGS,
-  CITY_LANDMARKS,
   CITY_WORDINGS,
   COUNTRY_WORDINGS,
   EUROPE_WORDINGS,

@@ -3,6 +3,7 @@ import { regex } from '../text/patterns';
 import { findNames, type NameMatch } from './find-names';
 import type { Destination, Gazetteer } from './gazetteer';
 import { AMBIGUOUS_NAMES, TRAVEL_WORD_NAMES } from './homonyms';
+import { SHARED_LANDMARKS } from './landmarks';
 
 export interface Mention extends NameMatch {
   /** The text since the previous mention. */
@@ -12,7 +13,8 @@ export interface Mention extends NameMatch {
 }
 
 const LIST_GAP = /^(?:[ ,/&+·→~-]|\b(?:and|or|then|to)\b|이?랑|하고|이?나|[와과])*$/;
-const LOCATIVE_BEFORE = /\b(?:in|into|to|from|via|visit|visiting|around|near|out of|skip|except) $/;
+const LOCATIVE_BEFORE =
+  /\b(?:in|into|to|from|via|visit|visiting|around|near|out of|skip|except|arrive|depart|start|end|finish) $/;
 const LOCATIVE_AFTER = /^ ?(?:\d+ ?(?:박|nights?\b)|에서|(?:인|아웃)(?![가-힣]))/;
 const ENGLISH_NAME_BEFORE = regex`(?:^|[^a-z ]|${LOCATIVE_BEFORE}
   |\b(?:and|or|then|plus|no|not|without|including|also|only|just|see|nights?|days?|weeks?|solo
@@ -22,6 +24,7 @@ const ENGLISH_NAME_AFTER = regex`^ ?(?:$|[^a-z ]
     |would|is|too|first|last|before|after|around|about|just|old town
     |early|mid|late|solo|alone|honeymoon|carnival|one|two|three|four|five|six|seven|ten|a week
     |${MONTH_NAME})\b)`;
+const COMPASS_WORD = /[남북]부|(?<=\bthe )(?:south|north)\b(?! of)/g;
 
 function addContext(text: string, matches: readonly NameMatch[]): Mention[] {
   return matches.map((match, index) => ({
@@ -89,20 +92,58 @@ function isUsedAsName(mention: Mention, index: number, mentions: readonly Mentio
   );
 }
 
+/** A landmark stands for its city, unless the city is named too. */
 function resolveLandmarks(matches: NameMatch[]): NameMatch[] {
-  const named = matches.filter(({ destination }) => destination.kind !== 'landmark');
-  if (named.some(({ destination }) => destination.countries.length > 0)) {
-    return named;
-  }
-  return matches.map(match =>
-    named.includes(match)
-      ? match
-      : { ...match, destination: { ...match.destination, kind: 'city' } },
-  );
+  const cities = matches.map(match => match.destination).filter(({ kind }) => kind === 'city');
+  return matches.flatMap(match => {
+    const { key, destination } = match;
+    if (destination.kind !== 'landmark') {
+      return match;
+    }
+    const isElsewhere =
+      SHARED_LANDMARKS.has(key) &&
+      (cities.length > 0 ||
+        matches.some(
+          other =>
+            other.destination.kind === 'country' && !isWithin(destination, other.destination),
+        ));
+    if (isElsewhere || cities.some(({ id }) => id === destination.id)) {
+      return [];
+    }
+    const city: Destination = { ...destination, kind: 'city' };
+    cities.push(city);
+    return { ...match, destination: city };
+  });
+}
+
+/** The 남부 of `이탈리아 12일 남부 위주` is an area of the country named last. */
+function findCompassAreas(text: string, names: NameMatch[], gazetteer: Gazetteer): NameMatch[] {
+  return [...text.matchAll(COMPASS_WORD)].flatMap(({ 0: key, index: start }) => {
+    const country = names.findLast(
+      name => name.destination.kind === 'country' && name.end <= start,
+    );
+    if (!country || names.some(name => name.start <= start && start < name.end)) {
+      return [];
+    }
+    const destination =
+      gazetteer.findExact(country.key + key) ?? gazetteer.findExact(key + country.key);
+    return destination?.kind === 'area'
+      ? { key, wordCount: 1, start, end: start + key.length, destination }
+      : [];
+  });
+}
+
+/** Leaves out the homonyms among `names` that `text` uses as ordinary words. */
+export function rejectHomonyms(text: string, names: readonly NameMatch[]): NameMatch[] {
+  return addContext(text, names).filter(isUsedAsName);
 }
 
 /** The destinations that the normalised `text` names, from left to right. */
 export function findMentions(text: string, gazetteer: Gazetteer): Mention[] {
-  const candidates = addContext(text, findNames(text, gazetteer));
-  return addContext(text, resolveLandmarks(candidates.filter(isUsedAsName)));
+  const names = resolveLandmarks(rejectHomonyms(text, findNames(text, gazetteer)));
+  const matches = [...names, ...findCompassAreas(text, names, gazetteer)];
+  return addContext(
+    text,
+    matches.sort((first, second) => first.start - second.start),
+  );
 }

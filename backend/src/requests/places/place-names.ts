@@ -55,7 +55,7 @@ export const AREA_WORDINGS: Record<string, string> = {
   andalusia: `andalucia, andalusian, southern spain, south of spain, south spain, 스페인 남부,
     남부 스페인, 남스페인`,
   catalonia: 'catalunya, 카탈로니아',
-  'northern-spain': 'north of spain, north spain, 북부 스페인, 북스페인',
+  'northern-spain': 'north of spain, north spain, galicia, 갈리시아, 북부 스페인, 북스페인',
   'basque-country': 'basque',
   'balearic-islands': 'balearics, 발레아레스',
   'canary-islands': 'canaries, 카나리아',
@@ -90,20 +90,13 @@ export const CITY_WORDINGS: Record<string, string> = {
   'cesky-krumlov': 'krumlov, cesky',
   dubrovnik: '두브',
   frankfurt: '프랑크',
+  grindelwald: '그린델',
+  hallstatt: '할슈',
   interlaken: 'jungfraujoch',
   paris: 'disneyland paris, 파리 디즈니랜드, 디즈니랜드 파리',
+  salzburg: '잘츠',
   'santiago-de-compostela': 'camino de santiago',
   venice: 'burano, murano, 부라노, 무라노',
-};
-
-/** Sights and events that give the city when a request names no other destination. */
-export const CITY_LANDMARKS: Record<string, string> = {
-  athens: 'acropolis, 아크로폴리스',
-  barcelona: 'sagrada familia, gaudi, 사그라다 파밀리아, 가우디',
-  london: 'big ben, premier league, 빅벤, 프리미어리그',
-  munich: 'oktoberfest, 옥토버페스트',
-  paris: 'eiffel, louvre, 에펠탑, 루브르',
-  rome: 'colosseum, 콜로세움',
 };
 
 export const EUROPE_WORDINGS =

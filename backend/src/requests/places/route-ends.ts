@@ -3,7 +3,7 @@ import type { Mention } from './mentions';
 
 const ROUND_TRIP_BEFORE = regex`\b(?:in(?:to)? ?(?:and|&|/) ?out(?: of)?|(?:round[ -]?trip|loop) from
   |start(?:ing)? and (?:end|finish)(?:ing)? (?:in|at)) $`;
-const ROUND_TRIP_AFTER = /^ ?(?:인[ /·-]?아웃|in ?(?:and|[&/-])? ?out\b|왕복)/;
+const ROUND_TRIP_AFTER = /^ ?(?:인[ /·-]?아웃|in ?(?:and|[&/-])? ?out\b|round[ -]?trip|왕복)/;
 const FIRST_BEFORE = regex`\b(?:into|in to|fly(?:ing)? (?:to|in)|first(?: stop| city)?(?: is|:)?
   |(?:start|begin|beginn|land|arriv)(?:e|es|s|ing|al)?(?: off)?(?: (?:in|at|from|with))?:?) $`;
 const FIRST_AFTER = regex`^ ?(?:(?:으?로 ?)?인(?![가-힣](?<![해하으]))|first\b(?! (?:time|trip|visit|week|class))|먼저
@@ -32,7 +32,7 @@ function findSpan(cities: readonly Mention[]): [Mention?, Mention?] {
     const next = cities[index + 1];
     return (
       next?.start === end + after.length &&
-      (/^ to $|→ ?$/.test(after) ||
+      (/^ (?:(?:down|up|over|across|all the way) )?to $|→ ?$/.test(after) ||
         (/^(?:에서|부터) ?(?:(?:출발|시작)[가-힣]* ?)?$/.test(after) &&
           next.after.startsWith('까지')) ||
         (/^ ?in\b/.test(after) && /^ ?out\b/.test(next.after)))

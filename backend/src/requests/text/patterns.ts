@@ -7,6 +7,17 @@ export function regex(strings: TemplateStringsArray, ...parts: RegExp[]): RegExp
   return new RegExp(String.raw(strings, ...groups).replace(/\n */g, ''));
 }
 
+/** Like `regex`, for English alternatives that must each be whole words. */
+export function words(strings: TemplateStringsArray, ...parts: RegExp[]): RegExp {
+  return regex`\b${regex(strings, ...parts)}\b`;
+}
+
+/** Matches any of `alternatives`, whose keys only name them for the reader. */
+export function anyOf(alternatives: Record<string, RegExp>): RegExp {
+  const sources = Object.values(alternatives).map(({ source }) => source);
+  return new RegExp(sources.join('|'));
+}
+
 const globalPatterns = new WeakMap<RegExp, RegExp>();
 
 /** A cached copy of `pattern` with the `g` flag. */

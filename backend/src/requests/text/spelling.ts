@@ -18,10 +18,11 @@ const SIMILAR_JAMO = ['ᄏᄁ', 'ᄐᄄ', 'ᄑᄈ', 'ᄉᄊ', 'ᄌᄍ', 'ᅦᅢ�
 const CANONICAL_JAMO = new Map(
   SIMILAR_JAMO.flatMap(group => [...group].map(jamo => [jamo, group.charAt(0)])),
 );
+const VARIANT_JAMO = new RegExp(`[${SIMILAR_JAMO.map(group => group.slice(1)).join('')}]`, 'g');
 
 /** Decomposes Hangul into jamo and merges similar ones. Other characters are kept. */
 export function toPhoneticKey(word: string): string {
-  return [...word.normalize('NFD')].map(jamo => CANONICAL_JAMO.get(jamo) ?? jamo).join('');
+  return word.normalize('NFD').replace(VARIANT_JAMO, jamo => CANONICAL_JAMO.get(jamo) ?? jamo);
 }
 
 /** The edit distance, where swapping the first two letters that differ counts as one edit. */

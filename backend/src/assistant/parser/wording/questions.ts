@@ -1,97 +1,223 @@
 import type { PlaceCategory } from '@duru/core/catalogue/place';
 
-import { regex, type PatternTable } from '../../../requests/text/patterns';
+import { anyOf, regex, words, type PatternTable } from '../../../requests/text/patterns';
 
 // Wordings of questions and small talk. P, C, D and T stand for a place, city, day and time.
 
-export const RAIL_PASS =
-  /\b(?:eu-?rail|euro ?rail|inter-?rail|(?:rail|train|swiss(?: travel)?) pass)|point[ -]to[ -]point|half[ -]fare|유레일|유로 ?패스|구간권|반액 ?카드|(?:기차|철도|열차|스위스|트래블) ?패스/;
+export const RAIL_PASS = anyOf({
+  pass: /\b(?:eu-?rail|euro ?rail|inter-?rail|(?:rail|train|swiss(?: travel)?) pass)/,
+  alternative: /point[ -]to[ -]point|half[ -]fare|구간권|반액 ?카드/,
+  passKo: /유레일|(?:유로|기차|철도|열차|스위스|트래블) ?패스/,
+});
 export const ANY_PASS = /\bpass(?:es)?\b(?! (?:on|by|through))|(?<!P.{0,6})패스(?![하할해])/;
-export const CITY_TICKETS = regex`\b(?:metro|subway|tube|transit|transport|transportation|travel|bus|tram|day|city) ?(?:pass|card|ticket|fare)
-  |\b(?:navigo|oyster|carnet|single tickets)
-  |교통 ?(?:권|카드|패스)|(?:지하철|메트로|버스|트램) ?(?:패스|표|티켓|요금)|나비고|오이스터|까르네|(?:일|회|시간|정기)권`;
 
-const BOOK =
-  /\b(?:book(?:ed|ing)?|pre-?book|reserve|reservations?|(?:buy|get|purchase)\b.*\b(?:tickets?|flights?))\b/;
-export const BOOKING = regex`\b(?:when|how (?:early|soon|far|long)|should|need|have to|must|time to|too (?:early|late))\b.*${BOOK}
-  |\b(?:when|how (?:early|soon|far ahead))\b.*\b(?:buy|sort|get|lock|grab)\b.*\b(?:hotels?|flights?|trains?|accommodation)\b
-  |\bin advance\b|\bhow far ahead|\b(?:just )?(?:turn|show) up\b|\bwalk[ -]in\b(?! C)
-  |${BOOK}.*\b(?:advance|ahead|required|needed|necessary|open|timing)\b|\bsell out|\bon sale
-  |(?:언제|미리|며칠|얼마나|전에).*(?:예[약매]|사[야는면]|살까|끊|구매|발권)|(?:예[약매]|발권|구매).*(?:언제|필수|필요|해야|시기|시점|타이밍|오픈|열[려리]|없이|안 ?해도)
-  |(?:숙소|호텔|항공|비행기|기차|표|티켓).*(?:언제|(?:사|끊어|잡아)[야도])|현장 ?(?:구매|발권|에서)|매진`;
+/** The city of each transit card that travellers ask about by name. */
+export const TRANSIT_CARDS: PatternTable<string> = [
+  ['paris', /\b(?:navigo|carnet)|나비고|까르네/],
+  ['london', /\boyster|오이스터/],
+  ['barcelona', /\b(?:t-? ?casual|hola C)\b|[t티][ -]?캐주얼/],
+];
+export const CITY_TICKETS = anyOf({
+  ...Object.fromEntries(TRANSIT_CARDS),
+  english: regex`\b(?:metro|subway|tube|transit|transport|transportation|travel|bus|tram|day|city)
+    [ ]?(?:pass|card|ticket|fare)`,
+  korean:
+    /교통 ?(?:권|카드|패스)|(?:지하철|메트로|버스|트램) ?(?:패스|표|티켓|요금)|(?:일|회|시간|정기)권/,
+});
 
-export const UNSUPPORTED = regex`^(?:(?:and|please|pls|can|could|you|u|just) )*(?:book|reserve|buy|pay|order|call|rent|hire|email|text)\b
-  |\b(?:cancel|change|rebook|upgrade)\b.*\b(?:flight|hotel|booking|reservation|seat)s?\b
-  |\b(?:visas?|passport|etias|translate|how do (?:you|i) say|exchange rate|insurance|e-?sim|sim card|refund|pickpockets?|safe|tipping|joke|airport|tap water|taxi|cab|uber|rental|luggage|toilets?|pharmacy|hospital|atm|wi-?fi|plug|adapter|embassy
-  |what to (?:wear|pack))\b
-  |(?:예[약매]|결제|구매|발권|주문) ?(?:좀 ?)?(?:해 ?[줘주줄]|부탁)|(?:끊어|불러) ?[줘주]|(?:항공|비행기|호텔|숙소).*(?:취소|변경|잡아)
-  |비자|여권|번역|통역|환[율전불]|보험|유심|이심|소매치기|치안|렌[터트]|공항|옷차림|체크인|택시|우버|짐 ?(?:보관|맡)|화장실|약국|와이파이|콘센트|대사관|팁 ?(?:문화|줘야)|[어말]로 ?(?:뭐|어떻게)`;
+const BOOK = words`book(?:ed|ing)?|pre-?book|reserve|reservations?
+  |(?:buy|get|purchase|lock in|sort|grab)\b.{0,40}\b(?:tickets?|flights?)`;
+const WHEN = words`when|how (?:early|soon|far|long)`;
+
+export const BOOKING = anyOf({
+  whether: regex`(?:${WHEN}|\b(?:should|needs?|have to|must|time to|too (?:early|soon|late))\b).*${BOOK}`,
+  whenToBuy: regex`${WHEN}.{0,40}\b(?:buy|sort|get|lock|grab)\b.*
+    \b(?:hotels?|flights?|trains?|accommodation)\b`,
+  ahead: regex`${BOOK}.*\b(?:advance|ahead|required|needed|necessary|open|timing)\b`,
+  availability: words`in advance|how far ahead|(?:turn|show) up|walk[ -]in(?! C)|sells? out|be sold out
+    |on sale|released?|(?:at|on) the (?:door|gate)`,
+  whenKo:
+    /(?:언제|미리|며칠|얼마나|전에).*(?:예[약매]|사[야는면도]|살까|끊|구매|발권)|(?:숙소|호텔).*전에 ?잡/,
+  whetherKo: regex`(?:예[약매]|발권|구매).*
+    (?:언제|필수|필요|해야|시기|시점|타이밍|오픈|열[려리]|없이|안 ?(?:해도|하고|하면))`,
+  whatKo: /(?:숙소|호텔|항공|비행기|기차|표|티켓).*(?:언제|(?:사|끊어|잡아)[야도])/,
+  availabilityKo: /현장 ?(?:구매|발권|에서)|매진/,
+});
+
+export const UNSUPPORTED_TASK = anyOf({
+  purchase: regex`^(?:(?:and|please|pls|can|could|you|u|just) )*
+    (?:book|reserve|buy|pay|order|call|rent|hire|email|text)\b`,
+  bookingChange: words`(?:cancel|change|rebook|upgrade)\b.*\b(?:flight|hotel|booking|reservation|seat)s?`,
+  table: words`(?:me|us) an? (?:table|room|seat)`,
+  purchaseKo:
+    /(?:예[약매]|결제|구매|발권|주문) ?(?:좀 ?)?(?:해 ?[줘주줄]|부탁)|(?:끊어|불러) ?[줘주]/,
+  bookingChangeKo: /(?:항공|비행기|호텔|숙소).*(?:취소|변경|잡아)/,
+});
+
+export const UNSUPPORTED_TOPIC = anyOf({
+  paperwork: words`visas?|passport|etias|insurance|embassy|refund|customs|vat`,
+  language: words`translate|how do (?:you|i) say|speak english|joke|poem|who won`,
+  money: words`exchange (?:rate|money)|atm|cash|credit cards?|tipping|(?:i|we|to|you) tip`,
+  safety: words`pickpockets?|safe|scams?|dangerous|police|stolen|strikes|tap water|pharmacy|hospital|doctor`,
+  services: words`e-?sim|sim card|wi-?fi|plug|adapter|airport|taxi|cab|uber|rental|luggage|laundry
+    |(?:leave|store|drop)(?: off)? (?:my|our|the) (?:bags|suitcases?)|lockers?|roaming|socket
+    |toilets?|restrooms?|dress code|time difference|(?:what|should) (?:to|i|we) (?:wear|pack|bring)`,
+  paperworkKo: /비자|여권|보험|대사관|체크인|택스|면세|입국 ?심사/,
+  languageKo: /번역|통역|[어말]로 ?(?:뭐|어떻게)|영어.{0,4}통/,
+  moneyKo: /환[율전불]|현금|카드.{0,4}[돼되]|(?<![가-힣])팁[은을]? ?(?:문화|줘|주|얼마)/,
+  safetyKo: /소매치기|치안|위험|안전|파업|약국(?! ?(?:화장품|쇼핑))|병원|잃어버|분실|수돗물/,
+  servicesKo:
+    /[유이]심|로밍|와이파이|콘센트|렌[터트]|공항|택시|우버|짐 ?(?:보관|맡)|캐리어|화장실|빨래|전압/,
+  clothesKo: /옷차림|복장|뭐 ?입|챙겨|준비물/,
+});
 /** Unsupported unless the message also says how to change a day, or asks for a cost or a way. */
 export const OTHER_TOPIC =
-  /\b(?:weather|forecast|temperature|hotels?|hostels?|flights?)\b|날씨|기온|호텔|숙소|항공/;
+  /\b(?:weather|forecast|temperature|hotels?|hostels?|airbnb|flights?)\b|날씨|기온|호텔|숙소|민박|호스텔|에어비앤비|항공/;
 export const FORECAST =
   /^(?:will it|is it going to|is it gonna) (?:rain|snow)|[비눈] ?(?:올까|오나|와요?\?)/;
 
-export const HOURS = regex`\b(?:open|opens|opening|closed|closes|closing|shuts?|last (?:entry|admission)|(?:until|till) (?:when|what time)|how late)\b
-  |\b(?:what time|when|how early) can (?:we|i|you) (?:enter|get in|go in|visit)\b|(?<!\d )\bhours\b|\bclose\b(?! (?:to|by))
-  |영업|운영|개장|폐장|개관|폐관|휴[관무일]|오픈|마감|관람 ?시간|입장 ?시간|닫|[열여][어나는니려고]|쉬[는어나].{0,4}(?:언제|\?|이야|인가)|몇 ?시 ?(?:까지|부터)
-  |마지막 ?입장|언제까지 ?(?:해|하|입장)|P.*(?:쉬는 ?날|(?:언제|요일에?|D에?) ?쉬|D에?도 ?(?:해|하나)요?\?)`;
+export const HOURS = anyOf({
+  state: words`open|opens|opening|closed|closes|closing|shuts?|close(?! (?:to|by))|(?<!\d )hours`,
+  limit: words`last (?:entry|admission)|(?:until|till) (?:when|what time)|how late|have a late (?:night|opening)`,
+  entry: words`(?:what time|when|how early) can (?:we|i|you) (?:enter|get in(?:to)?|go in|visit)`,
+  stateKo:
+    /영업|운영|[개폐][장관]|휴[관무일]|오픈(?!런)|마감|(?:관람|입장) ?시간|닫|[열여][어나는니려고]/,
+  limitKo: /몇 ?시 ?(?:까지|부터)|마지막 ?입장|언제까지 ?(?:해|하|입장)/,
+  closingDayKo: regex`쉬[는어나].{0,4}(?:언제|\?|이야|인가)
+    |P.*(?:쉬는 ?날|(?:언제|요일에?|D에?) ?쉬|(?:D|밤|저녁)에?도 ?(?:해요?\?|하나|하는지|함))`,
+});
 
 export const FREE_DAY = /D(?:'s| is| looks) (?:wide |still |totally )?open/;
 
-export const DIRECTIONS = regex`\b(?:how|way)\b.*\b(?:get|go|reach|travel)\b.*(?:[PC]|\bthere\b)|\bdirections?\b|\bhow far\b
-  |\bhow (?:long|many)\b.*\b(?:from|to (?:the )?[PC]|between)\b|\b(?:which|what) (?:metro|line|bus|train|subway|tram)
-  |\b(?:route|getting|way) (?:from|to (?:the )?[PC])|\bwalk (?:from|to)\b|^(?:from )?(?:the )?[PC] (?:to|→) (?:the )?[PC][ ?]*$
-  |\b(?:take|get|guide) (?:me|us) (?:to|from)\b|\bnavigate\b|\b(?:walkable|far|distance|travel time)\b.*\b(?:from|between)\b
-  |(?:[PC]|숙소|호텔)에서 ?[PC] ?까지|[PC]까지.*(?:지하철|버스|도보|거리|길)|이동 ?(?:방법|수단|시간.*[?얼])
-  |\b(?:train|bus|fly|plane|ferry|metro)\b.*\bfrom (?:the )?[PC] to\b|(?:빠른|편한) ?(?:길|방법)|경로|C에서 C.*(?:기차|버스|비행기)
-  |어떻게 ?(?:가|갈|이동)|어케 ?가|가는 ?(?:법|방법|길|교통)(?!에)|(?:얼마나|몇 ?(?:분|시간)).*(?:걸[려리릴]|멀)|길 ?(?:찾|안내|알려)|호선|뭐 ?타|교통편|멀어|걸어(?:서| ?갈 ?(?:수|만))`;
+export const DIRECTIONS = anyOf({
+  how: /\b(?:how|way)\b.{0,40}\b(?:get|go|reach|travel)\b.*(?:[PC]|\bthere\b)/,
+  request: words`directions?|navigate|(?:take|get|guide) (?:me|us) (?:to|from)|walk (?:from|to)`,
+  route: /\b(?:route|getting|way) (?:from|to (?:the )?[PC])/,
+  onlyEnds: /^(?:from )?(?:the )?[PC] ?(?:to|→) ?(?:the )?[PC][ ?]*$/,
+  duration: /\bhow (?:long|many)\b.*\b(?:from|to (?:the )?[PC]|between)\b/,
+  distance: words`how far(?! out)|(?:walkable|far|distance|travel time)\b.*\b(?:from|between)`,
+  mode: regex`\b(?:which|what) (?:metro|line|bus|train|subway|tram|stop|station)|\b(?:nearest|closest) (?:metro|subway|station|stop)
+    |\b(?:train|bus|fly|plane|ferry|metro)\b.*\b(?:from (?:the )?[PC] to|or [a-z ]+ to [PC])\b`,
+  howKo:
+    /(?:어떻게|어케) ?(?:가|갈|이동)|가는 ?(?:법|방법|길|교통)(?!에)|가려면|길 ?(?:찾|안내|알려)/,
+  routeKo: /(?:[PC]|숙소|호텔)에서 ?[PC] ?까지|(?:빠른|편한) ?(?:길|방법)|경로/,
+  durationKo: /(?:얼마나|몇 ?(?:분|시간)).*(?:걸[려리릴림]|멀)|이동 ?시간.*[?얼]/,
+  distanceKo: /멀어|가까워|걸어(?:서| ?갈 ?[수만])/,
+  modeKo: regex`호선|뭐 ?타|교통편|이동 ?(?:방법|수단)|(?:무슨|어느) ?역
+    |[PC]까지.*(?:지하철|버스|도보|거리|길)|C에서 C.*(?:기차|버스|비행기)`,
+});
 
-export const COST = regex`\bhow much\b(?! (?:time|walking))|\b(?:costs?|prices?|budget|expensive|fees?|admission|spending|money|estimate|afford|damage|pricey|set (?:us|me) back|expenses|come to|add up)\b
-  |\bis (?:the )?P free|\b(?:the|our|my|in) total\b
-  |얼마(?!나)|얼마나 ?(?:들|드|나[와오올]|해|필요)|비용|경비|예산|가격|요금|입장료|견적|비[싸쌀]|무료|총액|돈|금액|[표켓] ?값|공짜|유료`;
+export const SAVING =
+  /\b(?:cheaper|save money|cut costs?|over budget)\b|싸게|저렴하게|절약|아[끼낄껴]/;
+export const COST = anyOf({
+  question: /\bhow much\b(?! (?:time|walking))|\bis (?:it|(?:the )?P) free|\bhave to pay\b/,
+  price: words`costs?|prices?|fares?|expensive|pricey|fees?|discounts?|admission|damage|set (?:us|me) back`,
+  total: words`budget|spending|money|estimate|afford|expenses|come to|add up|per (?:person|head)|\d+ (?:million |k )?(?:won|euros?|dollars)
+    |(?:the|our|my|in) total`,
+  saving: SAVING,
+  questionKo: /얼마(?!나)|얼마나 ?(?:들|드|나[와오올]|해|필요|깨)/,
+  priceKo: /가격|요금|할인|입장료|비[싸쌀]|무료|유료|공짜|[표켓차기] ?값|[차통스]비/,
+  totalKo: /비용|경비|예산|견적|총액|돈|금액|\d ?[백천만]+ ?원|인당/,
+});
 
 export const PRICE_COMPLAINT =
   /^(?!is |will |would ).*\btoo (?:pricey|expensive)|비싸(?:네|서|니까)/;
 
-export const SHOW = regex`\bwhat(?:'?s| is| do (?:we|i) have| have (?:we|i) got)\b.*\b(?:on|planned|plan|scheduled?|happening|itinerary)\b
-  |\bwhat (?:are we|am i) doing|\bwhat do (?:we|i) have|\b(?:show|list|remind)\b|\blook like\b|\b(?:when|(?:what|which) day) (?:is|are|am|do)\b
-  |보여|뭐(?:였|야|지|더라|예요|에요| ?있)|뭔[가데]|확인|어떻게 ?[돼되]|일정 ?(?:좀 ?)?알려|(?:언제|며칠에) ?(?:가|였)`;
+export const SHOW = anyOf({
+  command: words`show|(?:let me|can i) see (?:the |my |our )?(?:C days|D|plan|schedule|itinerary)
+    |list|remind|recap|pull up|(?:run|walk|talk) me through|look like`,
+  whatIsPlanned: words`what(?:'?s| is| do (?:we|i) have| have (?:we|i) got)\b.*
+    \b(?:on|planned|plan|scheduled?|happening|itinerary|lined up|agenda)`,
+  whatDoWeDo: /\bwhat (?:are we|am i) doing|\bwhat do (?:we|i) have|\bwhere (?:are we|am i)\b/,
+  isPlanned:
+    /\b(?:have we got|do we have|did (?:we|i|you) (?:add|include)) (?:the )?P|\bis (?:the )?P (?:already|[io]n (?:the|our|my))/,
+  whichDay: words`(?:what|which) day'?s|(?:when|(?:what|which) day) (?:is|are|am|do)|what time (?:are we|am i)`,
+  commandKo: /보여|확인|브리핑|요약|일정 ?(?:좀 ?)?알려/,
+  questionKo:
+    /뭐(?:였|야|지|더라|[예에]요| ?있| ?하기로)|뭔[가데]|어떻게 ?[돼되]|어디 ?가(?:기로|더라|는 ?날)/,
+  whichDayKo: /(?:언제|며칠에|며칠 ?날|몇 ?일차에?|무슨 ?요일에) ?(?:가|였|야|있)/,
+});
 
-export const ABOUT = regex`\b(?:tell me|what(?:'?s| is) (?:the )?P|worth|info|information|how (?:long|much time))\b
-  |어떤 ?(?:곳|데)|설명|정보|[볼갈] ?만[해한]|소요|보는 ?데`;
+export const ABOUT = anyOf({
+  description: words`tell me|what(?:'?s| is) (?:the )?P|info|information|famous for|known for
+    |special|big deal|never heard|background|details|facts|tips|highlights of|know (?:more )?about`,
+  worth: words`worth|any good|how (?:long|much time)|(?:hours?|minutes|day) (?:be )?enough`,
+  descriptionKo:
+    /어떤|뭐 ?하는|에 ?[대관]해|P ?알려|소개|꿀팁|포인트|설명|정보|유명[해한].*\?|왜 ?유명|P[이가] ?뭐/,
+  worthKo:
+    /[볼갈] ?만[해한함]|소요|(?:보는|도는|관람하는) ?데|몇 ?시간|시간이?면 ?(?:충분|[돼되될다])|^P ?(?:어때|괜찮아)/,
+});
 
-export const NEAR = regex`\b(?:near|nearby|nearest|closest|around|close (?:to|by)|next to|walking distance)\b|\b(?:by|after) (?:the )?P
-  |근처|주변|가까[운이]|인근|부근|근방|주위|옆에?|P ?(?:쪽|앞)`;
+export const NEAR = anyOf({
+  english: words`near|nearby|nearest|closest|around|close (?:to|by)|next to|walking distance
+    |(?:by|after) (?:the )?P`,
+  korean: /근처|주변|가까[운이]|인근|부근|근방|주위|옆에?|P ?[쪽앞]/,
+});
 
-export const SEARCH =
-  /\b(?:where|bite|fancy|craving|somewhere|anywhere|find|recommend|suggest|spots?|options|ideas)\b|어디|추천|찾아|알려|맛집|[을실할] ?(?:만한 ?)?(?:곳|데)|뭐 ?먹|(?:보고|갔다가|끝나고|나서).*먹/;
+export const SEARCH = anyOf({
+  english: words`where|bite|fancy|craving|somewhere|anywhere|find|recommend|suggest|spots?|options|ideas`,
+  korean:
+    /어디|추천|찾아|알려|맛집|[을실할] ?(?:만한 ?)?[곳데]|뭐 ?먹|(?:보고|갔다가|끝나고|나서).*먹/,
+});
 
+export const TOP_SIGHTS = anyOf({
+  english: words`must[ -](?:see|do|visit)s?|(?:top|best|main) (?:\d+ )?(?:sights|attractions)`,
+  korean: /꼭 ?(?:가|봐|가 ?봐)야 ?(?:할|하는|되는|될)|필수 ?(?:명소|관광지)|대표 ?명소/,
+});
 export const SIGHTS =
-  /\b(?:see|do|visit|sights?|attractions?|museums?|else)\b|볼|구경|관광|명소|갈 ?만한/;
-export const SNACK =
-  /\b(?:coffee|cafes?|desserts?|gelato|ice cream|baker(?:y|ies)|snacks?)\b|카페|까페|커피|디저트|젤라[또토]|빵|간식/;
+  /\b(?:sees?|do|visit|sights?|attractions?|museums?|else)\b|볼|봐야|구경|관광|명소|갈 ?만한/;
+export const SNACK = anyOf({
+  english: words`coffee|espresso|cafes?|desserts?|gelato|ice cream|baker(?:y|ies)|croissants?
+    |pastr(?:y|ies)|churros|cake|snacks?|something sweet`,
+  korean: /카페|까페|커피|디저트|젤라[또토]|아이스크림|빵|간식|[츄추]러스|마카롱|케이크|당 ?떨어/,
+});
+
+const FOOD = anyOf({
+  snack: SNACK,
+  meal: words`eat|eats|food|lunch|dinner|breakfast|brunch|bite|meal|dine|dining|supper`,
+  hunger: words`hungry|starving|peckish|thirsty`,
+  venue: words`restaurants?|bistros?|eater(?:y|ies)|bars?|pubs?`,
+  dish: words`tapas|pizza|pasta|carbonara|paella|steak|seafood|vegan|vegetarian
+    |sandwich(?:es)?|burgers?|sushi|noodles|ramen|salad|crepes?|cheese|sangria|halal|gluten|michelin|drinks?|wine|beer`,
+  mealKo:
+    /먹(?!고 (?!싶))|밥|식사|요기|끼니|때[울우]|야식|브런치|(?:점심|저녁)(?! ?(?:에|먹고|후|부터|으로|때|T))/,
+  hungerKo: /배고|출출|마실|한잔|맛있/,
+  venueKo: /맛집|식당|음식|레스토랑|술집|[한중일]식|미[슐쉐][랭린]|비건|채식/,
+  dishKo:
+    /파스타|피자|빠에야|타파스|스테이크|해산물|[까카]르보나라|하몽|크레페|에스카르고|슈니첼|굴라[쉬시]|퐁듀|라멘|국물|고기/,
+});
+const SHOPPING = anyOf({
+  venue: words`shops?|shopping|stores?|markets?|malls?|boutiques?|outlets?`,
+  goods: words`souvenirs?|gifts?|presents|clothes|fashion|luxury|(?:hand)?bags?|perfume|cosmetics|shoes|vintage|(?:to|i|we) buy`,
+  venueKo: /매장|아[울웃]렛|편집[샵숍]|쇼핑|백화점|가게|상점|시장|살 ?(?:곳|데|만한)/,
+  goodsKo: /명품|소품|기념품|선물|가방|향수|화장품|신발|빈티지|사고 ?싶|사려/,
+});
 
 export const CATEGORIES: PatternTable<PlaceCategory> = [
-  [
-    'eat',
-    regex`${SNACK}|\b(?:eat|eats|food|restaurants?|lunch|dinner|breakfast|brunch|hungry|bite|meal|tapas|pizza|pasta|drinks?|bars?
-      |starving|peckish|dine|dining|supper|bistros?|paella|steak|seafood|wine|beer|eater(?:y|ies))\b
-      |맛집|식당|음식|레스토랑|먹(?!고 (?!싶))|밥|식사|배고|술집|출출|요기|끼니|마실|한잔|맛있|파스타|피자|빠에야|타파스|스테이크|브런치|(?:점심|저녁)(?! ?(?:에|먹고|후|부터|으로|때|T))`,
-  ],
-  [
-    'shop',
-    /\b(?:shops?|shopping|souvenirs?|gifts?|stores?|markets?|malls?|boutiques?|outlets?|presents|clothes|fashion|luxury)\b|명품|매장|아[울웃]렛|편집[샵숍]|소품|쇼핑|기념품|선물|백화점|가게|상점|시장|살 ?(?:곳|데|만한)/,
-  ],
+  ['eat', FOOD],
+  ['shop', SHOPPING],
 ];
 
 /** A message about a whole day that merely mentions a meal. */
 export const MEAL_AS_TIME = /\b(?:after|before|until) (?:lunch|dinner|breakfast)/;
 
-export const DECISION = regex`^(?:(?:yes|yeah|yep|ok|okay|sure|no|nope|accept|reject|apply|confirm|do it|go ahead|(?:sounds|looks) good|never ?mind
-  |please|it|that|응|네|넵|예|그래|좋아요?|오케이|아니[요야]?|됐어요?|그렇게|해 ?줘|(?:수락|거절|적용)[가-힣]*)[ ,.!]*)+$
-  |\b(?:undo|revert)\b|되돌[려리]|원래대로|실행 ?취소|방금.*취소`;
+const DECISION_WORD = anyOf({
+  english: words`yes|yeah|yep|ok|okay|sure|no|nope|accept|reject|apply|confirm|do it|go ahead
+    |(?:sounds|looks) good|never ?mind|please|it|that`,
+  korean: /응|네|넵|예|그래|좋아요?|오케이|아니[요야]?|됐어요?|그렇게|해 ?[줘주](?:세요)?/,
+  // The lookahead leaves one way to match a word, which keeps the repetition below linear.
+  verbKo: /(?:수락|거절|적용)[가-힣]*(?![가-힣])/,
+});
+export const DECISION = anyOf({
+  onlyDecision: regex`^(?:${DECISION_WORD}[ ,.!]*)+$`,
+  undo: /\b(?:undo|revert)\b|되돌[려리]|원래대로|실행 ?취소|방금.*취소/,
+});
 export const THANKS =
-  /\b(?:thanks?|thx|cheers|perfect|awesome|great)\b|고마[워웠]|고맙|감사|땡큐|최고/;
-export const HELP = regex`\b(?:help|hi|hello|hey|what (?:else )?(?:can|do) (?:you|u) do|who are you|how does this work|what can i ask)\b
-  |안녕|하이|도움|도와|사용법|기능|(?:뭐|뭘|무엇을|어떤 ?[거걸]) ?(?:할|해 ?줄) ?수`;
+  /\b(?:thanks?|thx|ty|cheers|perfect|awesome|great|appreciated?)\b|고마[워웠]|고맙|감사|땡큐|최고|수고/;
+export const HELP = anyOf({
+  greeting: /\b(?:hi|hello|hey)\b|안녕|하이/,
+  english: words`help|what (?:else )?(?:can|do) (?:you|u) do|(?:who|what) are you
+    |how (?:does this work|do i use)|(?:can|do) i (?:ask|say)|what are my options|commands|features|capable`,
+  korean:
+    /도움|도와|사용법|기능|누구|어떻게 ?(?:[쓰써]|[사이]용)|[뭐뭘] ?물어|(?:뭐|뭘|무엇을|어떤 ?[거걸]) ?(?:할|해 ?줄) ?[수줄]/,
+});
