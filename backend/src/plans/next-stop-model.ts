@@ -4,8 +4,9 @@ import { computeDistanceKm } from '@duru/core/geo/distance';
 import type { CityGraph } from './city-graph';
 
 // A conditional logit, fitted to the curated routes with each route left out of its own evidence.
-const EXPONENTS = { evidence: 1.24, popularity: 0.85, cost: -0.96, distance: -0.8, directness: 2 };
-const SAME_COUNTRY_FACTOR = 1.5;
+// Those routes were written to cover every town, so the fit gave moves to obscure ones less weight.
+const EXPONENTS = { evidence: 0.84, popularity: 1.5, cost: -0.88, distance: -1.5, directness: 2.2 };
+const SAME_COUNTRY_FACTOR = 2.4;
 const BASE_EVIDENCE = 0.25;
 /** These two keep the nearest suburbs from dominating. */
 const BASE_TRAVEL_COST = 90;
