@@ -37,7 +37,12 @@ export function createPreviewConfig(
     build: {
       chunkSizeWarningLimit: 6000,
       reportCompressedSize: false,
-      rolldownOptions: { moduleTypes, checks: { pluginTimings: false } },
+      rolldownOptions: {
+        moduleTypes,
+        checks: { pluginTimings: false },
+        // As in Metro's release bundle, `import()` defers evaluation but downloads nothing.
+        output: { codeSplitting: false },
+      },
     },
     server: {
       host: '127.0.0.1',

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import viewerUrl from '../../mobile/generated/assets/pdf-viewer.html?url';
 import type { PdfViewerProps } from '../../mobile/src/platform/platform';
 
 interface ViewerWindow extends Window {
@@ -7,14 +8,16 @@ interface ViewerWindow extends Window {
   showPdf: (base64: string) => void;
 }
 
+/** Fetched once, so that a guidebook opens again offline. */
+let viewerHtml: Promise<string> | undefined;
+
 /** Runs Android's viewer page, with an iframe in place of the WebView. */
 export default function BrowserPdfViewer({ file, label, onError }: PdfViewerProps) {
   const [html, setHtml] = useState<string>();
 
   useEffect(() => {
-    void import('../../mobile/generated/assets/pdf-viewer.html?raw').then(page =>
-      setHtml(page.default),
-    );
+    viewerHtml ??= fetch(viewerUrl).then(response => response.text());
+    void viewerHtml.then(setHtml);
   }, []);
 
   async function sendPdf(viewerWindow: ViewerWindow) {

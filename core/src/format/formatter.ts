@@ -12,8 +12,12 @@ function createFormatter(language: Language) {
   const units = UNITS[language];
   // A plain date parses as midnight UTC, so it must be formatted in UTC too.
   const createDateFormat = (options: Intl.DateTimeFormatOptions) => {
-    const format = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
-    return (date: string) => format.format(new Date(date));
+    let format: Intl.DateTimeFormat | undefined;
+    return (date: string) => {
+      // Constructing a format is slow, and the first screen needs few of them.
+      format ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+      return format.format(new Date(date));
+    };
   };
   const integerFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 0 });
   const decimalFormat = new Intl.NumberFormat(locale, {

@@ -1,7 +1,8 @@
-import { useDeferredValue, useMemo, useState, type ReactNode, type Ref } from 'react';
+import { useCallback, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useValueAfterPaint } from '../lib/use-value-after-paint';
 import { useBottomInset } from '../navigation/bottom-inset';
 import { colors, sizes, spacing } from '../theme/tokens';
 import Drawer, { type DrawerHandle, type DrawerPosition } from './drawer/Drawer';
@@ -14,7 +15,10 @@ const LOW_DRAWER_HEIGHT = 130;
 const MIDDLE_DRAWER_FRACTION = 0.56;
 
 interface MapScreenProps {
+  /** Must be memoised. */
   mapContent: MapContent;
+  /** The map shows a tap's result, so its changes are not deferred. */
+  isMapPrimary?: boolean;
   /** A row that floats over the map: floating buttons and a search or title pill. */
   header: ReactNode;
   initialDrawerPosition?: DrawerPosition;
@@ -26,6 +30,7 @@ interface MapScreenProps {
 /** A dark map with a floating header and a snapping drawer over it. */
 export default function MapScreen({
   mapContent,
+  isMapPrimary,
   header,
   initialDrawerPosition = 'middle',
   drawerRef,
@@ -36,8 +41,12 @@ export default function MapScreen({
   const headerBottom = headerTop + sizes.searchPill + spacing.md;
   const bottomInset = useBottomInset();
   const [isDrawerLow, setIsDrawerLow] = useState(initialDrawerPosition === 'low');
+  const trackPosition = useCallback(
+    (position: DrawerPosition) => setIsDrawerLow(position === 'low'),
+    [],
+  );
   // The drawer answers a tap first; the map, which is slower to draw, follows.
-  const deferredMapContent = useDeferredValue(mapContent);
+  const deferredContent = useValueAfterPaint<MapContent | null>(mapContent, null);
 
   const heights = useMemo(
     () => ({
@@ -55,13 +64,15 @@ export default function MapScreen({
   return (
     <View style={styles.screen}>
       <FocusedStatusBar isOverDark />
-      <MapView {...deferredMapContent} insets={mapInsets} />
+      {deferredContent && (
+        <MapView {...(isMapPrimary ? mapContent : deferredContent)} insets={mapInsets} />
+      )}
       <Row style={[styles.header, { top: headerTop }]}>{header}</Row>
       <Drawer
         ref={drawerRef}
         heights={heights}
         initialPosition={initialDrawerPosition}
-        onPositionChange={position => setIsDrawerLow(position === 'low')}>
+        onPositionChange={trackPosition}>
         {children}
       </Drawer>
     </View>

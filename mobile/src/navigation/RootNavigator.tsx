@@ -4,43 +4,49 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices } from '../lib/services';
-import AssistantScreen from '../screens/assistant/AssistantScreen';
-import EditBookingScreen from '../screens/bookings/EditBookingScreen';
-import BrowseDetailScreen from '../screens/browse/BrowseDetailScreen';
-import BudgetScreen from '../screens/budget/BudgetScreen';
-import TripCheckScreen from '../screens/check/TripCheckScreen';
-import ChecklistScreen from '../screens/checklist/ChecklistScreen';
-import ExpensesScreen from '../screens/expenses/ExpensesScreen';
-import EditExpenseScreen from '../screens/expenses/EditExpenseScreen';
-import EditItemScreen from '../screens/days/EditItemScreen';
-import CityGuideScreen from '../screens/guide/CityGuideScreen';
-import ExportsScreen from '../screens/exports/ExportsScreen';
-import GuidebookScreen from '../screens/guidebook/GuidebookScreen';
-import AboutScreen from '../screens/me/AboutScreen';
-import DeletedTripsScreen from '../screens/me/DeletedTripsScreen';
-import RecoveryScreen from '../screens/me/RecoveryScreen';
-import PacksScreen from '../screens/packs/PacksScreen';
-import JoinScreen from '../screens/join/JoinScreen';
-import PassesScreen from '../screens/passes/PassesScreen';
-import DayPreviewScreen from '../screens/preview/DayPreviewScreen';
-import RouteResultsScreen from '../screens/results/RouteResultsScreen';
-import EditTripDetailsScreen from '../screens/route/EditTripDetailsScreen';
-import ShareScreen from '../screens/share/ShareScreen';
 import LoadErrorScreen from '../screens/start/LoadErrorScreen';
 import StartScreen from '../screens/start/StartScreen';
-import EditRouteScreen from '../screens/studio/EditRouteScreen';
-import TripScreen from '../screens/trip/TripScreen';
 import { useStatusBarStyle } from '../store/status-bar-store';
 import { colors } from '../theme/tokens';
+import { createLazyScreen, usePreloadedScreens } from './lazy-screen';
 import type { RootParams } from './routes';
 import { renderScreenLayout } from './ScreenErrorBoundary';
 import TabNavigator from './TabNavigator';
+
+// Screens are preloaded in this order.
+const TripScreen = createLazyScreen(() => import('../screens/trip/TripScreen'));
+const CityGuideScreen = createLazyScreen(() => import('../screens/guide/CityGuideScreen'));
+const RouteResultsScreen = createLazyScreen(() => import('../screens/results/RouteResultsScreen'));
+const AboutScreen = createLazyScreen(() => import('../screens/me/AboutScreen'));
+const AssistantScreen = createLazyScreen(() => import('../screens/assistant/AssistantScreen'));
+const BrowseDetailScreen = createLazyScreen(() => import('../screens/browse/BrowseDetailScreen'));
+const BudgetScreen = createLazyScreen(() => import('../screens/budget/BudgetScreen'));
+const ChecklistScreen = createLazyScreen(() => import('../screens/checklist/ChecklistScreen'));
+const DayPreviewScreen = createLazyScreen(() => import('../screens/preview/DayPreviewScreen'));
+const DeletedTripsScreen = createLazyScreen(() => import('../screens/me/DeletedTripsScreen'));
+const EditBookingScreen = createLazyScreen(() => import('../screens/bookings/EditBookingScreen'));
+const EditExpenseScreen = createLazyScreen(() => import('../screens/expenses/EditExpenseScreen'));
+const EditItemScreen = createLazyScreen(() => import('../screens/days/EditItemScreen'));
+const EditRouteScreen = createLazyScreen(() => import('../screens/studio/EditRouteScreen'));
+const EditTripDetailsScreen = createLazyScreen(
+  () => import('../screens/route/EditTripDetailsScreen'),
+);
+const ExpensesScreen = createLazyScreen(() => import('../screens/expenses/ExpensesScreen'));
+const ExportsScreen = createLazyScreen(() => import('../screens/exports/ExportsScreen'));
+const GuidebookScreen = createLazyScreen(() => import('../screens/guidebook/GuidebookScreen'));
+const JoinScreen = createLazyScreen(() => import('../screens/join/JoinScreen'));
+const PacksScreen = createLazyScreen(() => import('../screens/packs/PacksScreen'));
+const PassesScreen = createLazyScreen(() => import('../screens/passes/PassesScreen'));
+const RecoveryScreen = createLazyScreen(() => import('../screens/me/RecoveryScreen'));
+const ShareScreen = createLazyScreen(() => import('../screens/share/ShareScreen'));
+const TripCheckScreen = createLazyScreen(() => import('../screens/check/TripCheckScreen'));
 
 const Stack = createNativeStackNavigator<RootParams>();
 
 export default function RootNavigator() {
   const { isLoaded, hasLoadError, credentials } = useStore(useServices().session.state);
   const statusBarStyle = useStatusBarStyle();
+  usePreloadedScreens();
   if (!isLoaded) {
     return <View style={styles.launch} />;
   }

@@ -4,15 +4,17 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useServices } from '../lib/services';
 import { createTripClock } from '../lib/trip-clock';
 import AdviceWatcher from '../screens/advice/AdviceWatcher';
-import BrowseScreen from '../screens/browse/BrowseScreen';
-import HomeScreen from '../screens/home/HomeScreen';
 import { useOpenPendingInvite } from '../screens/join/use-invite-links';
-import MeScreen from '../screens/me/MeScreen';
-import StudioScreen from '../screens/studio/StudioScreen';
 import TodayScreen from '../screens/today/TodayScreen';
+import { createLazyScreen } from './lazy-screen';
 import type { TabParams } from './routes';
 import { renderScreenLayout } from './ScreenErrorBoundary';
 import TabPill from './TabPill';
+
+const HomeScreen = createLazyScreen(() => import('../screens/home/HomeScreen'));
+const StudioScreen = createLazyScreen(() => import('../screens/studio/StudioScreen'));
+const BrowseScreen = createLazyScreen(() => import('../screens/browse/BrowseScreen'));
+const MeScreen = createLazyScreen(() => import('../screens/me/MeScreen'));
 
 const Tab = createBottomTabNavigator<TabParams>();
 

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, shadows, spring } from '../../theme/tokens';
+import { memoExceptChildren } from '../memo-except-children';
 import Touchable from '../Touchable';
 
 const POSITIONS = ['low', 'middle', 'high'] as const;
@@ -32,13 +33,7 @@ interface DrawerProps {
   ref?: Ref<DrawerHandle>;
 }
 
-export default function Drawer({
-  heights,
-  initialPosition,
-  onPositionChange,
-  children,
-  ref,
-}: DrawerProps) {
+function Drawer({ heights, initialPosition, onPositionChange, children, ref }: DrawerProps) {
   const { t } = useTranslation();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(initialPosition === 'high');
@@ -89,6 +84,8 @@ export default function Drawer({
     </BottomSheet>
   );
 }
+
+export default memoExceptChildren(Drawer);
 
 const styles = StyleSheet.create({
   sheet: {

@@ -4,13 +4,14 @@ import type { ScrollView } from 'react-native';
 
 import { useBottomInset } from '../../navigation/bottom-inset';
 import { spacing } from '../../theme/tokens';
+import { memoExceptChildren } from '../memo-except-children';
 
 interface DrawerScrollViewProps {
   children: ReactNode;
   ref?: Ref<ScrollView>;
 }
 
-export default function DrawerScrollView({ children, ref }: DrawerScrollViewProps) {
+function DrawerScrollView({ children, ref }: DrawerScrollViewProps) {
   const paddingBottom = useBottomInset() + spacing.lg;
   return (
     <BottomSheetScrollView
@@ -21,3 +22,5 @@ export default function DrawerScrollView({ children, ref }: DrawerScrollViewProp
     </BottomSheetScrollView>
   );
 }
+
+export default memoExceptChildren(DrawerScrollView);

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import ActionRow from '../../components/ActionRow';
 import { useLocale } from '../../i18n/use-locale';
+import { useValueAfterPaint } from '../../lib/use-value-after-paint';
 import { useAppNavigation } from '../../navigation/routes';
 import type { EstimateSectionProps } from '../estimate/section-props';
 import { formatRange } from './format-range';
@@ -11,7 +12,7 @@ export default function BudgetRow({ trip, estimate }: EstimateSectionProps) {
   const { t } = useTranslation('budget');
   const locale = useLocale();
   const navigation = useAppNavigation();
-  const { budget, isLoading, isIncomplete } = useBudget(trip, estimate);
+  const { budget, isLoading, isIncomplete } = useBudget(trip, useValueAfterPaint(estimate));
   return (
     <ActionRow
       icon="wallet-outline"

@@ -9,7 +9,8 @@ import { findCountry, getCity } from '../../lib/cities';
 import { useTrips } from '../../store/trip-hooks';
 import { useLocalDate } from '../home/use-local-date';
 
-export function useTripCheck(trip: Trip) {
+/** `findings` is empty while `isEnabled` is false. */
+export function useTripCheck(trip: Trip, isEnabled = true) {
   const today = useLocalDate();
   const trips = useTrips();
   const { findPlace, ...guideStatus } = useScheduledPlaces(trip);
@@ -24,9 +25,9 @@ export function useTripCheck(trip: Trip) {
       getCity,
     };
     return {
-      findings: checkTrip(trip, context),
+      findings: isEnabled ? checkTrip(trip, context) : [],
       schengenDayCount: countSchengenDays(trip, context),
     };
-  }, [findPlace, today, trip, trips]);
+  }, [findPlace, isEnabled, today, trip, trips]);
   return { ...result, ...guideStatus };
 }

@@ -1,5 +1,6 @@
 import type { DayRow } from '@duru/core/trip/day-rows';
-import type { ReactNode } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,7 +22,7 @@ interface DayRowViewProps {
 }
 
 /** One entry of a day, under the hop that leads to it. Stack these with no gap. */
-export default function DayRowView({ row, onPress, itemControl }: DayRowViewProps) {
+function DayRowView({ row, onPress, itemControl }: DayRowViewProps) {
   const { t } = useTranslation('days');
   const { entry, pinNumber, hop } = row;
   const cardProps = { pinNumber, onPress: onPress && (() => onPress(row)) };
@@ -42,3 +43,14 @@ export default function DayRowView({ row, onPress, itemControl }: DayRowViewProp
     </View>
   );
 }
+
+/** Any edit rebuilds all of a day's rows, though it changes few of them. */
+function arePropsEqual(previous: DayRowViewProps, next: DayRowViewProps): boolean {
+  return (
+    previous.onPress === next.onPress &&
+    previous.itemControl === next.itemControl &&
+    replaceEqualDeep(previous.row, next.row) === previous.row
+  );
+}
+
+export default memo(DayRowView, arePropsEqual);

@@ -1,10 +1,11 @@
 import type { DayRow } from '@duru/core/trip/day-rows';
 import type { TripDay } from '@duru/core/trip/days';
 import { createDropEdit } from '@duru/core/trip/item-moves';
-import { useDeferredValue, type RefObject } from 'react';
+import { useMemo, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 
 import Button from '../../components/Button';
 import DrawerScrollView from '../../components/drawer/DrawerScrollView';
@@ -14,6 +15,7 @@ import Row from '../../components/Row';
 import SplitRow from '../../components/SplitRow';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
+import { useValueAfterPaint } from '../../lib/use-value-after-paint';
 import { useAppNavigation } from '../../navigation/routes';
 import { showToast } from '../../store/toast-store';
 import { useEditTrip } from '../../store/trip-hooks';
@@ -24,7 +26,7 @@ import type { DaySelection } from './DayTab';
 import { describeDayCities } from './describe-day';
 import SortableTimeline from './SortableTimeline';
 
-const FIRST_FRAME_ROW_COUNT = 6;
+const FIRST_FRAME_ROW_COUNT = 4;
 
 interface DayScheduleProps {
   tripId: string;
@@ -44,16 +46,20 @@ export default function DaySchedule({ tripId, tripDay, rows, ...timelineProps }:
   const { day, date, stop } = tripDay;
 
   // The drag grid is slow to mount, so a newly selected day first shows a few plain rows.
-  const isSortable = useDeferredValue<number | null>(day, null) === day;
+  const grid = useValueAfterPaint(
+    useMemo(() => ({ day, rows }), [day, rows]),
+    null,
+  );
+  const isSortable = grid?.day === day;
 
-  const reorderItem = (itemId: string, droppedRows: DayRow[]) => {
+  const reorderItem = useLatestCallback((itemId: string, droppedRows: DayRow[]) => {
     const edit = createDropEdit(tripDay, rows, itemId, droppedRows);
     if (edit) {
       editTrip([edit]);
     } else {
       showToast({ message: t('bookingsKeepTime') });
     }
-  };
+  });
 
   return (
     <DrawerScrollView ref={scrollRef}>
@@ -85,16 +91,20 @@ export default function DaySchedule({ tripId, tripDay, rows, ...timelineProps }:
           </Text>
           {date && <Text>{locale.formatDateWithWeekday(date)}</Text>}
         </SplitRow>
-        {isSortable ? (
-          <SortableTimeline
-            rows={rows}
-            scrollRef={scrollRef}
-            onReorder={reorderItem}
-            {...timelineProps}
-          />
-        ) : (
-          rows.slice(0, FIRST_FRAME_ROW_COUNT).map(row => <DayRowView key={row.key} row={row} />)
-        )}
+        {/* The previous day's grid is as slow to unmount, so until then it is only hidden. */}
+        <View style={!isSortable && styles.hidden}>
+          {grid && (
+            <SortableTimeline
+              key={grid.day}
+              rows={isSortable ? rows : grid.rows}
+              scrollRef={scrollRef}
+              onReorder={reorderItem}
+              {...timelineProps}
+            />
+          )}
+        </View>
+        {!isSortable &&
+          rows.slice(0, FIRST_FRAME_ROW_COUNT).map(row => <DayRowView key={row.key} row={row} />)}
       </View>
       {!rows.some(row => row.entry.kind === 'item') && (
         <Notice icon="map-outline" message={t('emptyDay')} />
@@ -103,3 +113,7 @@ export default function DaySchedule({ tripId, tripDay, rows, ...timelineProps }:
     </DrawerScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});

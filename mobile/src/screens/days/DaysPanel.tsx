@@ -2,6 +2,7 @@ import { getElement } from '@duru/core/collections';
 import type { DayRow } from '@duru/core/trip/day-rows';
 import { listTripDays } from '@duru/core/trip/days';
 import { useCallback, useMemo, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useAppNavigation } from '../../navigation/routes';
 import { useDayRows } from '../transit/use-day-rows';
@@ -48,12 +49,12 @@ export default function DaysPanel({ trip, day, onDayChange }: TripPanelProps) {
     }
   };
 
-  const dropOnTab = (itemId: string, tab: DaySelection) => {
+  const dropOnTab = useLatestCallback((itemId: string, tab: DaySelection) => {
     const item = schedule.find(({ id }) => id === itemId);
     if (item) {
       moveItem(item, tab === 'unscheduled' ? null : getElement(days, tab - 1));
     }
-  };
+  });
 
   return (
     <>

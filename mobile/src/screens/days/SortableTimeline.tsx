@@ -1,15 +1,16 @@
 import type { DayRow } from '@duru/core/trip/day-rows';
-import { useCallback, useState, type RefObject } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { memo, useCallback, useState, type RefObject } from 'react';
+import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import Icon from '../../components/Icon';
 import { SORTABLE_LIST_PROPS } from '../../components/sortable-list-props';
-import { sizes } from '../../theme/tokens';
 import DayRowView from './DayRowView';
 import type { DayStripHandle } from './DayStrip';
 import type { DaySelection } from './DayTab';
+import DragHandle from './DragHandle';
+
+const DRAG_HANDLE = <DragHandle />;
 
 interface SortableTimelineProps {
   rows: DayRow[];
@@ -21,7 +22,7 @@ interface SortableTimelineProps {
 }
 
 /** A day's rows. An item is dragged by its handle, within the day or onto the day strip. */
-export default function SortableTimeline({
+function SortableTimeline({
   rows,
   scrollRef,
   stripRef,
@@ -33,17 +34,7 @@ export default function SortableTimeline({
   const [resetCount, setResetCount] = useState(0);
   const renderRow = useCallback(
     ({ item: row }: { item: DayRow }) => (
-      <DayRowView
-        row={row}
-        onPress={onRowPress}
-        itemControl={
-          <Sortable.Handle>
-            <View testID="drag-handle" style={styles.handle}>
-              <Icon name="reorder-two" size={22} color="secondary" />
-            </View>
-          </Sortable.Handle>
-        }
-      />
+      <DayRowView row={row} onPress={onRowPress} itemControl={DRAG_HANDLE} />
     ),
     [onRowPress],
   );
@@ -76,11 +67,4 @@ export default function SortableTimeline({
   );
 }
 
-const styles = StyleSheet.create({
-  handle: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-});
+export default memo(SortableTimeline);

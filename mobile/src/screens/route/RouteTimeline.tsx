@@ -11,11 +11,14 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { useLocale } from '../../i18n/use-locale';
+import { useValueAfterPaint } from '../../lib/use-value-after-paint';
 import { useAppNavigation } from '../../navigation/routes';
 import { colors, radii, spacing } from '../../theme/tokens';
 import LegLine from './LegLine';
 import StopNumber from './StopNumber';
 import { useRouteLegs } from './use-route-legs';
+
+const FIRST_FRAME_STOP_COUNT = 4;
 
 interface RouteTimelineProps {
   stops: readonly RouteStop[];
@@ -35,6 +38,8 @@ export default function RouteTimeline({ stops, startDate, month, tripId }: Route
     month,
   );
 
+  const shownCount = useValueAfterPaint(Infinity, FIRST_FRAME_STOP_COUNT);
+
   const describeStay = ({ nights }: RouteStop, index: number) => {
     const startOffset = countNights(stops.slice(0, index));
     const endOffset = startOffset + nights;
@@ -47,7 +52,7 @@ export default function RouteTimeline({ stops, startDate, month, tripId }: Route
   return (
     <>
       <View>
-        {stops.map((stop, index) => (
+        {stops.slice(0, shownCount).map((stop, index) => (
           <Fragment key={index}>
             {index > 0 && <LegLine leg={legs[index - 1]} />}
             <Touchable

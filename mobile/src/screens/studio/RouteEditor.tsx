@@ -17,6 +17,7 @@ import DrawerScrollView from '../../components/drawer/DrawerScrollView';
 import LoadingState from '../../components/LoadingState';
 import MapScreen from '../../components/MapScreen';
 import Notice from '../../components/Notice';
+import { useValueAfterPaint } from '../../lib/use-value-after-paint';
 import { useAppNavigation } from '../../navigation/routes';
 import type { RouteDraft } from '../../store/route-draft';
 import { useRouteLegs } from '../route/use-route-legs';
@@ -47,9 +48,12 @@ export default function RouteEditor({ draft, trip, onSave }: RouteEditorProps) {
   );
   const month = trip?.startDate ? getMonth(trip.startDate) : undefined;
   const { legs, durationMin } = useRouteLegs(cityIds, month);
+  // The pin and the totals answer a tap; the suggestions and the stop list follow.
+  const paintedCityIds = useValueAfterPaint(cityIds);
+  const hasStops = paintedCityIds.length > 0;
   const suggestions = useApiQuery(
     getSuggestions,
-    { query: { route: cityIds.join() } },
+    { query: { route: paintedCityIds.join() } },
     { keepsPreviousData: true },
   );
   const { mapContent, fitRoute } = useEditorMap(draft, cityIds);
@@ -66,6 +70,7 @@ export default function RouteEditor({ draft, trip, onSave }: RouteEditorProps) {
   return (
     <MapScreen
       mapContent={mapContent}
+      isMapPrimary
       header={
         <>
           {trip && <BackButton variant="floating" />}
@@ -78,13 +83,13 @@ export default function RouteEditor({ draft, trip, onSave }: RouteEditorProps) {
         {suggestions.isError && <Notice icon="cloud-offline-outline" message={t('offline')} />}
         {suggestions.data && (
           <SuggestionList
-            title={t(cityIds.length > 0 ? 'nextStops' : 'firstStops')}
+            title={t(hasStops ? 'nextStops' : 'firstStops')}
             suggestions={suggestions.data.next}
             basis={suggestions.data.nextBasis}
             onSelect={addCity}
           />
         )}
-        {cityIds.length === 0 && !trip && (
+        {!hasStops && !trip && (
           <ActionRow
             icon="compass-outline"
             title={t('browseRoutes')}
@@ -92,7 +97,7 @@ export default function RouteEditor({ draft, trip, onSave }: RouteEditorProps) {
             onPress={() => navigation.navigate('Tabs', { screen: 'Browse' })}
           />
         )}
-        {cityIds.length > 0 && (
+        {hasStops && (
           <>
             <StopList draft={draft} legs={legs} tripId={trip?.id} scrollRef={scrollRef} />
             <DraftActions draft={draft} month={month} />

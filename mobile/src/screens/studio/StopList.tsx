@@ -1,12 +1,13 @@
 import type { RouteLeg } from '@duru/core/api/studio';
 import type { NewStop } from '@duru/core/trip/stop';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 import { useStore } from 'zustand';
 
 import { SORTABLE_LIST_PROPS } from '../../components/sortable-list-props';
+import { useValueAfterPaint } from '../../lib/use-value-after-paint';
 import type { RouteDraft } from '../../store/route-draft';
 import StopRow from './StopRow';
 import StopSheet from './StopSheet';
@@ -20,7 +21,13 @@ interface StopListProps {
 }
 
 function StopList({ draft, legs, tripId, scrollRef }: StopListProps) {
-  const stops = useStore(draft.state, state => state.stops);
+  const allStops = useStore(draft.state, state => state.stops);
+  // A new row is slow to mount, so it follows its pin. Any other change shows at once.
+  const paintedStops = useValueAfterPaint(allStops);
+  const stops = useMemo(
+    () => allStops.filter(stop => paintedStops.some(({ id }) => id === stop.id)),
+    [allStops, paintedStops],
+  );
   const [openStop, setOpenStop] = useState<NewStop | null>(null);
   const renderStop = useCallback<SortableGridRenderItem<NewStop>>(
     ({ item, index }) => (

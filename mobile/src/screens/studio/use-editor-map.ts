@@ -1,6 +1,6 @@
 import type { Coordinates } from '@duru/core/geo/distance';
 import { createRouteContent } from '@duru/core/map/map-content';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import type { MapContent, MapMarker } from '../../components/map/map-types';
 import { useLocale } from '../../i18n/use-locale';
@@ -62,6 +62,5 @@ export function useEditorMap(draft: RouteDraft, cityIds: readonly string[]) {
     };
   }, [cityIds, cityMarkers, draft, focus, getName]);
 
-  // Clustering every city is the slow part of a tap, so the stop list renders first.
-  return { mapContent: useDeferredValue(mapContent), fitRoute };
+  return { mapContent, fitRoute };
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import Column from '../../components/Column';
+import { memoExceptChildren } from '../../components/memo-except-children';
 
 /** No more than the drawer's own slop, or the drawer would claim a sideways drag first. */
 const TOUCH_SLOP = 8;
@@ -13,7 +14,7 @@ interface DaySwipeProps {
   children: ReactNode;
 }
 
-export default function DaySwipe({ onSwipe, children }: DaySwipeProps) {
+function DaySwipe({ onSwipe, children }: DaySwipeProps) {
   const swipe = usePanGesture({
     runOnJS: true,
     activeOffsetX: [-TOUCH_SLOP, TOUCH_SLOP],
@@ -32,3 +33,5 @@ export default function DaySwipe({ onSwipe, children }: DaySwipeProps) {
     </GestureDetector>
   );
 }
+
+export default memoExceptChildren(DaySwipe);

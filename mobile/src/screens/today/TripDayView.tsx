@@ -6,10 +6,12 @@ import type { Trip } from '@duru/core/trip/trip';
 import { getCurrentCityId, type TripClock } from '@duru/core/trip/trip-clock';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import Button from '../../components/Button';
 import DrawerScrollView from '../../components/drawer/DrawerScrollView';
 import MapScreen from '../../components/MapScreen';
+import { useValueAfterPaint } from '../../lib/use-value-after-paint';
 import { useDayMapContent } from '../days/use-day-map-content';
 import { useDayRows } from '../transit/use-day-rows';
 import CountdownCard from './CountdownCard';
@@ -45,16 +47,23 @@ export default function TripDayView({ trip, countdown, clock, header }: TripDayV
     }
   };
 
+  const stepDay = useLatestCallback((step: number) => chooseDay(day + step));
+
   const tripDay = getElement(days, day - 1);
   const isToday = isUnderWay && day === defaultDay;
   const rows = useDayRows(trip, tripDay);
+  // The full schedule starts below the fold.
+  const schedule = useValueAfterPaint(
+    useMemo(() => ({ tripDay, rows }), [rows, tripDay]),
+    null,
+  );
   const mapContent = useDayMapContent(rows, tripDay.stop.cityId);
   const cityId = isToday ? getCurrentCityId(trip, tripDay, clock) : tripDay.stop.cityId;
 
   return (
     <MapScreen mapContent={mapContent} header={header}>
       <DrawerScrollView>
-        <DaySwipe onSwipe={step => chooseDay(day + step)}>
+        <DaySwipe onSwipe={stepDay}>
           {!isUnderWay && (
             <CountdownCard dayCount={countdown.dayCount} cityId={getElement(stops, 0).cityId} />
           )}
@@ -76,8 +85,12 @@ export default function TripDayView({ trip, countdown, clock, header }: TripDayV
           {isToday && <NowAndNextCard {...findNowAndNext(trip, tripDay, clock)} />}
           <DayFacts cityId={cityId} now={clock.now} />
           <TonightCard trip={trip} tripDay={tripDay} clock={isToday ? clock : null} />
-          <ReadOnlySchedule tripId={trip.id} tripDay={tripDay} rows={rows} />
-          <OfflineStatus tripId={trip.id} />
+          {schedule && (
+            <>
+              <ReadOnlySchedule tripId={trip.id} {...schedule} />
+              <OfflineStatus tripId={trip.id} />
+            </>
+          )}
         </DaySwipe>
       </DrawerScrollView>
     </MapScreen>

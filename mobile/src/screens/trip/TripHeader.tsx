@@ -1,5 +1,5 @@
 import type { Trip } from '@duru/core/trip/trip';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import BackButton from '../../components/BackButton';
@@ -13,7 +13,7 @@ interface TripHeaderProps {
   trip: Trip;
 }
 
-export default function TripHeader({ trip }: TripHeaderProps) {
+function TripHeader({ trip }: TripHeaderProps) {
   const { t } = useTranslation('trip');
   const datesLabel = useTripDatesLabel(trip);
   const waitingLabel = useWaitingLabel(trip.id);
@@ -37,3 +37,5 @@ export default function TripHeader({ trip }: TripHeaderProps) {
     </>
   );
 }
+
+export default memo(TripHeader);

@@ -2,9 +2,10 @@ import { listAnnotations } from '@duru/core/map/annotations';
 import { getLayoutZoom, type Camera } from '@duru/core/map/camera';
 import type { CityBackdrop, MapLine, MapMarker } from '@duru/core/map/map-content';
 import { layOutSymbols, replacePins, type SymbolLayout } from '@duru/core/map/symbol-layout';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useLocale } from '../../../i18n/use-locale';
+import { useValueAfterPaint } from '../../../lib/use-value-after-paint';
 
 /** Changed pins show at once. Hundreds of other markers make room for them in a later render. */
 export function useSymbolLayout(
@@ -14,8 +15,8 @@ export function useSymbolLayout(
   backdrop: CityBackdrop | undefined,
 ): SymbolLayout {
   const { language } = useLocale();
-  const deferredMarkers = useDeferredValue(markers);
-  const deferredLines = useDeferredValue(lines);
+  const deferredMarkers = useValueAfterPaint(markers);
+  const deferredLines = useValueAfterPaint(lines);
   const layoutZoom = getLayoutZoom(camera);
   const deferredLayout = useMemo(
     () =>
@@ -25,7 +26,11 @@ export function useSymbolLayout(
       }),
     [backdrop, camera.zoom, deferredLines, deferredMarkers, language, layoutZoom],
   );
-  return markers === deferredMarkers
-    ? deferredLayout
-    : replacePins(deferredLayout, markers, layoutZoom, lines);
+  return useMemo(
+    () =>
+      markers === deferredMarkers
+        ? deferredLayout
+        : replacePins(deferredLayout, markers, layoutZoom, lines),
+    [deferredLayout, deferredMarkers, layoutZoom, lines, markers],
+  );
 }
