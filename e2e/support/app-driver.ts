@@ -1,7 +1,8 @@
 import { expandDrawer, openApp, openTripTool } from './actions';
 import { createTranslator } from './messages';
 
-const STABLE_FRAME_COUNT = 3;
+/** More than the frames by which `useValueAfterPaint` delays the map of a new screen. */
+const STABLE_FRAME_COUNT = 10;
 
 /** Runs in the page. Resolves once the DOM has not changed for `frameCount` idle frames. */
 function waitForStableFrames(frameCount) {
