@@ -43,3 +43,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone detaches an inactive tab, so its controls cannot take focus. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  visibility: hidden;
+}

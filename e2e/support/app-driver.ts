@@ -10,9 +10,9 @@ function waitForStableFrames(frameCount) {
     let stableFrameCount = 0;
     const observer = new MutationObserver(() => (stableFrameCount = 0));
     observer.observe(document.body, { attributes: true, childList: true, subtree: true });
-    requestIdleCallback(function countFrame() {
+    requestAnimationFrame(function countFrame() {
       if (++stableFrameCount < frameCount) {
-        requestAnimationFrame(() => requestIdleCallback(countFrame));
+        requestAnimationFrame(() => requestIdleCallback(countFrame, { timeout: 300 }));
       } else {
         observer.disconnect();
         resolve(document.fonts.ready.then(() => null));

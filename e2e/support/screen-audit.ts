@@ -37,7 +37,9 @@ function findLayoutDefects({ minTargetSize, messageKeys }) {
       if (label === '') {
         defects.push(`unlabelled control: ${element.outerHTML.slice(0, 120)}`);
       }
-      if (Math.min(offsetWidth, offsetHeight) < minTargetSize) {
+      // The map sends a tap to the nearest marker, so a marker's box is not its target.
+      const isMapMarker = element.matches('[data-testid^=map-marker-]');
+      if (!isMapMarker && Math.min(offsetWidth, offsetHeight) < minTargetSize) {
         defects.push(`target of ${offsetWidth}×${offsetHeight}: ${label}`);
       }
     }

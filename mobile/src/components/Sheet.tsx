@@ -41,7 +41,10 @@ export default function Sheet({ title, onClose, footer, children }: SheetProps) 
             </Text>
             <IconButton icon="close" label={t('close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
           {footer ? (

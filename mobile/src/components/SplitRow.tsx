@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Row from './Row';
 
 /** In points, at the default text size. */
-const MIN_TEXT_WIDTH = 96;
+const MIN_TEXT_WIDTH = 88;
 
 interface SplitRowProps {
   /** A button, a badge or an amount. */

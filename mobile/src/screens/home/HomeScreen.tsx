@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import EmptyState from '../../components/EmptyState';
+import Card from '../../components/Card';
 import FocusedStatusBar from '../../components/FocusedStatusBar';
 import ListGap from '../../components/ListGap';
+import Text from '../../components/Text';
 import { useBottomInset } from '../../navigation/bottom-inset';
 import { useTrip, useTrips } from '../../store/trip-hooks';
 import { colors, spacing } from '../../theme/tokens';
@@ -45,7 +46,13 @@ export default function HomeScreen() {
             />
           )}
           ListHeaderComponent={HomeHeader}
-          ListEmptyComponent={<EmptyState icon="airplane-outline" title={t('noTrips')} />}
+          ListEmptyComponent={
+            <Card style={styles.emptyCard}>
+              <Text variant="lead" isCentered>
+                {t('noTrips')}
+              </Text>
+            </Card>
+          }
           ItemSeparatorComponent={ListGap}
           maintainVisibleContentPosition={SCROLL_ANCHORING}
           keyboardShouldPersistTaps="handled"
@@ -61,5 +68,7 @@ export default function HomeScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.shell },
+  // Shorter than an `EmptyState`, so that a small phone shows the message above the tab pill.
+  emptyCard: { marginHorizontal: spacing.lg, paddingVertical: spacing.xxl },
   list: { flex: 1, backgroundColor: colors.surface },
 });

@@ -35,7 +35,7 @@ export default function StartScreen() {
           <StartMap />
         </View>
         <Column>
-          <Text variant="hero" color="onShell" isCentered>
+          <Text variant="hero" color="onShell" isCentered style={styles.tagline}>
             {t('tagline')}
           </Text>
           <Text variant="lead" color="onShellMuted" isCentered>
@@ -66,7 +66,8 @@ export default function StartScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.shell },
   content: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xxl, padding: spacing.xxl },
-  actions: { paddingHorizontal: spacing.xxl, paddingBottom: spacing.sm },
+  actions: { paddingHorizontal: spacing.xxl, paddingVertical: spacing.sm },
+  tagline: { marginHorizontal: -spacing.md },
   link: { justifyContent: 'center' },
   picture: { flex: 1, minHeight: 220, marginHorizontal: -spacing.xxl, marginVertical: -spacing.xl },
 });
