@@ -22,9 +22,20 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver.js',
   testMatch: ['<rootDir>/__tests__/*.test.{ts,tsx}'],
-  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/__tests__/native-mocks.js'],
+  globalSetup: '<rootDir>/__tests__/support/global-setup.mjs',
+  globalTeardown: '<rootDir>/__tests__/support/global-teardown.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+    '<rootDir>/__tests__/support/native-mocks.js',
+    '<rootDir>/__tests__/support/hermes-globals.js',
+  ],
+  // Metro bundles the source. In the CommonJS build, worklets capture whole modules.
+  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   clearMocks: true,
+  // TanStack Query leaves five-minute cache timers running after the app unmounts.
+  forceExit: true,
   testTimeout: 120_000,
 };

@@ -1,14 +1,10 @@
-import { execFile } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { promisify } from 'node:util';
 
 import { beforeAll, describe, expect, test } from 'vitest';
 
-const runCommand = promisify(execFile);
+import { MOBILE_DIRECTORY, ROOT_DIRECTORY, runCommand, runReactNative } from './react-native-cli';
 
-const ROOT_DIRECTORY = path.join(import.meta.dirname, '../..');
-const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
 const HERMES_DIRECTORIES = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' };
 const BUILD_TIMEOUT_MS = 600_000;
 
@@ -20,22 +16,13 @@ describe.each(['android', 'ios'])('%s release bundle', platform => {
 
   beforeAll(async () => {
     mkdirSync(path.dirname(bundlePath), { recursive: true });
-    const options = {
+    await runReactNative('bundle', {
       platform,
       dev: 'false',
       'entry-file': 'index.js',
       'bundle-output': bundlePath,
       'sourcemap-output': `${bundlePath}.map`,
-    };
-    await runCommand(
-      process.execPath,
-      [
-        path.join(ROOT_DIRECTORY, 'node_modules/react-native/cli.js'),
-        'bundle',
-        ...Object.entries(options).map(([name, value]) => `--${name}=${value}`),
-      ],
-      { cwd: MOBILE_DIRECTORY, env: { ...process.env, NODE_ENV: 'production' } },
-    );
+    });
   }, BUILD_TIMEOUT_MS);
 
   test('is under 6 MB', () => {

@@ -11,6 +11,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+require('react-native').NativeModules.RNGetRandomValues = {
+  getRandomBase64: byteCount => require('node:crypto').randomBytes(byteCount).toString('base64'),
+};
+
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('react-native-config', () => ({ PUBLIC_URL: 'http://127.0.0.1:9' }));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
