@@ -165,6 +165,16 @@ describe('proposals', () => {
 });
 
 describe('questions', () => {
+  it('says that an always-open sight is open 24 hours', async () => {
+    const { id } = await user.createTrip({ stops: [{ cityId: 'budapest', nights: 2 }] });
+
+    const { body } = await user.post(`/v1/trips/${id}/assistant`, {
+      text: 'when is buda castle open?',
+    });
+
+    expect(body.reply).toContain('24 hours');
+  });
+
   it.each([
     ['when is the louvre open?', /Tue: closed/],
     ['루브르 화요일에 열어?', /5월 4일.*휴무/],

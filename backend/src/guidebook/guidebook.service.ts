@@ -1,8 +1,8 @@
-import { getCityIdOfPlace } from '@duru/core/catalogue/place';
 import { listAdjacentPairs } from '@duru/core/collections';
 import type { Language } from '@duru/core/language';
 import { getDateInZone, KOREA_TIME_ZONE } from '@duru/core/time/zoned-time';
 import type { TripContent } from '@duru/core/trip/trip';
+import { listVisitedCityIds } from '@duru/core/trip/visited-cities';
 import { Injectable } from '@nestjs/common';
 
 import { Catalogue } from '../catalogue/catalogue';
@@ -44,13 +44,10 @@ export class GuidebookService {
     return this.workers.runTask('guidebook', input);
   }
 
-  private async loadGuides({ stops, schedule }: TripContent): Promise<Map<string, CityGuide>> {
-    const cityIds = new Set([
-      ...stops.map(stop => stop.cityId),
-      ...schedule.flatMap(({ placeId }) => (placeId ? getCityIdOfPlace(placeId) : [])),
-    ]);
+  private async loadGuides(trip: TripContent): Promise<Map<string, CityGuide>> {
+    const cityIds = listVisitedCityIds(trip);
     const guides = new Map<string, CityGuide>();
-    for (const city of [...cityIds].flatMap(cityId => this.catalogue.findCity(cityId) ?? [])) {
+    for (const city of cityIds.flatMap(cityId => this.catalogue.findCity(cityId) ?? [])) {
       guides.set(city.id, {
         city,
         places: this.catalogue.listPlaces(city.id),

@@ -4,10 +4,10 @@ import { listDayTrips } from '@duru/core/api/day-trips';
 import { getLatestEstimate } from '@duru/core/api/estimates';
 import { getRates } from '@duru/core/api/rates';
 import { listRouteLegs } from '@duru/core/api/studio';
-import { getCityIdOfPlace } from '@duru/core/catalogue/place';
 import { getMonth, MILLISECONDS_PER_DAY } from '@duru/core/time/dates';
 import type { Trip } from '@duru/core/trip/trip';
 import { getTripCountdown, sortTripsByClock } from '@duru/core/trip/trip-clock';
+import { listVisitedCityIds } from '@duru/core/trip/visited-cities';
 import { hashKey } from '@tanstack/react-query';
 
 import { findCity } from '../lib/cities';
@@ -30,15 +30,6 @@ function toOfflineQueries(queries: CachedQuery[], maxAgeMs: number): OfflineQuer
   return queries.map(({ queryKey, queryFn }) => ({ key: hashKey(queryKey), queryFn, maxAgeMs }));
 }
 
-/** The stops, and the towns that the schedule visits on day trips. */
-function listVisitedCityIds({ stops, schedule }: Trip): string[] {
-  const cityIds = [
-    ...stops.map(stop => stop.cityId),
-    ...schedule.flatMap(({ placeId }) => (placeId ? [getCityIdOfPlace(placeId)] : [])),
-  ];
-  return [...new Set(cityIds)].filter(findCity);
-}
-
 function listTripQueries(services: Services, trip: Trip): OfflineQuery[] {
   const { id, stops, startDate } = trip;
   const route = stops.map(stop => stop.cityId).join();
@@ -49,10 +40,12 @@ function listTripQueries(services: Services, trip: Trip): OfflineQuery[] {
     createCachedQuery(services, getLatestEstimate, { params: { id } }),
   ];
   const catalogueQueries = [
-    ...listVisitedCityIds(trip).flatMap(cityId => [
-      createCachedQuery(services, listPlaces, { params: { id: cityId } }),
-      createCachedQuery(services, listDayTrips, { params: { id: cityId } }),
-    ]),
+    ...listVisitedCityIds(trip)
+      .filter(findCity)
+      .flatMap(cityId => [
+        createCachedQuery(services, listPlaces, { params: { id: cityId } }),
+        createCachedQuery(services, listDayTrips, { params: { id: cityId } }),
+      ]),
     ...listTransitQueries(services, trip),
     ...(stops.length > 1
       ? [createCachedQuery(services, listRouteLegs, { query: { route, month } })]
