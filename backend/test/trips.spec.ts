@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { LIMITS } from '@duru/core/limits';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { setUpTestServer } from './support/test-server';
@@ -80,6 +81,12 @@ describe('deleting', () => {
       trips: [{ id: trip.id }],
       revoked: [],
     });
+  });
+
+  test('it cannot be restored by an owner who is at the trip limit', async () => {
+    await Promise.all(Array.from({ length: LIMITS.tripsPerAccount }, () => user.createTrip()));
+
+    expect((await user.post(`/v1/trips/${trip.id}/restore`)).status).toBe(400);
   });
 
   test('it cannot be restored after 30 days', async () => {

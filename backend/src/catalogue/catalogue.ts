@@ -84,11 +84,6 @@ export class Catalogue {
     return this.mergedPlacesByCityId.get(cityId) ?? this.placesByCityId.get(cityId) ?? [];
   }
 
-  /** Bundled and imported places, most important first. */
-  listAllPlaces(): Place[] {
-    return this.tables.cities.flatMap(city => this.listPlaces(city.id)).sort(compareByImportance);
-  }
-
   listLodgings(cityId: string): readonly Lodging[] {
     return this.lodgingsByCityId.get(cityId) ?? [];
   }

@@ -1,5 +1,5 @@
 import type { Conditions } from '@duru/core/requests/conditions';
-import { findArea } from '@duru/core/requests/regions';
+import { findArea } from '@duru/core/requests/areas';
 import { getTravelMonth } from '@duru/core/requests/travel-month';
 import { DEFAULT_TRAVELLERS } from '@duru/core/trip/new-trip';
 import { Injectable } from '@nestjs/common';

@@ -1,6 +1,7 @@
 import { listAdjacentPairs, sumBy } from '@duru/core/collections';
 import { computeDistanceKm } from '@duru/core/geo/distance';
-import { AREAS, REGIONS } from '@duru/core/requests/regions';
+import { AREAS } from '@duru/core/requests/areas';
+import { REGIONS } from '@duru/core/requests/regions';
 import { orderStops } from '@duru/core/trip/order-stops';
 import { countNights } from '@duru/core/trip/stop';
 import { describe, expect, it } from 'vitest';

@@ -2,7 +2,8 @@ import type { City } from '@duru/core/catalogue/city';
 import { sumBy } from '@duru/core/collections';
 import { computeDistanceKm } from '@duru/core/geo/distance';
 import type { Conditions } from '@duru/core/requests/conditions';
-import { findArea, findRegion } from '@duru/core/requests/regions';
+import { findArea } from '@duru/core/requests/areas';
+import { findRegion } from '@duru/core/requests/regions';
 
 /** Where a request lets a route go, and where it must. */
 export interface Scope {

@@ -4,16 +4,24 @@ import { computeDistanceKm } from '@duru/core/geo/distance';
 import type { CityGraph } from './city-graph';
 
 // A conditional logit, fitted to the curated routes with each route left out of its own evidence.
-// Those routes were written to cover every town, so the fit gave moves to obscure ones less weight.
-const EXPONENTS = { evidence: 0.84, popularity: 1.5, cost: -0.88, distance: -1.5, directness: 2.2 };
-const SAME_COUNTRY_FACTOR = 2.4;
+// Published itineraries jump further and skip day-trip towns, so distance, nights and country
+// were then adjusted on those.
+const EXPONENTS = {
+  evidence: 0.84,
+  popularity: 1.5,
+  cost: -0.88,
+  nights: 1,
+  distance: -0.75,
+  directness: 2.2,
+};
+const SAME_COUNTRY_FACTOR = 1.5;
 const BASE_EVIDENCE = 0.25;
 /** These two keep the nearest suburbs from dominating. */
 const BASE_TRAVEL_COST = 90;
 const BASE_DISTANCE_KM = 50;
 
 // Estimates: curated routes rarely return, but a traveller with a round-trip ticket must.
-const RETURN_FACTORS = { firstStop: 0.5, otherStop: 0.08 };
+const RETURN_FACTORS = { firstStop: 0.15, otherStop: 0.02 };
 /** Travellers go back only to a city this many times as popular as the one they are in. */
 const MIN_HUB_RATIO = 1.5;
 
@@ -52,7 +60,9 @@ export function computeNextStopWeight(
 ): number {
   const city = graph.getCity(cityIndex);
   const attraction =
-    (BASE_EVIDENCE + evidence) ** EXPONENTS.evidence * city.popularity ** EXPONENTS.popularity;
+    (BASE_EVIDENCE + evidence) ** EXPONENTS.evidence *
+    city.popularity ** EXPONENTS.popularity *
+    city.usualNights ** EXPONENTS.nights;
   const lastIndex = route.at(-1);
   if (lastIndex === undefined) {
     return attraction;

@@ -1,5 +1,6 @@
 import { conditionsSchema } from '@duru/core/requests/conditions';
-import { AREAS, REGIONS } from '@duru/core/requests/regions';
+import { AREAS } from '@duru/core/requests/areas';
+import { REGIONS } from '@duru/core/requests/regions';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 

@@ -33,6 +33,7 @@ export class TripDeletionService {
 
   async restoreTrip(caller: Caller, tripId: string): Promise<Trip> {
     await this.purgeExpiredTrips();
+    await this.trips.assertCanOwnAnotherTrip(caller);
     await this.repository.restoreTrip(tripId, caller.accountId, this.clock.getNow());
     const trip = await this.trips.getOwnedTrip(caller, tripId);
     await this.events.publish({ type: 'restored', trip });

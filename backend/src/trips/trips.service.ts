@@ -31,14 +31,18 @@ export class TripsService {
     return this.repository.readTripListJson(accountId);
   }
 
+  async assertCanOwnAnotherTrip(caller: Caller): Promise<void> {
+    if ((await this.repository.countOwnedTrips(caller.accountId)) >= LIMITS.tripsPerAccount) {
+      throw new ApiError('bad_request', `An account owns at most ${LIMITS.tripsPerAccount} trips`);
+    }
+  }
+
   async createTrip(caller: Caller, newTrip: NewTrip): Promise<Trip> {
     const existingRecord = newTrip.id && (await this.records.findRecord(newTrip.id));
     if (existingRecord && findMember(existingRecord, caller.accountId)) {
       return presentTrip(existingRecord, caller);
     }
-    if ((await this.repository.countOwnedTrips(caller.accountId)) >= LIMITS.tripsPerAccount) {
-      throw new ApiError('bad_request', `An account owns at most ${LIMITS.tripsPerAccount} trips`);
-    }
+    await this.assertCanOwnAnotherTrip(caller);
     const context = this.createEditContext();
     const content = createTripContent(newTrip, context);
     await this.repository.insertTrip(content, caller.accountId, context.now);

@@ -1,5 +1,5 @@
 import type { Conditions } from './conditions';
-import { findArea } from './regions';
+import { findArea } from './areas';
 
 export interface Destination {
   kind: 'country' | 'area' | 'city';

@@ -1,5 +1,6 @@
 import type { Conditions } from '@duru/core/requests/conditions';
-import { findArea, findRegion } from '@duru/core/requests/regions';
+import { findArea } from '@duru/core/requests/areas';
+import { findRegion } from '@duru/core/requests/regions';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 

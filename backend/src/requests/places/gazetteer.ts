@@ -1,5 +1,6 @@
 import { groupBy } from '@duru/core/collections';
-import { AREAS, REGIONS } from '@duru/core/requests/regions';
+import { AREAS } from '@duru/core/requests/areas';
+import { REGIONS } from '@duru/core/requests/regions';
 import { foldText } from '@duru/core/text/normalize';
 
 import type { CatalogueTables } from '../../catalogue/catalogue';

@@ -1,5 +1,5 @@
 import type { Destination, DestinationRole } from '@duru/core/requests/edit-conditions';
-import { AREAS } from '@duru/core/requests/regions';
+import { AREAS } from '@duru/core/requests/areas';
 import { createNameSearch } from '@duru/core/text/name-search';
 import { useTranslation } from 'react-i18next';
 
