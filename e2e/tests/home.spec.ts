@@ -64,14 +64,12 @@ test('the nearest trip comes first, with its countdown', async ({ page, user }) 
   await openApp(page, user);
 
   await expect(page.getByTestId(/^trip-card-/)).toHaveCount(3);
-  const cards = await page
-    .getByTestId(/^trip-card-/)
-    .evaluateAll(elements =>
-      elements.map(element => ({
-        y: element.getBoundingClientRect().y,
-        text: element.textContent,
-      })),
-    );
+  const cards = await page.getByTestId(/^trip-card-/).evaluateAll(elements =>
+    elements.map(element => ({
+      y: element.getBoundingClientRect().y,
+      text: element.textContent,
+    })),
+  );
   expect(cards.sort((first, second) => first.y - second.y)[0].text).toMatch(/Sooner.*In \d+ days/);
 });
 

@@ -86,13 +86,11 @@ describe('balances', () => {
   });
 
   it('keeps a removed participant only when an expense refers to them', () => {
-    const removals = ids
-      .slice(2)
-      .map(participantId => ({
-        type: 'updateParticipant',
-        participantId,
-        changes: { isRemoved: true },
-      }));
+    const removals = ids.slice(2).map(participantId => ({
+      type: 'updateParticipant',
+      participantId,
+      changes: { isRemoved: true },
+    }));
     expect(listBalances(...removals, buildAddExpense(30_000, 'KRW'))).toEqual([
       20_000, -10_000, -10_000,
     ]);
