@@ -70,7 +70,7 @@ export default defineMessages({
     bookingsExcluded: '예약한 금액({{amount}})은 여기에 따로 적어야 합산돼요.',
     tab: { spending: '지출 내역', settlement: '정산' },
     empty: {
-      title: '아직 적은 지출이 없어요',
+      title: '아직 기록한 지출이 없어요',
       detail: '어떤 통화든, 인터넷이 없어도 적을 수 있어요. 정산은 두루가 계산해 드려요.',
     },
     category: LABELS.ko.expenseCategory,
