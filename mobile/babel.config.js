@@ -7,4 +7,6 @@ module.exports = {
   ],
   // zod needs the first plugin. The worklets plugin must come last.
   plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  // Metro compiles `import()` itself, but Jest does not.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

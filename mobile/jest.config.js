@@ -37,5 +37,7 @@ module.exports = {
   clearMocks: true,
   // TanStack Query leaves five-minute cache timers running after the app unmounts.
   forceExit: true,
-  testTimeout: 120_000,
+  // With a cold cache, every further worker would transform the same files again.
+  maxWorkers: 1,
+  testTimeout: 300_000,
 };

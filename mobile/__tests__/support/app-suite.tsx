@@ -81,7 +81,8 @@ export function describeApp(operatingSystem, locale) {
   beforeAll(() => {
     // The drawer and the sortable lists warn on every render that they find no native view.
     jest.spyOn(console, 'warn').mockImplementation(() => {});
-    configure({ asyncUtilTimeout: 20_000 });
+    // A screen's first query also waits for Babel to transform it.
+    configure({ asyncUtilTimeout: 90_000 });
     RootComponent = loadEntryPoint(operatingSystem, locale);
     const headers = { 'content-type': 'application/pdf' };
     BlobUtil.sendRequest.mockResolvedValue({ status: 200, headers, body: '%PDF' });
