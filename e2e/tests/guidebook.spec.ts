@@ -136,7 +136,7 @@ test.describe('in Korean on a small phone', () => {
   test('an export with nothing in it says what to add', async ({ page, user }) => {
     await openTool(page, user, '내보내기', { items: PLAN.items, startDate: null });
 
-    await expect(page.getByText('예약을 추가하거나, 출발일을 정하고')).toBeVisible();
+    await expect(page.getByText('예약을 추가하거나, 시작일을 정하고')).toBeVisible();
     await captureScreen(page, 'exports-ko');
   });
 });

@@ -25,7 +25,7 @@ const LABELS = {
   ko: {
     start: '로그인 없이 시작하기',
     chooseRoute: '이 루트로 할게요',
-    startDate: '여행 시작일',
+    startDate: '시작일',
     getEstimate: '견적 받기',
     today: '오늘',
   },
