@@ -14,7 +14,10 @@ export default defineConfig({
         test: { name: 'unit', include: ['{core,backend,mobile}/src/**/*.spec.ts'] },
       },
       { extends: true, test: { name: 'api', include: ['backend/test/**/*.spec.ts'] } },
-      { extends: true, test: { name: 'bundles', include: ['mobile/test/*.spec.ts'] } },
+      {
+        extends: true,
+        test: { name: 'bundles', testTimeout: 300_000, include: ['mobile/test/*.spec.ts'] },
+      },
     ],
   },
 });

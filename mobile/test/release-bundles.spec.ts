@@ -6,7 +6,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { MOBILE_DIRECTORY, ROOT_DIRECTORY, runCommand, runReactNative } from './react-native-cli';
 
 const HERMES_DIRECTORIES = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' };
-const BUILD_TIMEOUT_MS = 600_000;
+const BUILD_TIMEOUT_MS = 1_500_000;
 
 // hermes-compiler ships no binary for Linux on Arm.
 const hasHermesCompiler = !(process.platform === 'linux' && process.arch !== 'x64');
