@@ -44,7 +44,10 @@ textarea {
   visibility: hidden;
 }
 
-/* A phone detaches an inactive tab, so its controls cannot take focus. */
-[style*='z-index: -1'] > [aria-hidden='true'] {
+/*
+ * A phone detaches an inactive tab, so its controls cannot take focus. `[style]` must be the
+ * selector's subject: as an ancestor, every animation frame would restyle the descendants.
+ */
+[style*='z-index: -1']:has(> [aria-hidden='true']) {
   visibility: hidden;
 }

@@ -52,6 +52,18 @@ describe('layOutSymbols', () => {
     expect(symbols.map(symbol => symbol.label?.text)).toEqual(['Paris', undefined]);
   });
 
+  test('turns the easternmost label away from the buttons, even over its line', () => {
+    const { markers, lines } = createRouteContent([
+      { label: 'Place du Trocadéro', lat: 48.86, lon: 2.29 },
+      { label: 'Hôtel Britannique', lat: 48.86, lon: 2.37 },
+    ]);
+    const { zoom } = fitCamera(markers, { width: 254, height: 200 }, 18);
+
+    const { symbols } = layOutSymbols(markers, zoom, { lines });
+
+    expect(symbols[1].label.anchor).toBe('end');
+  });
+
   test('shortens a long label', () => {
     const { markers } = createRouteContent([{ ...PARIS, label: '가'.repeat(40) }]);
 

@@ -5,6 +5,7 @@ import { getLabelBox, listLabelCandidates, type PlacedLabel } from './labels';
 import type { MapMarker } from './map-content';
 import {
   computeBounds,
+  containsBox,
   createBox,
   getWorldSize,
   projectCoordinates,
@@ -32,6 +33,10 @@ const LINE_SAMPLE_SPACING = 10;
 const MAX_SEGMENT_SAMPLE_COUNT = 20;
 /** Pins this close to the easternmost one are near the edge of a fitted view. */
 const EASTERN_MARGIN = 60;
+/** The room that a fitted view leaves beyond the outermost pins. The buttons are in the east. */
+const FITTED_VIEW_MARGINS = { west: 66, east: 16 };
+/** The width that pins are fitted to on the narrowest phone. */
+const MIN_FITTED_WIDTH = 184;
 /** Crowded pins may overlap down to this fraction of their radius, and stay readable. */
 const PIN_CORE_FRACTION = 0.6;
 
@@ -105,9 +110,10 @@ export class SymbolPlacer {
     });
     const { left, right } = computeBounds(pins.map(pin => pin.point));
     const eastX = Math.max((left + right) / 2, right - EASTERN_MARGIN / this.worldSize);
+    const fittedView = this.estimateFittedView(left, right);
     for (const pin of pins) {
       if (!pins.some(other => other.label && other.name === pin.name)) {
-        this.labelSymbol(pin, pin.point.x > eastX);
+        this.labelSymbol(pin, pin.point.x > eastX, fittedView);
       }
     }
   }
@@ -162,6 +168,18 @@ export class SymbolPlacer {
     }));
   }
 
+  /** The columns in view when the camera fits pins between the world positions `left` and `right`. */
+  private estimateFittedView(left: number, right: number): Box {
+    const centerX = ((left + right) / 2) * this.worldSize;
+    const halfWidth = Math.max(MIN_FITTED_WIDTH, (right - left) * this.worldSize) / 2;
+    return {
+      left: centerX - halfWidth - FITTED_VIEW_MARGINS.west,
+      right: centerX + halfWidth + FITTED_VIEW_MARGINS.east,
+      top: -Infinity,
+      bottom: Infinity,
+    };
+  }
+
   private findFreePoint(point: Point, radius: number): Point {
     const diameter = (2 * radius) / this.worldSize;
     return (
@@ -184,16 +202,20 @@ export class SymbolPlacer {
     return symbol.label !== null;
   }
 
-  /** Takes the best free side, and one without a soft obstacle if there is one. */
-  private labelSymbol(symbol: MapSymbol, prefersLeft = false): void {
+  /** Takes the best free side: within `preferredBox` if possible, then without a soft obstacle. */
+  private labelSymbol(symbol: MapSymbol, prefersLeft = false, preferredBox?: Box): void {
     const center = this.scalePoint(symbol.point);
     const isFreeIn = (index: CollisionIndex) => (label: PlacedLabel) =>
       index.isFree(getLabelBox(center, label));
     const freeLabels = listLabelCandidates(symbol.name, symbol.radius, prefersLeft).filter(
       isFreeIn(this.collisions),
     );
-    const fallbackLabel = symbol.markers.length > 0 ? freeLabels[0] : undefined;
-    symbol.label = freeLabels.find(isFreeIn(this.softObstacles)) ?? fallbackLabel ?? null;
+    const preferredLabels = preferredBox
+      ? freeLabels.filter(label => containsBox(preferredBox, getLabelBox(center, label)))
+      : [];
+    const labels = preferredLabels.length > 0 ? preferredLabels : freeLabels;
+    const fallbackLabel = symbol.markers.length > 0 ? labels[0] : undefined;
+    symbol.label = labels.find(isFreeIn(this.softObstacles)) ?? fallbackLabel ?? null;
     if (symbol.label) {
       this.collisions.addBox(getLabelBox(center, symbol.label));
     }

@@ -70,6 +70,9 @@ function Drawer({ heights, initialPosition, onPositionChange, children, ref }: D
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}
+      // Over-drag pads the content by the sheet's position, which costs a layout on every frame.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       activeOffsetY={ACTIVE_OFFSET_Y}
       animationConfigs={spring}
       // By default the sheet is one accessibility element, which hides its content on iOS.

@@ -5,6 +5,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type LayoutRectangle } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import BackButton from '../../components/BackButton';
 import Column from '../../components/Column';
@@ -23,6 +24,9 @@ import { findPlannedItem } from './place-facts';
 import PlaceCard from './PlaceCard';
 import { useGuideMapContent } from './use-guide-map-content';
 import { GUIDE_TABS, useGuidePlaces, type GuideTab } from './use-guide-places';
+
+/** In points. Part of the list's own viewport is usually below the screen, and is drawn too. */
+const DRAW_DISTANCE = 200;
 
 export interface GuideBrowserHandle {
   selectPlace(placeId: string): void;
@@ -48,6 +52,8 @@ function GuideBrowser({ city, trip, onOpenPlace, onAddPlace, onOpenCity, ref }: 
   const [selectedPlace, setSelectedPlace] = useState<Place>();
   const [visiblePlaceIds, setVisiblePlaceIds] = useState<string[] | null>(null);
   const isSearching = searchText !== '';
+  // Until the drawer is measured its content has no height limit, and every card would be mounted.
+  const maxListHeight = useSafeAreaFrame().height;
 
   const { query, places, shownPlaces } = useGuidePlaces(city.id, tab, searchText);
   const mappedPlaces = useMemo(
@@ -134,6 +140,8 @@ function GuideBrowser({ city, trip, onOpenPlace, onAddPlace, onOpenCity, ref }: 
           ref={listRef}
           data={listedPlaces}
           keyExtractor={place => place.id}
+          style={{ maxHeight: maxListHeight }}
+          drawDistance={DRAW_DISTANCE}
           keyboardDismissMode="on-drag"
           ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
           renderItem={({ item: place }) => (
