@@ -26,6 +26,13 @@ test('at least 72 cities have a bundled network', () => {
   expect(transitCities.length).toBeGreaterThanOrEqual(72);
 });
 
+test('gives a line its hop times in reverse order on the way back', () => {
+  const [outbound, inbound] = readBundledNetwork('dublin').patterns.map(({ offsetsMin }) =>
+    listAdjacentPairs(offsetsMin).map(([start, end]) => Math.round(60 * (end - start))),
+  );
+  expect(inbound).toEqual(outbound.toReversed());
+});
+
 describe.each(transitCities)('the network of $id', city => {
   const network = readBundledNetwork(city.id);
   const { stations, patterns } = network;
@@ -41,7 +48,7 @@ describe.each(transitCities)('the network of $id', city => {
           const distanceKm = computeDistanceKm(from, to);
           const kmPerHour = (60 * distanceKm) / (offsetsMin[index + 1] - offsetsMin[index]);
           const { maxKm, maxKmPerHour } = HOP_LIMITS[mode];
-          const isPossible = distanceKm > 0 && distanceKm <= maxKm && kmPerHour <= maxKmPerHour;
+          const isPossible = kmPerHour > 0 && distanceKm <= maxKm && kmPerHour <= maxKmPerHour;
           return isPossible
             ? []
             : [

@@ -25,6 +25,12 @@ const stationRow = z.object({
   landmass: textCell.optional(),
 });
 
+/** Seconds joined by `>`, with an empty value for a hop whose time is unknown. */
+const hopSecondsCell = textCell
+  .transform(text => text.split('>').map(seconds => (seconds ? Number(seconds) : null)))
+  .pipe(z.array(z.number().positive().nullable()))
+  .default([]);
+
 function createLineRow(stationNames: string[]) {
   const stationCell = createReferenceCell('station', stationNames).transform(name =>
     stationNames.indexOf(name),
@@ -40,19 +46,34 @@ function createLineRow(stationNames: string[]) {
     oneWay: flagCell,
     specialFare: flagCell,
     stations: textCell.transform(text => text.split('>')).pipe(z.array(stationCell).min(2)),
+    hopSeconds: hopSecondsCell,
   });
+}
+
+type LineRow = z.infer<ReturnType<typeof createLineRow>>;
+
+function checkHopCount({ hopSeconds, stations }: LineRow): string | undefined {
+  const hopCount = stations.length - 1;
+  return hopSeconds.length > 0 && hopSeconds.length !== hopCount
+    ? `hop_seconds has ${hopSeconds.length} values for ${hopCount} hops`
+    : undefined;
 }
 
 /** @throws Error naming the file, row and cause of the first invalid row. */
 export function readBundledNetwork(cityId: string): TransitNetwork {
   const resolvePath = (fileName: string) => resolveBackendPath('data', 'transit', cityId, fileName);
   const stations = readTable(resolvePath('stations.csv'), stationRow);
-  const rows = readTable(resolvePath('lines.csv'), createLineRow(stations.map(({ name }) => name)));
+  const lineRow = createLineRow(stations.map(({ name }) => name));
+  const rows = readTable(resolvePath('lines.csv'), lineRow, checkHopCount);
 
   const patterns = rows.flatMap(row => {
-    const sequences = row.oneWay ? [row.stations] : [row.stations, row.stations.toReversed()];
+    const reverse = {
+      stations: row.stations.toReversed(),
+      hopSeconds: row.hopSeconds.toReversed(),
+    };
+    const directions = row.oneWay ? [row] : [row, reverse];
     const endsAfterMidnight = row.lastDeparture <= row.firstDeparture;
-    return sequences.map((stationIndexes): Pattern => ({
+    return directions.map(({ stations: stationIndexes, hopSeconds }): Pattern => ({
       line: row.line,
       mode: row.mode,
       colour: row.colour,
@@ -64,7 +85,7 @@ export function readBundledNetwork(cityId: string): TransitNetwork {
       offsetsMin: estimateOffsetsMin(
         row.mode,
         stationIndexes.map(index => getElement(stations, index)),
-        row.runMinutes,
+        { runMin: row.runMinutes, hopsMin: hopSeconds.map(seconds => seconds && seconds / 60) },
       ),
     }));
   });

@@ -93,11 +93,10 @@ export function findDirections(
   return { kind, durationMin, distanceKm, steps };
 }
 
-/** `matrix[i][j]` equals the `durationMin` of the directions from `points[i]` to `points[j]`. */
+/** `matrix[i][j]` is the `durationMin` of the midday directions from `points[i]` to `points[j]`. */
 export function computeTravelTimeMatrix(
   network: TransitNetwork | null,
   points: readonly Coordinates[],
-  departureMin = MIDDAY_MIN,
 ): number[][] {
   if (!network) {
     return points.map(from => points.map(to => estimateUnroutedMin(computeDistanceKm(from, to))));
@@ -105,7 +104,7 @@ export function computeTravelTimeMatrix(
   const graph = getGraph(network);
   const terminals = points.map(point => createTerminal(graph, point));
   return terminals.map(from => {
-    const rides = searchRides(graph, from.footpaths, departureMin);
+    const rides = searchRides(graph, from.footpaths, MIDDAY_MIN);
     return terminals.map(to => chooseJourney(rides, from, to).durationMin);
   });
 }

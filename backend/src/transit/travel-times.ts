@@ -39,17 +39,26 @@ export function estimateWaitMin(mode: TransitMode, headwayMin: number): number {
   return (PLATFORM_ACCESS_MIN[mode] ?? 0) + Math.round(Math.min(headwayMin / 2, timetableWaitMin));
 }
 
-/** Estimates the ride time to each station, scaled to the end-to-end `runMin` where it is known. */
+/** What a line's data says of its ride times. Null is unknown. */
+interface KnownTimes {
+  runMin: number | null;
+  hopsMin: readonly (number | null)[];
+}
+
+/** The ride time to each station. Unknown hops are estimated, and share what is left of `runMin`. */
 export function estimateOffsetsMin(
   mode: TransitMode,
   stations: readonly Coordinates[],
-  runMin: number | null,
+  { runMin, hopsMin }: KnownTimes,
 ): number[] {
   const { stopSeconds, secondsPerKm } = HOP_MODELS[mode];
-  const hopsMin = listAdjacentPairs(stations).map(
-    ([from, to]) => (stopSeconds + secondsPerKm * computeDistanceKm(from, to)) / 60,
-  );
-  const scale = runMin === null ? 1 : runMin / sumBy(hopsMin, hopMin => hopMin);
+  const hops = listAdjacentPairs(stations).map(([from, to], index) => ({
+    knownMin: hopsMin[index],
+    estimatedMin: (stopSeconds + secondsPerKm * computeDistanceKm(from, to)) / 60,
+  }));
+  const totalKnownMin = sumBy(hops, hop => hop.knownMin ?? 0);
+  const totalEstimatedMin = sumBy(hops, hop => (hop.knownMin ? 0 : hop.estimatedMin));
+  const scale = runMin === null ? 1 : (runMin - totalKnownMin) / totalEstimatedMin;
   let offsetMin = 0;
-  return [0, ...hopsMin.map(hopMin => (offsetMin += hopMin * scale))];
+  return [0, ...hops.map(hop => (offsetMin += hop.knownMin ?? hop.estimatedMin * scale))];
 }
