@@ -22,9 +22,11 @@ export class AccountDataRepository {
 
   async readRecords({ accountId, packKind }: Caller): Promise<AccountExport['records']> {
     const records: AccountExport['records'] = {};
-    for (const { table, exportQuery, aiPackExportQuery = exportQuery } of ACCOUNT_TABLES) {
+    for (const accountTable of ACCOUNT_TABLES) {
+      const { table, exportQuery, aiPackExportQuery = exportQuery, decodeRow } = accountTable;
       const query = packKind === 'ai' ? aiPackExportQuery : exportQuery;
-      records[table] = await this.database.query(query, [accountId]);
+      const rows = await this.database.query(query, [accountId]);
+      records[table] = decodeRow ? rows.map(decodeRow) : rows;
     }
     return records;
   }

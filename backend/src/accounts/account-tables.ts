@@ -1,3 +1,9 @@
+import {
+  parseStoredContent,
+  STORED_CONTENT_COLUMNS,
+  type StoredContent,
+} from '../trips/stored-content';
+
 /** How the rows that refer to an account through `table.column` are merged and exported. */
 interface AccountTable {
   table: string;
@@ -8,6 +14,8 @@ interface AccountTable {
   exportQuery: string;
   /** Replaces `exportQuery` while the account holds an AI Self Pack. */
   aiPackExportQuery?: string;
+  /** Converts a row of the export query that is not readable as it is stored. */
+  decodeRow?: (row: never) => Record<string, unknown>;
 }
 
 /** By default, a merge reassigns every row and an export has every column. */
@@ -37,9 +45,14 @@ export const ACCOUNT_TABLES: readonly AccountTable[] = [
        SET version = version + 1, owner_id = CASE WHEN owner_id = $2 THEN $1 ELSE owner_id END
        WHERE id IN (SELECT trip_id FROM trip_members WHERE account_id = $2)`,
     ],
-    exportQuery: `SELECT id, owner_id = $1 AS is_owner, content, updated_at, deleted_at
-      FROM trips JOIN trip_members ON trip_id = id
+    exportQuery: `SELECT id, owner_id = $1 AS is_owner, updated_at, deleted_at,
+        ${STORED_CONTENT_COLUMNS}
+      FROM trips trip JOIN trip_members ON trip_id = id
       WHERE account_id = $1 AND (deleted_at IS NULL OR owner_id = $1)`,
+    decodeRow: ({ snapshot, patches, ...columns }: StoredContent) => ({
+      ...columns,
+      content: parseStoredContent({ snapshot, patches }),
+    }),
   }),
   defineTable('trip_members', {
     mergeStatements: [

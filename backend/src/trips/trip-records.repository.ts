@@ -7,7 +7,14 @@ import type { AdviceDates } from '../advice/advice-dates';
 import { createBatchLoader } from '../database/batch-loader';
 import { Database } from '../database/database';
 import { ignoreUniqueViolation } from '../database/driver-errors';
-import { serializeContent } from './serialize-content';
+import {
+  measureStoredContent,
+  parseStoredContent,
+  prepareContentWrite,
+  STORED_CONTENT_COLUMNS,
+  type StoredContent,
+  type StoredSize,
+} from './stored-content';
 import { HEADER_COLUMNS, serializeSummary } from './trips.repository';
 
 /** Shared between requests, so it must never be mutated. */
@@ -16,7 +23,10 @@ export interface TripRecord extends Pick<Trip, 'ownerId' | 'version' | 'updatedA
   adviceDates: AdviceDates;
   /** The row's `xmin`. Unlike `version`, it also differs when a purged id is created again. */
   revision: string;
+  storedSize: StoredSize;
 }
+
+type TripRow = Omit<TripRecord, 'content' | 'storedSize'> & StoredContent;
 
 export interface ProcessedEdit {
   editId: string;
@@ -74,23 +84,30 @@ export class TripRecordsRepository {
     edits: ProcessedEdit[],
   ): Promise<TripRecord | undefined> {
     const { content, adviceDates, updatedAt } = changes;
-    const contentJson = serializeContent(content);
+    const { snapshot, patch, storedSize } = prepareContentWrite(base, content);
     const [row] = await this.database
       .query<Pick<TripRecord, 'version' | 'revision'>>(
         `WITH trip AS (
            UPDATE trips
-           SET version = version + 1, content = $3, summary = $4, advice_dates = $5, updated_at = $6
+           SET version = version + 1, snapshot = coalesce($3, snapshot, content), content = NULL,
+               summary = $5, advice_dates = $6, updated_at = $7
            WHERE id = $1 AND xmin = $2 RETURNING id, version, xmin AS revision
-         ), recorded AS (
+         ), appended_patch AS (
+           INSERT INTO trip_patches (trip_id, version, patch)
+           SELECT id, version, $4 FROM trip WHERE $4::json IS NOT NULL
+         ), replaced_patches AS (
+           DELETE FROM trip_patches WHERE trip_id = (SELECT id FROM trip) AND $3::json IS NOT NULL
+         ), recorded_edits AS (
            INSERT INTO processed_edits (trip_id, edit_id, version, rejection)
            SELECT trip.id, edit."editId", trip.version, edit.rejection
-           FROM trip, json_to_recordset($7) AS edit("editId" uuid, rejection json)
+           FROM trip, json_to_recordset($8) AS edit("editId" uuid, rejection json)
          )
          SELECT version, revision FROM trip`,
         [
           content.id,
           base.revision,
-          contentJson,
+          snapshot,
+          patch,
           serializeSummary(content),
           JSON.stringify(adviceDates),
           updatedAt,
@@ -98,12 +115,13 @@ export class TripRecordsRepository {
         ],
       )
       .catch(ignoreUniqueViolation);
-    return row && this.cacheRecord({ ...base, ...changes, ...row }, contentJson.length);
+    return row && this.cacheRecord({ ...base, ...changes, ...row, storedSize });
   }
 
   private async loadRecord(tripId: string): Promise<TripRecord | undefined> {
-    const [row] = await this.database.query<Omit<TripRecord, 'content'> & { content: string }>(
-      `SELECT ${HEADER_COLUMNS}, xmin AS revision, content::text, advice_dates AS "adviceDates",
+    const [row] = await this.database.query<TripRow>(
+      `SELECT ${HEADER_COLUMNS}, ${STORED_CONTENT_COLUMNS},
+         xmin AS revision, advice_dates AS "adviceDates",
          (SELECT json_agg(json_build_object(
                    'tripId', trip_id, 'accountId', account_id,
                    'role', CASE WHEN account_id = trip.owner_id THEN 'owner' ELSE 'editor' END,
@@ -117,12 +135,17 @@ export class TripRecordsRepository {
       this.cache.delete(tripId);
       return undefined;
     }
-    const content = JSON.parse(row.content) as TripContent;
-    return this.cacheRecord({ ...row, content }, row.content.length);
+    const { snapshot, patches, ...fields } = row;
+    return this.cacheRecord({
+      ...fields,
+      content: parseStoredContent({ snapshot, patches }),
+      storedSize: measureStoredContent({ snapshot, patches }),
+    });
   }
 
-  private cacheRecord(record: TripRecord, size: number): TripRecord {
-    this.cache.set(record.content.id, record, { size });
+  private cacheRecord(record: TripRecord): TripRecord {
+    const { snapshotLength, totalPatchLength } = record.storedSize;
+    this.cache.set(record.content.id, record, { size: snapshotLength + totalPatchLength });
     return record;
   }
 }

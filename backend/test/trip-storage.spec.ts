@@ -1,0 +1,80 @@
+import { exportAccount } from '@duru/core/api/accounts';
+import { beforeEach, expect, test } from 'vitest';
+
+import { buildAddItem } from '../../core/test/trip-builders';
+import { presentTrip } from '../src/trips/present-trip';
+import { MAX_PATCH_COUNT } from '../src/trips/stored-content';
+import { TripRecordsRepository } from '../src/trips/trip-records.repository';
+import { setUpTestServer } from './support/test-server';
+
+const server = setUpTestServer();
+let user;
+let trip;
+
+const buildAddItems = count =>
+  Array.from({ length: count }, (_, index) => buildAddItem(`Item ${index}`));
+const renameTrip = title => user.postEdits(trip.id, [{ type: 'updateTrip', changes: { title } }]);
+
+/** What a server with an empty cache reads. */
+async function readStoredTrip() {
+  return presentTrip(await new TripRecordsRepository(server.database).findRecord(trip.id));
+}
+
+async function countRows(table) {
+  const sql = `SELECT count(*) FROM ${table} WHERE trip_id = $1`;
+  const [{ count }] = await server.database.query(sql, [trip.id]);
+  return count;
+}
+
+beforeEach(async () => {
+  user = await server.createUser();
+  const { id } = await user.createTrip({ startDate: '2027-05-01' });
+  await user.postEdits(id, buildAddItems(20));
+  trip = await user.getTrip(id);
+});
+
+test('small edits are stored as patches that restore the same trip', async () => {
+  await user.postEdits(trip.id, [buildAddItem('루브르 "🎒" \\')]);
+  await user.postEdits(trip.id, [{ type: 'removeScheduleItem', itemId: trip.schedule[18].id }]);
+  await renameTrip('Renamed');
+
+  expect(await countRows('trip_patches')).toBe(3);
+  expect(await readStoredTrip()).toEqual(await user.getTrip(trip.id));
+});
+
+test('a snapshot replaces the patches when their count reaches the limit', async () => {
+  for (let index = 0; index < MAX_PATCH_COUNT + 2; index++) {
+    await renameTrip(`Title ${index}`);
+  }
+
+  expect(await countRows('trip_patches')).toBe(1);
+  expect(await readStoredTrip()).toEqual(await user.getTrip(trip.id));
+});
+
+test('a snapshot replaces the patches when they would be longer than it', async () => {
+  await renameTrip('Renamed');
+
+  await user.postEdits(trip.id, buildAddItems(40));
+
+  expect(await countRows('trip_patches')).toBe(0);
+  expect(await readStoredTrip()).toEqual(await user.getTrip(trip.id));
+});
+
+test('a snapshot from an outdated record deletes no patch', async () => {
+  const records = new TripRecordsRepository(server.database);
+  const record = await records.findRecord(trip.id);
+  const base = { ...record, storedSize: { ...record.storedSize, patchCount: MAX_PATCH_COUNT } };
+  await renameTrip('Renamed');
+
+  await records.commitEdits(base, base, []);
+
+  expect((await readStoredTrip()).title).toBe('Renamed');
+});
+
+test("an account's export includes patched edits", async () => {
+  await renameTrip('Renamed');
+
+  const { body } = await user.get(exportAccount.path);
+
+  expect(body.records.trips).toMatchObject([{ content: { title: 'Renamed' } }]);
+});
