@@ -14,7 +14,7 @@ import { listSegments } from './days/segments';
 import { planSchedule, type SchedulePlan, type SchedulerDependencies } from './plan-schedule';
 import { measureTravelMinutes } from './travel-minutes';
 
-export interface ScheduleProposal extends SchedulePlan {
+interface ScheduleProposal extends SchedulePlan {
   /** The edits that turn the trip's schedule into `schedule`. */
   drafts: EditDraft[];
   days: DayTravelChange[];
@@ -40,9 +40,14 @@ export class SchedulingService {
   }
 
   /** @throws ApiError when `request` names a day, stop or place that does not exist. */
-  async proposeSchedule(trip: TripContent, request: ScheduleRequest): Promise<ScheduleProposal> {
+  async planSchedule(trip: TripContent, request: ScheduleRequest): Promise<SchedulePlan> {
     this.validateRequest(trip, request);
-    const plan = await planSchedule(this.dependencies, trip, request);
+    return planSchedule(this.dependencies, trip, request);
+  }
+
+  /** A plan with its edits and its effect on travel time. */
+  async proposeSchedule(trip: TripContent, request: ScheduleRequest): Promise<ScheduleProposal> {
+    const plan = await this.planSchedule(trip, request);
     const days = listSegments(trip, request).map(({ day }) => day);
     return {
       ...plan,
@@ -51,19 +56,13 @@ export class SchedulingService {
     };
   }
 
-  /** Maps each of `days`, or every day, to its minutes of local travel. */
-  measureTravelMinutes(trip: TripContent, days?: number[]): Promise<Map<number, number>> {
-    return measureTravelMinutes(this.dependencies, trip, days);
-  }
-
-  /** Covers `days`, or every day of `after`. */
   async compareTravelMinutes(
     before: TripContent,
     after: TripContent,
-    days?: number[],
+    days: number[],
   ): Promise<DayTravelChange[]> {
-    const minutesBefore = await this.measureTravelMinutes(before, days);
-    const minutesAfter = await this.measureTravelMinutes(after, days);
+    const minutesBefore = await measureTravelMinutes(this.dependencies, before, days);
+    const minutesAfter = await measureTravelMinutes(this.dependencies, after, days);
     return [...minutesAfter].map(([day, travelMinAfter]) => ({
       day,
       travelMinBefore: minutesBefore.get(day) ?? 0,

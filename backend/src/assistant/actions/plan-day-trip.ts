@@ -73,7 +73,7 @@ async function planTownDay(turn: Turn, { days }: Action, sight: Place): Promise<
     );
   }
 
-  const { schedule } = await turn.tools.scheduling.proposeSchedule(turn.trip, {
+  const { schedule } = await turn.tools.scheduling.planSchedule(turn.trip, {
     days: [segment.day],
     preferences: { existingItems: 'replace', includePlaceIds: [sight.id] },
   });

@@ -73,7 +73,7 @@ async function runScheduler(
   const unplacedPlaceIds: string[] = [];
   let { trip } = turn;
   for (const stopId of stopIds) {
-    const plan = await turn.tools.scheduling.proposeSchedule(trip, { days, stopId, preferences });
+    const plan = await turn.tools.scheduling.planSchedule(trip, { days, stopId, preferences });
     trip = { ...trip, schedule: plan.schedule };
     unplacedPlaceIds.push(...plan.unplacedPlaceIds);
   }

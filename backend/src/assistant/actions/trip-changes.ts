@@ -79,7 +79,7 @@ async function computeTimes(
   const excludePlaceIds = [...new Set([segment.stop.cityId, ...placeIds.map(getCityIdOfPlace)])]
     .flatMap(cityId => tools.catalogue.listPlaces(cityId).map(({ id }) => id))
     .filter(id => !placeIds.includes(id));
-  const { schedule } = await tools.scheduling.proposeSchedule(trip, {
+  const { schedule } = await tools.scheduling.planSchedule(trip, {
     days: [segment.day],
     stopId: segment.stop.id,
     // The pace only caps the day's load here.

@@ -1,11 +1,11 @@
-import { getElement, sumBy } from '@duru/core/collections';
+import { sumBy } from '@duru/core/collections';
 import type { Coordinates } from '@duru/core/geo/distance';
 
-import { computeTravelTimeMatrix } from '../../transit/router';
 import type { Problem, Tour, Visit } from '../solver/problem';
 import { DAILY_QUOTAS, getCategoryIndex } from './activity-categories';
 import type { Activity, CityTask, TaskDay } from './city-task';
 import { roundUpToStep } from './time-step';
+import { createTravelMatrix, type TravelMatrix } from './travel-matrix';
 
 /** In points, where an hour at a place of importance 3 scores 90. */
 const WEIGHTS = { travel: 1.7, wait: 0.002, load: 0.2, neighbourTime: 10 };
@@ -23,24 +23,12 @@ function computeNeighbourReward({ loadMin, score }: Pick<Activity, 'loadMin' | '
   return loadMin > 0 ? NEIGHBOUR_REWARD.perMinute * loadMin + NEIGHBOUR_REWARD.perPoint * score : 0;
 }
 
-/** Numbers the distinct points of `task` and routes between all of them. */
-function createTravelMatrix({ network, days, activities }: CityTask) {
-  const getKey = ({ lat, lon }: Coordinates) => `${lat},${lon}`;
-  const points = [
+function listPoints({ days, activities }: CityTask): Coordinates[] {
+  return [
     ...days.flatMap(day => [day.base, ...day.appointments.map(({ point }) => point)]),
     ...activities.map(({ point }) => point),
   ];
-  const pointsByKey = new Map(points.map(point => [getKey(point), point]));
-  const locations = new Map([...pointsByKey.keys()].map((key, index) => [key, index]));
-  const rows = computeTravelTimeMatrix(network, [...pointsByKey.values()]).map(row =>
-    Int32Array.from(row, roundUpToStep),
-  );
-  const getLocation = (point: Coordinates) => locations.get(getKey(point)) ?? 0;
-  const getMinutes = (from: Coordinates, to: Coordinates) =>
-    getElement(rows, getLocation(from))[getLocation(to)] ?? 0;
-  return { rows, getLocation, getMinutes };
 }
-type TravelMatrix = ReturnType<typeof createTravelMatrix>;
 
 /** The round trip to the median sight. Charging for it would keep a remote lodging's days empty. */
 function getCommuteMin({ activities }: CityTask, { base }: TaskDay, matrix: TravelMatrix): number {
@@ -103,7 +91,7 @@ function getTravelWeight({ activities, days, hasLessWalking }: CityTask): number
 
 /** The problem's visits are the task's activities, in order, followed by its appointments. */
 export function buildProblem(task: CityTask): Problem {
-  const matrix = createTravelMatrix(task);
+  const matrix = createTravelMatrix(task.network, listPoints(task));
   const travel = getTravelWeight(task);
   const keys = task.activities.map(({ key }) => key);
   const activityVisits = task.activities.map((activity): Visit => ({
