@@ -12,6 +12,7 @@ import { describe, expect, it } from 'vitest';
 import { listDayHighlights } from '../src/scheduling/highlights';
 import { catalogue, createTrip, editTrip, planTrip } from './support/scheduler';
 
+const ARTHURS_SEAT = 'edinburgh.arthurs-seat';
 const LOUVRE = 'paris.louvre-museum';
 const MARMOTTAN = 'paris.musee-marmottan-monet';
 const REPLACE = { existingItems: 'replace' } as const;
@@ -60,6 +61,21 @@ describe('choice of places', () => {
     const parks = schedule.filter(item => ['park', 'garden'].includes(listKinds([item])[0]));
     expect(parks).not.toEqual([]);
     expect(listOverlapping(parks, '17:00', '23:59')).toEqual([]);
+  });
+
+  it('visits no always-open mountain on a light summer evening', async () => {
+    const trip = createTrip('edinburgh:2', { startDate: '2027-06-21' });
+    const { unplacedPlaceIds } = await planTrip(trip, {
+      preferences: { startTime: '17:30', includePlaceIds: [ARTHURS_SEAT] },
+    });
+    expect(unplacedPlaceIds).toEqual([ARTHURS_SEAT]);
+  });
+
+  it('visits no temporarily closed place', async () => {
+    const { id, cityId } = catalogue.tables.places.find(place => place.hours === 'off');
+    const trip = createTrip(`${cityId}:2`, { startDate: null });
+    const { unplacedPlaceIds } = await planTrip(trip, { preferences: { includePlaceIds: [id] } });
+    expect(unplacedPlaceIds).toEqual([id]);
   });
 
   it('repeats no place when the route returns to a city', async () => {

@@ -1,4 +1,4 @@
-import { getOpeningIntervals } from '@duru/core/catalogue/opening-hours';
+import { getOpeningIntervals, TEMPORARILY_CLOSED_HOURS } from '@duru/core/catalogue/opening-hours';
 import type { Place } from '@duru/core/catalogue/place';
 import { computeDistanceKm } from '@duru/core/geo/distance';
 import type { RouteStop } from '@duru/core/trip/stop';
@@ -61,6 +61,7 @@ export function listDayHighlights(
       .listPlaces(cityId)
       .filter(place => place.category === 'see' && !usedPlaces.has(place))
       .filter(place => isWholeDay(tripDay) || place.durationMin <= maxMinutes)
+      .filter(place => place.hours !== TEMPORARILY_CLOSED_HOURS)
       .filter(place => !date || getOpeningIntervals(place, date)?.length !== 0);
     const remainingDayCount = days.slice(index).filter(({ stop }) => stop.cityId === cityId).length;
     const fairCount = Math.ceil(candidates.length / remainingDayCount);

@@ -13,6 +13,7 @@ test.each([
     [{ open: 840, close: 1080 }],
   ],
   ['closing after midnight extends past 1440', 'Mo 18:00-02:00', [{ open: 1080, close: 1560 }]],
+  ['a temporarily closed place has no intervals', 'off', []],
   ['unknown hours give null', null, null],
 ])('%s', (_name, hours, expected) => {
   expect(getOpeningIntervals({ hours, openMonths: null }, MONDAY)).toEqual(expected);

@@ -11,7 +11,14 @@ const DAY_RANGE = `${DAY}(-${DAY})?`;
 const TIME_RANGE = '[0-2]\\d:[0-5]\\d-[0-2]\\d:[0-5]\\d';
 const RULE = `${DAY_RANGE}(,${DAY_RANGE})* ${TIME_RANGE}(,${TIME_RANGE})*`;
 
-export const OPENING_HOURS_PATTERN = new RegExp(`^${RULE}(; ${RULE})*$`);
+/** The hours of a square, a beach or any other place without a gate. */
+export const ALWAYS_OPEN_HOURS = 'Mo-Su 00:00-24:00';
+/** The hours of a place that is closed until further notice, such as for renovation. */
+export const TEMPORARILY_CLOSED_HOURS = 'off';
+
+export const OPENING_HOURS_PATTERN = new RegExp(
+  `^(${TEMPORARILY_CLOSED_HOURS}|${RULE}(; ${RULE})*)$`,
+);
 
 /** Minutes after midnight. `close` exceeds 1440 when the interval ends on the next day. */
 export interface OpeningInterval {
@@ -35,6 +42,9 @@ function parseTimeRange(timeRange: string): OpeningInterval {
 /** Returns the intervals of each weekday, Monday first. */
 export function parseOpeningHours(hours: string): OpeningInterval[][] {
   const week: OpeningInterval[][] = WEEKDAY_CODES.map(() => []);
+  if (hours === TEMPORARILY_CLOSED_HOURS) {
+    return week;
+  }
   for (const rule of hours.split('; ')) {
     const [dayRanges = '', timeRanges = ''] = rule.split(' ');
     const intervals = timeRanges.split(',').map(parseTimeRange);

@@ -23,7 +23,7 @@ export const CATEGORIES_BY_KIND = indexByKind<ActivityCategory>([
 
 export const DEFAULT_TYPICAL_HOURS = 'Mo-Su 10:00-17:00';
 
-/** Cautious hours for a place whose own are unknown. */
+/** Cautious hours for a place that is always open, or whose own are unknown. */
 export const TYPICAL_HOURS_BY_KIND = indexByKind([
   ['Tu-Su 10:00-17:00', ['museum', 'gallery', 'science_museum']],
   ['Mo-Sa 09:30-17:30; Su 13:00-17:30', ['church', 'monastery']],

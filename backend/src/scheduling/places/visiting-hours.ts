@@ -1,4 +1,5 @@
 import {
+  ALWAYS_OPEN_HOURS,
   getOpeningIntervals,
   parseOpeningHours,
   type OpeningInterval,
@@ -40,12 +41,20 @@ function listUsualIntervals(hours: string): OpeningInterval[] {
   return openDays[Math.floor(openDays.length / 2)] ?? [];
 }
 
+/** The typical hours of `kind` replace `hours` that are unknown or unlimited. */
+function getVisitingHours({ hours, kind }: Place): string {
+  if (hours !== null && hours !== ALWAYS_OPEN_HOURS) {
+    return hours;
+  }
+  return TYPICAL_HOURS_BY_KIND.get(kind) ?? hours ?? DEFAULT_TYPICAL_HOURS;
+}
+
 /** When `place` is open and worth visiting: unlit places by day, and cafés before dinner. */
 export function listVisitingIntervals(place: Place, frame: DayFrame): OpeningInterval[] {
   if (!isMonthInRange(getMonth(frame.referenceDate), place.openMonths)) {
     return [];
   }
-  const hours = place.hours ?? TYPICAL_HOURS_BY_KIND.get(place.kind) ?? DEFAULT_TYPICAL_HOURS;
+  const hours = getVisitingHours(place);
   const intervals = frame.date
     ? (getOpeningIntervals({ hours, openMonths: null }, frame.date) ?? [])
     : listUsualIntervals(hours);

@@ -1,4 +1,8 @@
-import { parseOpeningHours } from '@duru/core/catalogue/opening-hours';
+import {
+  ALWAYS_OPEN_HOURS,
+  parseOpeningHours,
+  TEMPORARILY_CLOSED_HOURS,
+} from '@duru/core/catalogue/opening-hours';
 import type { Place } from '@duru/core/catalogue/place';
 import { formatOpeningInterval, formatWeekdayIndex } from '@duru/core/format/opening-hours';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +11,37 @@ import Card from '../../components/Card';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
+
+interface WeeklyHoursProps {
+  hours: string;
+}
+
+function WeeklyHours({ hours }: WeeklyHoursProps) {
+  const { t } = useTranslation('guide');
+  const locale = useLocale();
+
+  if (hours === ALWAYS_OPEN_HOURS) {
+    return <Text variant="strong">{t('alwaysOpen')}</Text>;
+  }
+  if (hours === TEMPORARILY_CLOSED_HOURS) {
+    return (
+      <Text variant="strong" color="warning">
+        {t('temporarilyClosed')}
+      </Text>
+    );
+  }
+  return parseOpeningHours(hours).map((intervals, weekdayIndex) => (
+    <Row key={weekdayIndex} accessible testID="weekday-hours">
+      <Text variant="strong" grows>
+        {formatWeekdayIndex(weekdayIndex, locale)}
+      </Text>
+      <Text color={intervals.length > 0 ? 'body' : 'warning'}>
+        {intervals.map(interval => formatOpeningInterval(interval, locale.language)).join('\n') ||
+          t('closed')}
+      </Text>
+    </Row>
+  ));
+}
 
 interface OpeningHoursProps {
   place: Place;
@@ -29,22 +64,7 @@ export default function OpeningHours({ place: { hours, openMonths } }: OpeningHo
           })}
         </Text>
       )}
-      {hours ? (
-        parseOpeningHours(hours).map((intervals, weekdayIndex) => (
-          <Row key={weekdayIndex} accessible testID="weekday-hours">
-            <Text variant="strong" grows>
-              {formatWeekdayIndex(weekdayIndex, locale)}
-            </Text>
-            <Text color={intervals.length > 0 ? 'body' : 'warning'}>
-              {intervals
-                .map(interval => formatOpeningInterval(interval, locale.language))
-                .join('\n') || t('closed')}
-            </Text>
-          </Row>
-        ))
-      ) : (
-        <Text>{t('noHours')}</Text>
-      )}
+      {hours ? <WeeklyHours hours={hours} /> : <Text>{t('noHours')}</Text>}
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { TEMPORARILY_CLOSED_HOURS } from '@duru/core/catalogue/opening-hours';
 import type { Place } from '@duru/core/catalogue/place';
 import { formatClosingDays } from '@duru/core/format/opening-hours';
 import type { ScheduleItem } from '@duru/core/trip/schedule-item';
@@ -32,7 +33,14 @@ export default function PlaceBadges({ place, plannedItem }: PlaceBadgesProps) {
       )}
       {place.bookAhead && <Badge label={t(`bookAhead.${place.bookAhead}`)} />}
       {closingDays ? (
-        <Badge tone="neutral" label={t('closedOn', { weekdays: closingDays })} />
+        <Badge
+          tone="neutral"
+          label={
+            place.hours === TEMPORARILY_CLOSED_HOURS
+              ? t('temporarilyClosed')
+              : t('closedOn', { weekdays: closingDays })
+          }
+        />
       ) : null}
     </Row>
   );
