@@ -1,6 +1,4 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createInterface } from 'node:readline';
 import { text as readText } from 'node:stream/consumers';
 
 import { build } from 'rolldown';
@@ -11,23 +9,11 @@ import {
   dropDatabase,
   getDevDatabaseUrl,
 } from '../../dev/server/databases';
+import { spawnProductionServer, startProductionServer } from '../../dev/server/server-process';
 import { createUser } from '../../dev/server/test-user';
 import bundleOptions from '../rolldown.config';
 import { resolveBackendPath } from '../src/paths';
 import { startDatabaseProxy } from './support/database-proxy';
-
-/** Runs what `npm start` runs. */
-function spawnProductionServer(databaseUrl) {
-  const settings = {
-    HOST: '127.0.0.1',
-    PORT: '0',
-    LOG_LEVEL: 'info',
-    PUBLIC_URL: 'https://duru.example',
-  };
-  return spawn(process.execPath, [resolveBackendPath('dist/main.js')], {
-    env: { ...process.env, ...settings, DATABASE_URL: databaseUrl },
-  });
-}
 
 async function readFailure(child) {
   const [[exitCode], ...outputs] = await Promise.all([
@@ -71,23 +57,16 @@ test('an unreachable DATABASE_URL is named in one line', async () => {
 });
 
 describe('on an empty database', () => {
-  let databaseUrl, child, user;
+  let databaseUrl, server, user;
 
   beforeAll(async () => {
     databaseUrl = await createTemporaryDatabase();
-    child = spawnProductionServer(databaseUrl);
-    for await (const line of createInterface(child.stdout)) {
-      const url = line.match(/listening on (http[^"]+)/)?.[1];
-      if (url) {
-        user = await createUser(url);
-        return;
-      }
-    }
+    server = await startProductionServer(databaseUrl);
+    user = await createUser(server.url);
   });
 
   afterAll(async () => {
-    child.kill();
-    await once(child, 'exit');
+    await server.stop();
     await dropDatabase(databaseUrl);
   });
 

@@ -71,7 +71,6 @@ const cityRow = z.object({
 
 export function createCityRow({ code, currency }: Country) {
   return cityRow.transform(({ honeymoonFit, familyFit, backpackFit, friendsFit, ...city }) => ({
-    ...city,
     country: code,
     currency,
     tripTypeFit: {
@@ -80,5 +79,6 @@ export function createCityRow({ code, currency }: Country) {
       backpack: backpackFit,
       friends: friendsFit,
     },
+    ...city,
   }));
 }

@@ -69,13 +69,14 @@ export function createPlaceRow(
     })
     .refine(place => getCityIdOfPlace(place.id) === place.cityId, 'id must start with city_id')
     .transform(({ minutes, admission, ...place }) => ({
-      ...place,
       admission:
         admission === null
           ? null
           : { amount: admission, currency: getAdmissionCurrency(getCurrency(place.cityId)) },
       category: getPlaceCategory(place.kind),
       durationMin: minutes,
+      // Last: after a leading spread, new keys make V8 allocate a hidden class for every row.
+      ...place,
     }));
 }
 
@@ -119,8 +120,8 @@ export function createTicketRow(
       source: textCell,
     })
     .transform(ticket => ({
-      ...ticket,
       currency: getCurrency(ticket.cityId),
       isChecked: ticket.source !== 'model',
+      ...ticket,
     }));
 }

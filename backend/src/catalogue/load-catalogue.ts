@@ -5,6 +5,7 @@ import path from 'node:path';
 import type { Ticket } from '@duru/core/catalogue/ticket';
 import { groupBy } from '@duru/core/collections';
 import { getFormatter } from '@duru/core/format/formatter';
+import { z } from 'zod';
 
 import { resolveBackendPath } from '../paths';
 import { Catalogue, compareByImportance } from './catalogue';
@@ -71,11 +72,11 @@ export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catal
   };
 
   // Compiling a schema costs more than parsing a small file, so files share schemas.
-  const placeRow = createPlaceRow(cityIdCell, getCurrency);
-  const ticketRow = createTicketRow(cityIdCell, getCurrency);
-  const lodgingRow = createLodgingRow(cityIdCell);
-  const connectionRow = createConnectionRow(cityIdCell, operatorIdCell);
-  const routeRow = createCuratedRouteRow(cityIdCell);
+  const placeRow = z.compile(createPlaceRow(cityIdCell, getCurrency));
+  const ticketRow = z.compile(createTicketRow(cityIdCell, getCurrency));
+  const lodgingRow = z.compile(createLodgingRow(cityIdCell));
+  const connectionRow = z.compile(createConnectionRow(cityIdCell, operatorIdCell));
+  const routeRow = z.compile(createCuratedRouteRow(cityIdCell));
 
   const places = readTables(resolvePath('places'), () => placeRow, getId);
   const tickets = readTables(resolvePath('tickets'), () => ticketRow, getNameInCity);
@@ -84,10 +85,10 @@ export function loadCatalogue(dataDirectory = resolveBackendPath('data')): Catal
   const transitCityIds = new Set(readdirSync(resolvePath('transit')));
   const ticketsByCityId = groupBy(tickets, ticket => ticket.cityId);
   const cities = cityRows.map(city => ({
-    ...city,
     hasGuide: guideCityIds.has(city.id),
     hasTransit: transitCityIds.has(city.id),
     passInfo: summarizeTickets(ticketsByCityId.get(city.id) ?? []) || null,
+    ...city,
   }));
 
   return new Catalogue({

@@ -38,11 +38,15 @@ export function readTable<Row>(
 ): Row[] {
   const [header = [], ...records] = readRecords(filePath);
   const keys = header.map(toCamelCase);
+  const emptyCells = Object.fromEntries<string | undefined>(keys.map(key => [key, undefined]));
   const formatIssue = ({ path: [key], message }: z.core.$ZodIssue) =>
     typeof key === 'string' ? `${header[keys.indexOf(key)] ?? key}: ${message}` : message;
   return records.map((record, recordIndex) => {
-    const cells = keys.map((key, index) => [key, record[index] || undefined]);
-    const result = rowSchema.safeParse(Object.fromEntries(cells));
+    const cells = { ...emptyCells };
+    keys.forEach((key, index) => {
+      cells[key] = record[index] || undefined;
+    });
+    const result = rowSchema.safeParse(cells);
     const cause = result.success
       ? checkRow?.(result.data)
       : result.error.issues.map(formatIssue).join('; ');

@@ -9,7 +9,7 @@ export function presentTrip(record: TripRecord, reader?: Caller): Trip {
   const bookings = reader?.packKind
     ? content.bookings.map(booking => ({ ...booking, adviceDate: adviceDates[booking.id] ?? null }))
     : content.bookings;
-  return { ...content, ownerId, version, updatedAt, members, bookings };
+  return { ownerId, version, updatedAt, members, ...content, bookings };
 }
 
 const packHolderBodies = new WeakMap<TripRecord, Buffer>();
