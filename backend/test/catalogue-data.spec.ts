@@ -66,6 +66,13 @@ describe('the bundled catalogue', () => {
     expect(connections.filter(row => row.advanceFare > row.walkUpFare)).toEqual([]);
   });
 
+  test('has at most one preferred connection between two cities', () => {
+    const cityPairs = connections
+      .filter(row => row.preferred)
+      .map(({ from, to }) => [from, to].sort().join());
+    expect(cityPairs).toEqual([...new Set(cityPairs)]);
+  });
+
   test('has at least 40 long-haul airports', () => {
     expect(loadFlightTimetable(catalogue).airports.length).toBeGreaterThanOrEqual(40);
   });

@@ -132,6 +132,18 @@ describe('flights', () => {
 
     expect(expensive.flights[0].priceKrw).toBeGreaterThan(ordinary.flights[0].priceKrw);
   });
+
+  it.each([
+    ['zagreb:2 split:3', '2027-06-08', 'SPU'],
+    ['zagreb:2 split:3', '2027-02-16', 'ZAG'],
+    ['madrid:3 seville:3', '2027-06-08', 'SVQ'],
+    ['oslo:2 bergen:3', '2027-06-08', 'BGO'],
+    ['rome:3 taormina:3', '2027-06-08', 'CTA'],
+  ])('end %s starting on %s at %s', async (route, startDate, expectedAirportCode) => {
+    const { flights } = await priceRoute(route, { startDate });
+
+    expect(flights[0].inbound.airport.code).toBe(expectedAirportCode);
+  });
 });
 
 describe('lodgings', () => {
@@ -176,10 +188,18 @@ describe('legs', () => {
     ['prague:2 budapest:1', ['train', 'bus']],
     ['paris:2 zurich:2', ['train', 'bus']],
     ['paris:2 rome:2', ['flight', 'train']],
+    ['zagreb:2 split:2', ['bus', 'train', 'flight']],
+    ['oslo:2 bergen:2', ['train', 'flight', 'night_train']],
   ])('offer the sensible modes on %s', async (route, expectedKinds) => {
     const { legs } = await priceRoute(route);
 
     expect(legs[0].options.map(option => option.kind)).toEqual(expectedKinds);
+  });
+
+  it('omit a chain of buses that is both slower and more expensive', async () => {
+    const { legs } = await priceRoute('zurich:2 st-moritz:2', { startDate: '2027-07-06' });
+
+    expect(legs[0].options.map(option => option.kind)).toEqual(['train']);
   });
 
   it('cost more at short notice', async () => {
@@ -200,7 +220,7 @@ describe('the Swiss pass row', () => {
   });
 
   it('favours a Flex pass for long journeys on separate days', async () => {
-    const { passComparison } = await priceRoute('geneva:3 zermatt:3 st-moritz:3 zurich:1');
+    const { passComparison } = await priceRoute('geneva:3 zermatt:3 st-moritz:3 geneva:1');
 
     expect(passComparison.swissPass).toMatchObject({ kind: 'flex', days: 3 });
     expect(passComparison.savingKrw).toBeGreaterThan(0);

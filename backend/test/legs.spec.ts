@@ -51,6 +51,14 @@ it.each([
   ['helsinki', 'tallinn', 'ferry', 2],
   ['copenhagen', 'stockholm', 'train', 5.3],
   ['stockholm', 'helsinki', 'flight', 4],
+  ['zagreb', 'split', 'bus', 5],
+  ['oslo', 'bergen', 'train', 6.8],
+  ['munich', 'prague', 'bus', 4.8],
+  ['prague', 'cesky-krumlov', 'bus', 2.9],
+  ['barcelona', 'granada', 'flight', 4.5],
+  ['granada', 'ronda', 'train', 2.6],
+  ['interlaken', 'zermatt', 'train', 2.3],
+  ['zurich', 'zermatt', 'train', 3.2],
 ])('goes from %s to %s by %s in about %d hours', async (from, to, expectedMode, expectedHours) => {
   const { body } = await user.get(`/v1/legs?from=${from}&to=${to}`);
 

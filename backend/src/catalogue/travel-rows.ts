@@ -35,6 +35,8 @@ export function createConnectionRow(cityIdCell: z.ZodString, operatorIdCell: z.Z
     mode: travelModeSchema,
     operator: operatorIdCell,
     minutes: integerCell.positive(),
+    /** Changes at junctions that are not catalogue cities. `minutes` includes them. */
+    changes: integerCell.default(0),
     advanceFare: numberCell,
     walkUpFare: numberCell,
     currency: currencySchema,
@@ -42,11 +44,13 @@ export function createConnectionRow(cityIdCell: z.ZodString, operatorIdCell: z.Z
     passReservationEur: numberCell.default(0),
     overnight: flagCell,
     months: createOptionalCell(monthRangeCell),
+    /** The recommended journey between `from` and `to`, even if another path costs less. */
+    preferred: flagCell,
     priceYear: yearCell,
     source: textCell,
   });
 }
-/** A direct service. It runs in both directions. */
+/** A service with no change in a catalogue city. It runs in both directions. */
 export type Connection = z.infer<ReturnType<typeof createConnectionRow>>;
 
 /** The same for both directions of a service. */

@@ -1,4 +1,5 @@
 import { sumBy } from '@duru/core/collections';
+import { OPTION_COUNT } from '@duru/core/estimate/estimate';
 import type { Airport } from '@duru/core/estimate/options';
 
 import type { Catalogue } from '../catalogue/catalogue';
@@ -13,6 +14,7 @@ const NON_STOP_AIRPORT_COUNT = 2;
 /** A traveller who needs a transfer anyway goes this much further for a non-stop flight. */
 const NON_STOP_PREFERENCE_MIN = 90;
 const BORDER_PENALTY_MIN = 60;
+const FLIGHT_ABROAD_PENALTY_MIN = 120;
 
 interface RankedAirport {
   airport: Airport;
@@ -53,9 +55,14 @@ export class AirportFinder {
       .map(airport => ({ airport, costMin: this.computeAccessCost(cityId, airport) }))
       .sort((first, second) => first.costMin - second.costMin);
     const nonStop = ranked.filter(({ airport }) => this.timetable.hasNonStopFlight(airport));
+    // The nearest airports may all be seasonal.
+    const allYear = ranked.filter(
+      ({ airport }) => this.timetable.countAllYearAirlines(airport) >= OPTION_COUNT,
+    );
     return [
       ...new Set([
         ...ranked.slice(0, NEAREST_AIRPORT_COUNT),
+        ...allYear.slice(0, 1),
         ...nonStop.slice(0, NON_STOP_AIRPORT_COUNT),
       ]),
     ];
@@ -68,9 +75,11 @@ export class AirportFinder {
     const transfer = this.router.findJourney(cityId, airport.cityId);
     const isAbroad =
       this.catalogue.getCity(cityId).country !== this.catalogue.getCity(airport.cityId).country;
+    const abroadPenaltyMin =
+      transfer?.mode === 'flight' ? FLIGHT_ABROAD_PENALTY_MIN : BORDER_PENALTY_MIN;
     return (
       (transfer ? sumBy(transfer.connections, ROUTING_PROFILES.recommended) : Infinity) +
-      (isAbroad ? BORDER_PENALTY_MIN : 0) +
+      (isAbroad ? abroadPenaltyMin : 0) +
       (this.timetable.hasNonStopFlight(airport) ? 0 : NON_STOP_PREFERENCE_MIN)
     );
   }

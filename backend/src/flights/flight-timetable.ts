@@ -80,6 +80,10 @@ export class FlightTimetable {
     return this.schedulesByAirport.get(code)?.some(schedule => !schedule.hubCode) ?? false;
   }
 
+  countAllYearAirlines({ code }: Airport): number {
+    return this.schedulesByAirport.get(code)?.filter(schedule => !schedule.months).length ?? 0;
+  }
+
   /** One round trip for each airline that serves both airports in those months. */
   listRoundTrips(airports: AirportPair, startMonth: number, endMonth: number): RoundTrip[] {
     return this.airlines.flatMap(airline => {

@@ -22,11 +22,16 @@ interface Edge {
 const NO_EDGE = -1;
 const MAX_CACHED_TREES = 3000;
 
+function isRunning({ months }: Connection, month: number | null): boolean {
+  return month ? isMonthInRange(month, months) : !months;
+}
+
 /** Shortest paths over the network of direct connections. */
 export class IntercityRouter {
   private readonly cityIndexes = new Map<string, number>();
   private readonly edges: Edge[];
   private readonly edgesByOrigin: Edge[][];
+  private readonly preferredEdgesByOrigin: Edge[][];
   /** For each search, the index of the edge that reaches each city. */
   private readonly trees = new LRUCache<string, Int32Array>({ max: MAX_CACHED_TREES });
   /** For each profile and month, the cost of each edge. */
@@ -46,6 +51,9 @@ export class IntercityRouter {
       }));
     this.edgesByOrigin = Array.from(this.cityIndexes, () => []);
     this.edges.forEach(edge => this.edgesByOrigin[edge.fromIndex]?.push(edge));
+    this.preferredEdgesByOrigin = this.edgesByOrigin.map(edges =>
+      edges.filter(edge => edge.connection.preferred),
+    );
   }
 
   /** Returns null when the cities are the same or no path fits `options`. */
@@ -57,7 +65,8 @@ export class IntercityRouter {
     }
     const tree = this.getTree(fromIndex, options);
     const connections: Connection[] = [];
-    let edge = this.getInboundEdge(tree, toIndex);
+    let edge =
+      this.findPreferredEdge(fromIndex, toIndex, options) ?? this.getInboundEdge(tree, toIndex);
     while (edge) {
       connections.unshift(edge.connection);
       edge = this.getInboundEdge(tree, edge.fromIndex);
@@ -77,7 +86,9 @@ export class IntercityRouter {
     }
     const tree = this.getTree(fromIndex, { month });
     return toCityIds.map(cityId => {
-      let edge = this.getInboundEdge(tree, this.cityIndexes.get(cityId) ?? fromIndex);
+      const toIndex = this.cityIndexes.get(cityId) ?? fromIndex;
+      let edge =
+        this.findPreferredEdge(fromIndex, toIndex, { month }) ?? this.getInboundEdge(tree, toIndex);
       let durationMin = edge || cityId === fromCityId ? 0 : Infinity;
       while (edge) {
         const { connection } = edge;
@@ -87,6 +98,20 @@ export class IntercityRouter {
       }
       return durationMin;
     });
+  }
+
+  /** A preferred connection applies only to its own two cities, not to paths through them. */
+  private findPreferredEdge(
+    fromIndex: number,
+    toIndex: number,
+    { profile = 'recommended', month = null }: RoutingOptions,
+  ): Edge | undefined {
+    if (profile !== 'recommended') {
+      return undefined;
+    }
+    return this.preferredEdgesByOrigin[fromIndex]?.find(
+      edge => edge.toIndex === toIndex && isRunning(edge.connection, month),
+    );
   }
 
   private getInboundEdge(tree: Int32Array, cityIndex: number): Edge | undefined {
@@ -117,10 +142,9 @@ export class IntercityRouter {
     const key = `${profile}/${month}`;
     let costs = this.edgeCosts.get(key);
     if (!costs) {
-      costs = Float32Array.from(this.edges, ({ connection }) => {
-        const isRunning = month ? isMonthInRange(month, connection.months) : !connection.months;
-        return isRunning ? ROUTING_PROFILES[profile](connection) : Infinity;
-      });
+      costs = Float32Array.from(this.edges, ({ connection }) =>
+        isRunning(connection, month) ? ROUTING_PROFILES[profile](connection) : Infinity,
+      );
       this.edgeCosts.set(key, costs);
     }
     return costs;

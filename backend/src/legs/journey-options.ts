@@ -11,29 +11,29 @@ export interface JourneyOption extends Journey {
 /** An alternative may take this many times as long as the recommended journey. */
 const MAX_DURATION_RATIOS = { train: 2.5, bus: 3.5, ferry: 3.5, flight: 1.1 } as const;
 const MAX_DURATION_MIN = 15 * 60;
-/** How many more changes than the recommended journey an alternative may have. */
-const MAX_EXTRA_CHANGES = { train: 2, bus: 0, ferry: 1, flight: 0 } as const;
+/** How many more connections than the recommended journey an alternative may have. */
+const MAX_EXTRA_CONNECTIONS = { train: 2, bus: 0, ferry: 1, flight: 0 } as const;
 /** The longest daytime travel to and from a night train. */
 const MAX_FEEDER_MIN = 4 * 60;
 const MAX_NIGHT_DURATION_RATIO = 2;
 
 function isReasonableAlternative(journey: Journey, recommended: Journey): boolean {
-  const { mode, durationMin, changes } = journey;
+  const { mode, durationMin, connections } = journey;
   return (
     durationMin <=
       Math.min(MAX_DURATION_MIN, recommended.durationMin * MAX_DURATION_RATIOS[mode]) &&
-    changes <= recommended.changes + MAX_EXTRA_CHANGES[mode]
+    connections.length <= recommended.connections.length + MAX_EXTRA_CONNECTIONS[mode]
   );
 }
 
 function isReasonableNightJourney(journey: Journey, daytimeJourney: Journey): boolean {
-  const { connections, durationMin, changes } = journey;
+  const { connections, durationMin } = journey;
   const [sleeper, secondSleeper] = connections.filter(connection => connection.overnight);
   if (!sleeper || secondSleeper || !isNightTrain(sleeper)) {
     return false;
   }
   const isDetour = durationMin > daytimeJourney.durationMin * MAX_NIGHT_DURATION_RATIO;
-  return changes === 0 || (!isDetour && durationMin - sleeper.minutes <= MAX_FEEDER_MIN);
+  return connections.length === 1 || (!isDetour && durationMin - sleeper.minutes <= MAX_FEEDER_MIN);
 }
 
 /** The recommended journey, then one for each other sensible mode. Empty within one city. */

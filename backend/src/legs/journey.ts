@@ -46,6 +46,6 @@ export function createJourney(connections: Connection[]): Journey {
     durationMin:
       sumBy(connections, getConnectionMinutes) +
       sumBy(listAdjacentPairs(connections), pair => getChangeMinutes(...pair)),
-    changes: connections.length - 1,
+    changes: connections.length - 1 + sumBy(connections, ({ changes }) => changes),
   };
 }

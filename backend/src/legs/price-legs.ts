@@ -1,4 +1,4 @@
-import { listAdjacentPairs, sumBy } from '@duru/core/collections';
+import { getElement, listAdjacentPairs, sumBy } from '@duru/core/collections';
 import { clampValue } from '@duru/core/math';
 import { convertToKrw, roundToHundredKrw, type Money, type Rates } from '@duru/core/money/money';
 import { countDaysBetween, getMonth } from '@duru/core/time/dates';
@@ -56,6 +56,16 @@ export function priceConnection(
   return { ...connection, fare, fareKrw: roundToHundredKrw(convertToKrw(fare, rates)) };
 }
 
+/** A chain of buses that saves neither time nor money. */
+function isBusDetour(option: PricedJourney, recommended: PricedJourney): boolean {
+  return (
+    option.kind === 'bus' &&
+    option.connections.length > 1 &&
+    option.durationMin > recommended.durationMin &&
+    option.fareKrw > recommended.fareKrw
+  );
+}
+
 /** The leg has no options when both ends are the same city. */
 export function priceLeg(leg: LegRequest, { router, rates, today }: LegPricingContext): PricedLeg {
   const daysAhead = countDaysBetween(today, leg.date);
@@ -65,7 +75,10 @@ export function priceLeg(leg: LegRequest, { router, rates, today }: LegPricingCo
     );
     return { ...option, connections, fareKrw: sumBy(connections, ({ fareKrw }) => fareKrw) };
   });
-  return { ...leg, options };
+  return {
+    ...leg,
+    options: options.filter(option => !isBusDetour(option, getElement(options, 0))),
+  };
 }
 
 /** The legs between a trip's stops, by date. Consecutive stops in one city have none. */

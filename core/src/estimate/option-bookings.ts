@@ -113,9 +113,10 @@ function getLegAnchor({ id }: Leg): Pick<Booking, 'anchor' | 'stopId'> {
   }
 }
 
-function getChangeMinutes({ durationMin, segments, changes }: LegOption): number {
+function getChangeMinutes({ durationMin, segments }: LegOption): number {
   return Math.round(
-    (durationMin - sumBy(segments, segment => segment.durationMin)) / Math.max(1, changes),
+    (durationMin - sumBy(segments, segment => segment.durationMin)) /
+      Math.max(1, segments.length - 1),
   );
 }
 

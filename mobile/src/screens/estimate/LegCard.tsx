@@ -26,15 +26,18 @@ export default function LegCard({ trip, estimate, leg }: LegCardProps) {
   const { formatDateWithWeekday, getCityName } = useLocale();
   const chooseOptions = useChooseOptions(estimate);
   const chosenOption = getChosenLegOption(leg, estimate.choices);
-  const { segments } = chosenOption;
+  const { segments, changes } = chosenOption;
   const changeCities = segments.slice(1).map(segment => getCityName(segment.fromCityId));
+  // A change within a segment is at a junction that has no name in the catalogue.
+  const changesText =
+    changes === changeCities.length
+      ? t('leg.changeAt', { cities: changeCities.join(', ') })
+      : t('leg.changes', { count: changes });
   const urlsByOperator = new Map(segments.map(segment => [segment.operatorName, segment.url]));
   const details = [
     formatDateWithWeekday(leg.date),
     isAirportTransfer(leg) && t('leg.airportTransfer'),
-    changeCities.length > 0
-      ? t('leg.changeAt', { cities: changeCities.join(', ') })
-      : t('leg.direct'),
+    changes === 0 ? t('leg.direct') : changesText,
     t('leg.priceUnit'),
   ];
   const createBookings = (context: BookingContext) =>
