@@ -5,7 +5,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { buildAddItem } from '../../core/test/trip-builders';
 import expected from '../../dev/fixtures/format-1/expected.json';
 import { createClient } from '../../dev/server/test-user';
-import { TripRecordsRepository } from '../src/trips/trip-records.repository';
+import { createRecordsRepository } from './support/records-repository';
 import { setUpTestServer } from './support/test-server';
 
 // The dump is what deployed databases hold. When a test fails, add a migration; never edit the dump.
@@ -29,7 +29,7 @@ test('a stored share link still opens', async () => {
 describe('after an edit to a stored trip', () => {
   let contentBefore, response;
   const readStoredContent = async () =>
-    (await new TripRecordsRepository(server.database).findRecord(trip.id)).content;
+    (await createRecordsRepository(server).findRecord(trip.id)).content;
 
   beforeAll(async () => {
     contentBefore = await readStoredContent();

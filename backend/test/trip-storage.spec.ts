@@ -1,10 +1,10 @@
 import { exportAccount } from '@duru/core/api/accounts';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { buildAddItem } from '../../core/test/trip-builders';
 import { presentTrip } from '../src/trips/present-trip';
 import { MAX_PATCH_COUNT } from '../src/trips/stored-content';
-import { TripRecordsRepository } from '../src/trips/trip-records.repository';
+import { createRecordsRepository } from './support/records-repository';
 import { setUpTestServer } from './support/test-server';
 
 const server = setUpTestServer();
@@ -17,7 +17,7 @@ const renameTrip = title => user.postEdits(trip.id, [{ type: 'updateTrip', chang
 
 /** What a server with an empty cache reads. */
 async function readStoredTrip() {
-  return presentTrip(await new TripRecordsRepository(server.database).findRecord(trip.id));
+  return presentTrip(await createRecordsRepository(server).findRecord(trip.id));
 }
 
 async function countRows(table) {
@@ -61,7 +61,7 @@ test('a snapshot replaces the patches when they would be longer than it', async 
 });
 
 test('a snapshot from an outdated record deletes no patch', async () => {
-  const records = new TripRecordsRepository(server.database);
+  const records = createRecordsRepository(server);
   const record = await records.findRecord(trip.id);
   const base = { ...record, storedSize: { ...record.storedSize, patchCount: MAX_PATCH_COUNT } };
   await renameTrip('Renamed');
@@ -77,4 +77,48 @@ test("an account's export includes patched edits", async () => {
   const { body } = await user.get(exportAccount.path);
 
   expect(body.records.trips).toMatchObject([{ content: { title: 'Renamed' } }]);
+});
+
+describe('of the commits in one event-loop turn', () => {
+  let records, record, otherRecord;
+  const commitTitle = (base, title, editId = crypto.randomUUID()) =>
+    records.commitEdits(base, { ...base, content: { ...base.content, title } }, [
+      { editId, rejection: null },
+    ]);
+
+  beforeEach(async () => {
+    records = createRecordsRepository(server);
+    record = await records.findRecord(trip.id);
+    otherRecord = await records.findRecord((await user.createTrip()).id);
+  });
+
+  test('those to different trips share a transaction', async () => {
+    const [first, second] = await Promise.all([
+      commitTitle(record, 'A'),
+      commitTitle(otherRecord, 'B'),
+    ]);
+
+    expect([first.version, second.version]).toEqual([record.version + 1, otherRecord.version + 1]);
+    expect(first.revision).toBe(second.revision);
+  });
+
+  test('only the stored one of two to the same trip is acknowledged', async () => {
+    const results = await Promise.all([commitTitle(record, 'A'), commitTitle(record, 'B')]);
+
+    const acknowledgedTitles = results.flatMap(result => result?.content.title ?? []);
+    expect(acknowledgedTitles).toEqual([(await readStoredTrip()).title]);
+  });
+
+  test('one with a processed edit id does not fail the others', async () => {
+    const editId = crypto.randomUUID();
+    const editedRecord = await commitTitle(otherRecord, 'A', editId);
+
+    const [repeatResult] = await Promise.all([
+      commitTitle(editedRecord, 'B', editId),
+      commitTitle(record, 'C'),
+    ]);
+
+    expect(repeatResult).toBeUndefined();
+    expect((await readStoredTrip()).title).toBe('C');
+  });
 });

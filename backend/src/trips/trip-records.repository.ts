@@ -6,7 +6,7 @@ import { LRUCache } from 'lru-cache';
 import type { AdviceDates } from '../advice/advice-dates';
 import { createBatchLoader } from '../database/batch-loader';
 import { Database } from '../database/database';
-import { ignoreUniqueViolation } from '../database/driver-errors';
+import { GroupCommitter } from './group-committer';
 import {
   measureStoredContent,
   parseStoredContent,
@@ -50,7 +50,10 @@ export class TripRecordsRepository {
     ),
   );
 
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly committer: GroupCommitter,
+  ) {}
 
   /** The current state of a trip that is not deleted. */
   async findRecord(tripId: string): Promise<TripRecord | undefined> {
@@ -85,37 +88,21 @@ export class TripRecordsRepository {
   ): Promise<TripRecord | undefined> {
     const { content, adviceDates, updatedAt } = changes;
     const { snapshot, patch, storedSize } = prepareContentWrite(base, content);
-    const [row] = await this.database
-      .query<Pick<TripRecord, 'version' | 'revision'>>(
-        `WITH trip AS (
-           UPDATE trips
-           SET version = version + 1, snapshot = coalesce($3, snapshot, content), content = NULL,
-               summary = $5, advice_dates = $6, updated_at = $7
-           WHERE id = $1 AND xmin = $2 RETURNING id, version, xmin AS revision
-         ), appended_patch AS (
-           INSERT INTO trip_patches (trip_id, version, patch)
-           SELECT id, version, $4 FROM trip WHERE $4::json IS NOT NULL
-         ), replaced_patches AS (
-           DELETE FROM trip_patches WHERE trip_id = (SELECT id FROM trip) AND $3::json IS NOT NULL
-         ), recorded_edits AS (
-           INSERT INTO processed_edits (trip_id, edit_id, version, rejection)
-           SELECT trip.id, edit."editId", trip.version, edit.rejection
-           FROM trip, json_to_recordset($8) AS edit("editId" uuid, rejection json)
-         )
-         SELECT version, revision FROM trip`,
-        [
-          content.id,
-          base.revision,
-          snapshot,
-          patch,
-          serializeSummary(content),
-          JSON.stringify(adviceDates),
-          updatedAt,
-          JSON.stringify(edits),
-        ],
-      )
-      .catch(ignoreUniqueViolation);
-    return row && this.cacheRecord({ ...base, ...changes, ...row, storedSize });
+    const result = await this.committer.commitWrite({
+      tripId: content.id,
+      baseRevision: base.revision,
+      updatedAt,
+      snapshot,
+      patch,
+      summary: serializeSummary(content),
+      adviceDates: JSON.stringify(adviceDates),
+      processedEdits: JSON.stringify(edits),
+    });
+    if (!result) {
+      return undefined;
+    }
+    const { version, revision } = result;
+    return this.cacheRecord({ ...base, ...changes, version, revision, storedSize });
   }
 
   private async loadRecord(tripId: string): Promise<TripRecord | undefined> {

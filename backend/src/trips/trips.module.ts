@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 
+import { GroupCommitter } from './group-committer';
 import { TripDeletionService } from './trip-deletion.service';
 import { TripEditsService } from './trip-edits.service';
 import { TripEvents } from './trip-events';
@@ -11,6 +12,7 @@ import { TripsService } from './trips.service';
 @Module({
   controllers: [TripsController],
   providers: [
+    GroupCommitter,
     TripsRepository,
     TripRecordsRepository,
     TripsService,
