@@ -10,6 +10,7 @@ import type { TripContent } from '@duru/core/trip/trip';
 import { describe, expect, it } from 'vitest';
 
 import { listDayHighlights } from '../src/scheduling/highlights';
+import { MEAL_KINDS } from '../src/scheduling/places/place-traits';
 import { catalogue, createTrip, editTrip, planTrip } from './support/scheduler';
 
 const ARTHURS_SEAT = 'edinburgh.arthurs-seat';
@@ -54,6 +55,13 @@ describe('choice of places', () => {
     const isMeal = (item: ScheduleItem) =>
       /^(Lunch|Dinner|restaurant|food_)/.test(listKinds([item])[0] ?? item.title);
     expect([2, 3].map(day => listDay(trip, day).filter(isMeal).length)).toEqual([2, 2]);
+  });
+
+  it("names one of the guide's eateries for at least three meals in four", async () => {
+    const { schedule } = await planTrip(createTrip('seville:3 madrid:3 milan:2 prague:4'));
+    const breakCount = schedule.filter(({ title }) => /^(Lunch|Dinner) /.test(title)).length;
+    const eateryCount = listKinds(schedule).filter(kind => MEAL_KINDS.has(kind)).length;
+    expect(eateryCount).toBeGreaterThanOrEqual(3 * breakCount);
   });
 
   it('visits no park after a December sunset', async () => {

@@ -27,8 +27,8 @@ import { getMealInterval, LUNCH, MEALS, type Meal } from './meals';
 
 /** Added for a place that the user chose, so that it outranks similar places from the guide. */
 const OWN_ITEM_BONUS = 80;
-/** A guide's restaurant beats a nameless meal break by a detour of this much per importance level. */
-const RESTAURANT_DETOUR_MIN = 7;
+/** A guide's eatery beats a nameless meal break up to this much extra travel, there and back. */
+const EATERY_DETOUR_MIN = { base: 12, perImportance: 7 };
 /** A visit this long spans midday, so lunch is eaten there. */
 const ALL_DAY_VISIT_MIN = 300;
 
@@ -66,10 +66,11 @@ function createActivities(
   const bonus = 'id' in item && !isSuggestedItem(item) ? OWN_ITEM_BONUS : 0;
 
   if (place && MEAL_KINDS.has(place.kind)) {
+    const baseDetourMin = context.hasLessWalking ? 0 : EATERY_DETOUR_MIN.base;
     return MEALS.map(meal => ({
       ...option,
       score: bonus + meal.score,
-      detourCreditMin: RESTAURANT_DETOUR_MIN * place.importance,
+      detourCreditMin: baseDetourMin + EATERY_DETOUR_MIN.perImportance * place.importance,
       isFiller: false,
       category: meal.category,
       loadMin: 0,

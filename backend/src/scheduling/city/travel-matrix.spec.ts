@@ -1,27 +1,29 @@
-import { beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
 import { readBundledNetwork } from '../../transit/bundled-network';
-import { computeTravelTimeMatrix, findDirections } from '../../transit/router';
+import * as router from '../../transit/router';
 import { roundUpToStep } from './time-step';
 import { createTravelMatrix } from './travel-matrix';
-
-vi.mock('../../transit/router', { spy: true });
 
 const network = readBundledNetwork('lisbon');
 const [first, second, third, fourth] = [0, 10, 20, 30].map(index => network.stations[index]);
 
 const computeMinutes = (routedNetwork, from, to) =>
-  roundUpToStep(findDirections(routedNetwork, from, to).durationMin);
+  roundUpToStep(router.findDirections(routedNetwork, from, to).durationMin);
 
 beforeEach(() => {
   createTravelMatrix(network, [first, second, third]);
-  vi.clearAllMocks();
+  vi.spyOn(router, 'computeTravelTimeMatrix');
+});
+
+afterEach(() => {
+  vi.restoreAllMocks();
 });
 
 it('does not route again for known points on a copy of the network', () => {
   const matrix = createTravelMatrix(structuredClone(network), [third, first]);
 
-  expect(computeTravelTimeMatrix).not.toHaveBeenCalled();
+  expect(router.computeTravelTimeMatrix).not.toHaveBeenCalled();
   expect(matrix.getMinutes(third, first)).toBe(computeMinutes(network, third, first));
 });
 
@@ -32,5 +34,5 @@ it('routes to a new point', () => {
 
 it('routes again on a changed network', () => {
   createTravelMatrix({ ...network, patterns: [] }, [first, second]);
-  expect(computeTravelTimeMatrix).toHaveBeenCalledOnce();
+  expect(router.computeTravelTimeMatrix).toHaveBeenCalledOnce();
 });
