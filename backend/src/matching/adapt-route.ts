@@ -1,11 +1,10 @@
 import type { PlanSource } from '@duru/core/api/suggestions';
-import { getElement, listAdjacentPairs, sumBy } from '@duru/core/collections';
-import { computeDistanceKm } from '@duru/core/geo/distance';
+import { sumBy } from '@duru/core/collections';
 import { LIMITS } from '@duru/core/limits';
-import { improveStopOrder } from '@duru/core/trip/order-stops';
 
 import type { Candidate } from './candidates';
 import { computeRedundancy, computeStayGain, findBestInsertion } from './insertion';
+import { orderRoute } from './order-route';
 import type { Search } from './search';
 
 /** The starting point of one route. */
@@ -22,14 +21,12 @@ export interface Seed {
 }
 
 /** As shares of a city's usual nights: the limits of a stay that is neither rushed nor idle. */
-const BRISK_STAY_SHARE = 0.66;
-const LEISURELY_STAY_SHARE = 1.2;
-/** One stop of a route may be this much shorter than brisk. */
+const MIN_STAY_SHARE = 0.66;
+const MAX_STAY_SHARE = 1.2;
+/** One stop of a route may be this much shorter than `MIN_STAY_SHARE` allows. */
 const NIGHT_TOLERANCE = 0.5;
 /** Only the most appealing candidates are tried as additions, which bounds the search time. */
 const MAX_ADDITION_CANDIDATES = 70;
-/** An order this much longer than the shortest on the map looks like a zigzag, even if faster. */
-const MAX_DISTANCE_RATIO = 1.08;
 
 /** Returns the seed's stops with the fixed ends, and a stop for each required group. */
 export function coverRequirements(search: Search, seed: Seed): Candidate[] {
@@ -55,12 +52,12 @@ function isRequired(search: Search, route: Candidate[], stop: Candidate): boolea
 }
 
 /** The shortest stay that does not feel rushed, on average. */
-function getBriskNights({ minNights, usualNights }: Candidate): number {
-  return Math.max(minNights, BRISK_STAY_SHARE * usualNights);
+function getMinStayNights({ minNights, usualNights }: Candidate): number {
+  return Math.max(minNights, MIN_STAY_SHARE * usualNights);
 }
 
 function countFreeNights({ nights }: Search, route: Candidate[]): number {
-  return nights + NIGHT_TOLERANCE - sumBy(route, getBriskNights);
+  return nights + NIGHT_TOLERANCE - sumBy(route, getMinStayNights);
 }
 
 function dropStops(search: Search, route: Candidate[], { anchor }: Seed): void {
@@ -92,47 +89,15 @@ function addStops(search: Search, route: Candidate[], { avoided, stayFactor = 1 
 
   while (route.length < LIMITS.stopsPerTrip && stayFactor * countUsualNights() < search.nights) {
     const freeNights = route.length > 0 ? countFreeNights(search, route) : Infinity;
-    pool = pool.filter(stop => getBriskNights(stop) <= freeNights);
+    pool = pool.filter(stop => getMinStayNights(stop) <= freeNights);
     const insertion = findBestInsertion(search, route, pool);
-    const leisurelyNights = LEISURELY_STAY_SHARE * countUsualNights();
-    if (!insertion || (insertion.gain < 0 && leisurelyNights >= search.nights)) {
+    const maxTotalNights = MAX_STAY_SHARE * countUsualNights();
+    if (!insertion || (insertion.gain < 0 && maxTotalNights >= search.nights)) {
       return;
     }
     route.splice(insertion.position, 0, insertion.candidate);
     pool.splice(pool.indexOf(insertion.candidate), 1);
   }
-}
-
-/** A route should follow the order in which places were named, or else start at the better airport. */
-function isBackwards({ groups, getLegCost }: Search, route: Candidate[]): boolean {
-  const positions = groups.map(group => route.findIndex(stop => group.includes(stop)));
-  return positions.length > 1
-    ? getElement(positions, 0) > getElement(positions, -1)
-    : getLegCost(undefined, route[0]) > getLegCost(undefined, route.at(-1));
-}
-
-export function orderRoute(search: Search, route: Candidate[]): Candidate[] {
-  const { first, last, getLegCost } = search;
-  // Incheon closes each free end, so that routes start and finish near an airport.
-  const nodes: { stop?: Candidate }[] = [
-    ...(first ? [] : [{}]),
-    ...route.map(stop => ({ stop })),
-    ...(last ? [] : [{}]),
-  ];
-  const fastestOrder = improveStopOrder(nodes, (from, to) => getLegCost(from.stop, to.stop), {
-    keepsFirst: true,
-    keepsLast: true,
-  }).flatMap(node => node.stop ?? []);
-
-  const getKm = (from: Candidate, to: Candidate) => computeDistanceKm(from.city, to.city);
-  const sumKm = (order: Candidate[]) => sumBy(listAdjacentPairs(order), leg => getKm(...leg));
-  const shortestOrder = improveStopOrder(fastestOrder, getKm, {
-    keepsFirst: first !== undefined,
-    keepsLast: last !== undefined,
-  });
-  const isZigzag = sumKm(fastestOrder) > MAX_DISTANCE_RATIO * sumKm(shortestOrder);
-  const order = isZigzag ? shortestOrder : fastestOrder;
-  return !first && !last && isBackwards(search, order) ? order.reverse() : order;
 }
 
 /** Splices in what the request requires, then drops or adds stops to suit its length. */

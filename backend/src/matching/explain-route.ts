@@ -19,33 +19,33 @@ export function explainRoute(
   const cities = [...new Set(route.map(stop => stop.city))].sort(
     (first, second) => second.popularity - first.popularity,
   );
-  const citeCities = (kind: Reason['kind'], isCited: (city: City) => boolean): Reason[] => {
+  const listCityReasons = (kind: Reason['kind'], isCited: (city: City) => boolean): Reason[] => {
     const citedCities = cities.filter(isCited).slice(0, MAX_CITIES_PER_REASON);
     return citedCities.length > 0 ? [{ kind, cityIds: citedCities.map(city => city.id) }] : [];
   };
-  const citePace = (kind: Reason['kind'], isTrue: boolean): Reason[] =>
+  const listPaceReasons = (kind: Reason['kind'], isTrue: boolean): Reason[] =>
     isTrue && cities.length > 1 ? [{ kind, cityIds: [] }] : [];
   const isInBestSeason = (city: City) =>
     months.filter(month => getMonthFit(city, month) === IDEAL_FIT).length > months.length / 2;
 
   const requestedReasons = [
-    ...citeCities('interests', city => matchesInterests(city, conditions)),
-    ...citeCities('season', isInBestSeason),
-    ...citeCities('trip_type', city => getTripTypeFit(city, conditions) === IDEAL_FIT),
+    ...listCityReasons('interests', city => matchesInterests(city, conditions)),
+    ...listCityReasons('season', isInBestSeason),
+    ...listCityReasons('trip_type', city => getTripTypeFit(city, conditions) === IDEAL_FIT),
   ];
   const reasons = [
     ...(requestedReasons.length > 0
       ? requestedReasons
-      : citeCities('highlights', city => city.tier === cities[0]?.tier)),
-    ...citePace(
+      : listCityReasons('highlights', city => city.tier === cities[0]?.tier)),
+    ...listPaceReasons(
       'relaxed',
       stops.every(stop => stop.nights > 1),
     ),
-    ...citePace('short_legs', Math.max(...legMinutes) <= SHORT_LEG_MIN),
+    ...listPaceReasons('short_legs', Math.max(...legMinutes) <= SHORT_LEG_MIN),
   ];
   return [
     ...reasons.slice(0, MAX_REASON_COUNT),
-    ...citeCities('off_season', city => isOffSeason(city, months)),
-    ...citePace('rushed', nights / stops.length < RUSHED_NIGHTS_PER_STOP),
+    ...listCityReasons('off_season', city => isOffSeason(city, months)),
+    ...listPaceReasons('rushed', nights / stops.length < RUSHED_NIGHTS_PER_STOP),
   ];
 }

@@ -3,8 +3,9 @@ import { LIMITS } from '@duru/core/limits';
 import { countNights } from '@duru/core/trip/stop';
 
 import type { PlanBlock } from '../plans/plan-block';
-import { adaptRoute, coverRequirements, orderRoute, type Seed } from './adapt-route';
+import { adaptRoute, coverRequirements, type Seed } from './adapt-route';
 import { planInsertion } from './insertion';
+import { orderRoute } from './order-route';
 import { createProposal, type Proposal } from './proposal';
 import { retrievePlans } from './retrieve-plans';
 import type { Search } from './search';

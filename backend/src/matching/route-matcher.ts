@@ -9,7 +9,6 @@ import type { PlanBlock } from '../plans/plan-block';
 import { explainRoute } from './explain-route';
 import { findProblem } from './find-problem';
 import type { Geography } from './geography';
-import { chooseTotalNights } from './nights';
 import type { Proposal } from './proposal';
 import {
   proposeLiteralRoute,
@@ -20,10 +19,11 @@ import {
 import { isExcluded, resolveScope, type Scope } from './scope';
 import { createSearch, type Search, type SearchOptions } from './search';
 import { MIN_ROUTE_COUNT, selectRoutes } from './select-routes';
+import { chooseTotalNights } from './total-nights';
 
 export type Match = Pick<MatchResult, 'routes' | 'problem'>;
 
-type ComputeCostKrw = (stops: RouteStop[], conditions: Conditions) => number;
+type ComputeCostKrw = (stops: RouteStop[]) => number;
 
 const OVER_BUDGET_PENALTY = 0.2;
 const TIGHT_BUDGET_RATIO = 1.3;
@@ -64,7 +64,7 @@ export class RouteMatcher {
       return false;
     }
     const { stops } = proposeRoute(createSearch(this.geography, options));
-    return this.computeCostKrw(stops, conditions) > TIGHT_BUDGET_RATIO * conditions.budgetKrw;
+    return this.computeCostKrw(stops) > TIGHT_BUDGET_RATIO * conditions.budgetKrw;
   }
 
   /** Treats a tiny scope's main cities as named, and lets labelled variants cross its border. */
@@ -98,7 +98,7 @@ export class RouteMatcher {
     if (conditions.budgetKrw === null) {
       return proposal;
     }
-    const excessShare = 1 - conditions.budgetKrw / this.computeCostKrw(proposal.stops, conditions);
+    const excessShare = 1 - conditions.budgetKrw / this.computeCostKrw(proposal.stops);
     const penalty = excessShare > 0 ? OVER_BUDGET_PENALTY + excessShare : 0;
     return { ...proposal, score: proposal.score - penalty };
   }
@@ -109,7 +109,7 @@ export class RouteMatcher {
     const legMinutes = listAdjacentPairs(proposal.stops).map(
       ([from, to]) => this.router.findJourney(from.cityId, to.cityId, { month })?.durationMin ?? 0,
     );
-    const typicalCostKrw = this.computeCostKrw(proposal.stops, conditions);
+    const typicalCostKrw = this.computeCostKrw(proposal.stops);
     const variant = proposal.route.every(stop => stop.isNamed) ? 'literal' : 'nearby';
     return {
       stops: proposal.stops,

@@ -10,16 +10,16 @@ import { DEFAULT_TRAVELLERS } from '@duru/core/trip/new-trip';
 import { extractTiming } from './dates/extract-timing';
 import { extractBudget, type Budget } from './extract-budget';
 import { extractNights } from './extract-nights';
-import { countTravellers, extractParty } from './extract-party';
 import { findInterests } from './find-interests';
+import { countTravellers, extractParty } from './party/extract-party';
 import { extractPlaces } from './places/extract-places';
 import type { Gazetteer } from './places/gazetteer';
 import { listDestinationWords } from './places/unknown-destination';
 import { describesTrip, isOutOfScope } from './scope';
 import { normalizeRequest } from './text/normalize-request';
 import { replaceNumberWords } from './text/number-words';
+import { correctRequestKeywords } from './text/request-keywords';
 import { Scanner } from './text/scanner';
-import { correctKeywords } from './text/spelling';
 
 export interface ParserContext {
   gazetteer: Gazetteer;
@@ -70,7 +70,7 @@ function readConditions(text: string, { gazetteer, today, rates }: ParserContext
 
 /** Reads a one-line trip request in English, Korean or both. */
 export function parseRequestText(request: string, context: ParserContext): Conditions {
-  const text = correctKeywords(normalizeRequest(request));
+  const text = correctRequestKeywords(normalizeRequest(request));
   const { conditions, places } = readConditions(text, context);
   const hasUnknownDestination =
     !places.namesEurope &&

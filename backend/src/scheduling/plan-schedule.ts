@@ -4,7 +4,7 @@ import type { ScheduleItem } from '@duru/core/trip/schedule-item';
 import type { TripContent } from '@duru/core/trip/trip';
 
 import type { TransitNetwork } from '../transit/network';
-import { listMealBreaks } from './activities/meals';
+import { listMealBreaks } from './activities/meal-breaks';
 import { listVisits } from './activities/visits';
 import type { CityTask, DayPlan } from './city/city-task';
 import { listAppointments } from './days/appointments';
@@ -34,7 +34,7 @@ export interface SchedulePlan {
   unplacedPlaceIds: string[];
 }
 
-function describeCity(
+function createCityTask(
   context: PlanningContext,
   cityId: string,
   frames: DayFrame[],
@@ -85,7 +85,7 @@ export async function planSchedule(
   const tasks = await Promise.all(
     [...framesByCityId].map(async ([cityId, frames]) => ({
       network: await findNetwork(cityId),
-      ...describeCity(context, cityId, frames, pool),
+      ...createCityTask(context, cityId, frames, pool),
     })),
   );
   const plansByCity = await planCities(tasks);

@@ -9,12 +9,9 @@ import { listSegmentItems, type DatedSegment } from '../../scheduling/days/segme
 import { findItemPoint } from '../../scheduling/items/item-roles';
 import type { Action, DayStyle } from '../parser/action';
 import { describeScope, explainUnchanged, listItems } from './day-scope';
-import {
-  describeDroppedItems,
-  listOptionalSights,
-  releaseItems,
-  retimeSegment,
-} from './trip-changes';
+import { describeDroppedItems } from './describe-items';
+import { retimeSegment } from './retime-segment';
+import { listOptionalSights, releaseItems } from './trip-changes';
 import type { Outcome, Turn } from './turn';
 
 const LATE_START = {
@@ -25,7 +22,7 @@ const LATE_START = {
 /** The share of its sights that a lighter or replanned day gives up. */
 const DROPPED_SHARE = 1 / 3;
 
-export function listLeastMissedSights(turn: Turn, segment: DatedSegment) {
+export function listLowPrioritySights(turn: Turn, segment: DatedSegment) {
   const items = listSegmentItems(turn.trip, segment);
   const sights = items.length > 1 ? listOptionalSights(turn, items) : [];
   return sights.slice(0, Math.ceil(sights.length * DROPPED_SHARE));
@@ -47,7 +44,7 @@ function listOutlyingSights(turn: Turn, segment: DatedSegment): ScheduleItem[] {
 
 /** On days that already have a plan, these styles take sights out instead of planning afresh. */
 const SIGHT_SELECTORS: Partial<Record<DayStyle, typeof listOutlyingSights>> = {
-  lighter: listLeastMissedSights,
+  lighter: listLowPrioritySights,
   lessWalking: listOutlyingSights,
 };
 

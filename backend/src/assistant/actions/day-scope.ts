@@ -6,7 +6,7 @@ import { listSegmentItems, listSegments, type DatedSegment } from '../../schedul
 import { isSuggestedItem } from '../../scheduling/items/item-roles';
 import { narrowCandidates } from '../narrow-candidates';
 import type { Action } from '../parser/action';
-import { askForDay, offerCity } from './questions';
+import { askForDay, offerCity } from './clarifications';
 import type { Outcome, Turn } from './turn';
 
 const MAX_REMOVAL_CHOICES = 3;

@@ -6,8 +6,8 @@ import { getBase, listSegments } from '../../scheduling/days/segments';
 import { findItemPoint } from '../../scheduling/items/item-roles';
 import type { Action } from '../parser/action';
 import type { Subject } from '../subjects/subject';
+import { askForPlace } from './clarifications';
 import { findTripJourney } from './journeys';
-import { askForPlace } from './questions';
 import type { Outcome, Turn } from './turn';
 
 /** The stop before `cityId`, or the nearest stop when `cityId` is not on the route. */

@@ -12,16 +12,17 @@ import {
   findItemPlace,
   findItemPoint,
   getItemDurationMin,
+  hasFixedTime,
 } from '../../scheduling/items/item-roles';
 import { listBookedPlaces } from '../../scheduling/places/booked-places';
 import { narrowCandidates } from '../narrow-candidates';
 import type { Action } from '../parser/action';
 import type { Subject } from '../subjects/subject';
+import { askForDay, askForPlace } from './clarifications';
 import { describeOpening, isClosed } from './opening-checks';
 import { placeSubject } from './place-subject';
 import { planDayTrip } from './plan-day-trip';
-import { askForDay, askForPlace } from './questions';
-import { hasFixedTime, removeItems } from './trip-changes';
+import { removeItems } from './trip-changes';
 import type { Outcome, Turn } from './turn';
 
 // In choosing a day, an hour already planned weighs as much as this distance from its places.
@@ -33,9 +34,7 @@ function chooseSegment(turn: Turn, action: Action, { place }: Subject, segments:
   const getCost = (segment: DatedSegment) => {
     const items = listSegmentItems(turn.trip, segment);
     const points = items.flatMap(item => findItemPoint(catalogue, item) ?? []);
-    const plannedMin = sumBy(items, item =>
-      getItemDurationMin(item, findItemPlace(catalogue, item)),
-    );
+    const plannedMin = sumBy(items, item => getItemDurationMin(catalogue, item));
     const distanceKm =
       place && points.length > 0
         ? Math.min(...points.map(point => computeDistanceKm(point, place)))

@@ -5,9 +5,9 @@ import { LIMITS } from '@duru/core/limits';
 import { nightsSchema, type NewStop } from '@duru/core/trip/stop';
 
 import type { Action } from '../parser/action';
+import { askForCity, offerCity } from './clarifications';
 import { findTripJourney, measureRouteMin } from './journeys';
 import { planDayTrip } from './plan-day-trip';
-import { askForCity, offerCity } from './questions';
 import { applyDrafts } from './trip-changes';
 import type { Outcome, Turn } from './turn';
 

@@ -7,10 +7,10 @@ import { CATEGORIES_BY_KIND } from '../../scheduling/places/place-traits';
 import { narrowCandidates } from '../narrow-candidates';
 import type { Action } from '../parser/action';
 import { listSubjects, type Subject } from '../subjects/subject';
+import { askForCity } from './clarifications';
 import { schedulePlace } from './edit-places';
 import { findDayDate, isClosed } from './opening-checks';
 import { getPlaceNote } from './place-answers';
-import { askForCity } from './questions';
 import type { Outcome, Turn } from './turn';
 
 const RESULT_COUNT = 3;

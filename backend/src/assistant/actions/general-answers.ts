@@ -4,10 +4,10 @@ import { getItemTitle } from '@duru/core/trip/schedule-item';
 
 import type { Action } from '../parser/action';
 import type { Subject } from '../subjects/subject';
+import { offerCity } from './clarifications';
+import { formatTitles } from './describe-items';
 import { describePlace } from './place-answers';
 import { describeScope, listActionSegments } from './day-scope';
-import { offerCity } from './questions';
-import { formatTitles } from './trip-changes';
 import type { Outcome, Turn } from './turn';
 
 export function showSchedule(turn: Turn, action: Action, subjects: Subject[]): Outcome {

@@ -78,3 +78,20 @@ export async function answerTickets(turn: Turn, { cityIds }: Action): Promise<Ou
     .map(advice => describeTicketAdvice(turn, advice));
   return { lines: lines.length > 0 ? lines : [turn.messages.transitUnknown] };
 }
+
+export async function answerPass({ trip, tools, messages, format }: Turn): Promise<Outcome> {
+  const { recommended, eurail, ticketsKrw } = await tools.passes.getAdvice(trip);
+  const passNames = recommended?.passes.map(messages.passName).join(' + ');
+  return {
+    lines: [
+      recommended && passNames
+        ? messages.passSaves(passNames, format.formatKrw(recommended.netSavingKrw))
+        : messages.noPassPays,
+      ticketsKrw > 0 && messages.ticketsTotal(format.formatKrw(ticketsKrw)),
+      eurail &&
+        eurail.netSavingKrw < 0 &&
+        messages.eurailLoses(format.formatKrw(-eurail.netSavingKrw)),
+      messages.seePasses,
+    ],
+  };
+}

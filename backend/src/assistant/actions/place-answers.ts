@@ -5,8 +5,8 @@ import { formatOpeningIntervals, formatWeekdayIndex } from '@duru/core/format/op
 
 import type { Action } from '../parser/action';
 import type { Subject } from '../subjects/subject';
+import { askForPlace } from './clarifications';
 import { describeOpening, findDayDate, isClosed } from './opening-checks';
-import { askForPlace } from './questions';
 import type { Outcome, Turn } from './turn';
 
 function listWeeklyHours({ format, language, messages }: Turn, hours: string): string[] {

@@ -1,25 +1,18 @@
 import type { EditDraft } from '@duru/core/edits/edit';
 import { createId } from '@duru/core/ids';
-import { parseClockTime } from '@duru/core/time/clock-time';
 import type { ScheduleItem } from '@duru/core/trip/schedule-item';
 import type { TripContent } from '@duru/core/trip/trip';
 
 import { listSegmentItems, type DatedSegment } from '../../scheduling/days/segments';
 import {
+  findFixedInterval,
   findItemPlace,
-  getItemDurationMin,
   isSuggestedItem,
 } from '../../scheduling/items/item-roles';
 import type { Subject } from '../subjects/subject';
-import {
-  applyDrafts,
-  describeDroppedItems,
-  formatTitles,
-  hasFixedTime,
-  listOptionalSights,
-  removeItems,
-  retimeSegment,
-} from './trip-changes';
+import { describeDroppedItems, formatTitles } from './describe-items';
+import { retimeSegment } from './retime-segment';
+import { applyDrafts, listOptionalSights, removeItems } from './trip-changes';
 import type { Turn } from './turn';
 
 export interface Placement {
@@ -64,12 +57,18 @@ function listOverlappingItems(
   item: ScheduleItem,
   others: ScheduleItem[],
 ): ScheduleItem[] {
-  const getStartMin = ({ startTime }: ScheduleItem) => parseClockTime(startTime ?? '00:00');
-  const getEndMin = (other: ScheduleItem) =>
-    getStartMin(other) + getItemDurationMin(other, findItemPlace(tools.catalogue, other));
-  return others
-    .filter(other => other !== item && hasFixedTime(item) && hasFixedTime(other))
-    .filter(other => getStartMin(other) < getEndMin(item) && getStartMin(item) < getEndMin(other));
+  const interval = findFixedInterval(tools.catalogue, item);
+  if (!interval) {
+    return [];
+  }
+  return others.filter(other => {
+    const otherInterval = other === item ? null : findFixedInterval(tools.catalogue, other);
+    return (
+      otherInterval &&
+      otherInterval.startMin < interval.endMin &&
+      interval.startMin < otherInterval.endMin
+    );
+  });
 }
 
 /** Retimes the day, giving up the scheduler's own choices until the item fits. */
@@ -80,15 +79,15 @@ async function fitItem(
   itemId: string,
 ) {
   const items = listSegmentItems(trip, segment);
-  const rivals = (
+  const displaceableItems = (
     subject.place?.category === 'eat'
       ? items.filter(item => findItemPlace(turn.tools.catalogue, item)?.category === 'eat')
       : listOptionalSights(turn, items)
   ).filter(isSuggestedItem);
-  for (let count = 0; count <= Math.min(rivals.length, MAX_DISPLACED_ITEMS); count++) {
+  for (let count = 0; count <= Math.min(displaceableItems.length, MAX_DISPLACED_ITEMS); count++) {
     const retimedTrip = await retimeSegment(
       turn,
-      removeItems(turn, trip, rivals.slice(0, count)),
+      removeItems(turn, trip, displaceableItems.slice(0, count)),
       segment,
     );
     if (retimedTrip.schedule.some(({ id, startTime }) => id === itemId && startTime)) {

@@ -10,11 +10,11 @@ import {
 } from '../../scheduling/days/segments';
 import type { Action } from '../parser/action';
 import type { Subject } from '../subjects/subject';
+import { askForDay } from './clarifications';
+import { describeDroppedItems } from './describe-items';
 import { findTripJourney } from './journeys';
 import { describeOpening, isClosed } from './opening-checks';
 import { listActionSegments } from './day-scope';
-import { askForDay } from './questions';
-import { describeDroppedItems } from './trip-changes';
 import type { Outcome, Turn } from './turn';
 
 const MAX_SUGGESTED_TOWNS = 4;

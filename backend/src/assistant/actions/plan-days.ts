@@ -5,7 +5,7 @@ import type { DatedSegment } from '../../scheduling/days/segments';
 import { isSuggestedItem } from '../../scheduling/items/item-roles';
 import type { Action, DayStyle } from '../parser/action';
 import type { Subject } from '../subjects/subject';
-import { adjustDays, computeLaterStart, listLeastMissedSights } from './adjust-days';
+import { adjustDays, computeLaterStart, listLowPrioritySights } from './adjust-days';
 import {
   describeScope,
   explainUnchanged,
@@ -13,7 +13,8 @@ import {
   listActionSegments,
   listItems,
 } from './day-scope';
-import { describeDroppedItems, releaseItems } from './trip-changes';
+import { describeDroppedItems } from './describe-items';
+import { releaseItems } from './trip-changes';
 import type { Outcome, Turn } from './turn';
 
 const PREFERENCES_BY_STYLE: Record<DayStyle, SchedulePreferences> = {
@@ -40,7 +41,7 @@ function createPreferences(
     action.time ?? (styles.includes('later') ? computeLaterStart(turn.trip, segments) : null);
   // The scheduler is deterministic, so a different plan needs different candidates.
   const stalePlaceIds = (isReplan && styles.length === 0 ? segments : [])
-    .flatMap(segment => listLeastMissedSights(turn, segment))
+    .flatMap(segment => listLowPrioritySights(turn, segment))
     .filter(isSuggestedItem)
     .flatMap(({ placeId }) => placeId ?? []);
   const refusedPlaceIds = [...new Set(segments.map(({ stop }) => stop.cityId))]

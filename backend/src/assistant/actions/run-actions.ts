@@ -5,18 +5,18 @@ import type { TripContent } from '@duru/core/trip/trip';
 
 import type { Action, ActionKind, Focus, Memory } from '../parser/action';
 import { listSubjects } from '../subjects/subject';
-import { answerBooking, answerPass } from './advice-answers';
+import { answerBooking } from './booking-answers';
+import { findClarification } from './clarifications';
 import { answerDirections } from './directions-answers';
 import { removePlace, schedulePlace } from './edit-places';
 import { addCity, changeNights, removeCity } from './edit-route';
 import { findNearby } from './find-nearby';
 import { answerUnknown, listExamples, showSchedule } from './general-answers';
-import { answerCost, answerTickets } from './money-answers';
+import { answerCost, answerPass, answerTickets } from './money-answers';
 import { answerHours, describePlace } from './place-answers';
 import { planDayTrip } from './plan-day-trip';
 import { clearDays, planDays } from './plan-days';
-import { findClarification } from './questions';
-import { swapParts } from './swap';
+import { runSwap } from './swap';
 import type { Handler, Outcome, Turn } from './turn';
 
 /** Bounds the scheduler runs that one message can cause. */
@@ -26,7 +26,7 @@ const HANDLERS: Record<ActionKind, Handler> = {
   plan: planDays,
   schedule: schedulePlace,
   remove: removePlace,
-  swap: swapParts,
+  swap: runSwap,
   clear: clearDays,
   dayTrip: planDayTrip,
   nights: changeNights,

@@ -1,61 +1,16 @@
 import { getElement } from '@duru/core/collections';
-import type { EditDraft } from '@duru/core/edits/edit';
-import { listTripDays } from '@duru/core/trip/days';
 
-import { listSegmentItems, listSegments, type DatedSegment } from '../../scheduling/days/segments';
+import { hasFixedTime } from '../../scheduling/items/item-roles';
 import type { Action } from '../parser/action';
 import type { Subject } from '../subjects/subject';
+import { askForPlace } from './clarifications';
 import { describeBooking, listReachableSegments } from './edit-places';
 import { swapCities } from './edit-route';
 import { describeOpening, isClosed } from './opening-checks';
 import { placeSubject, type Placement } from './place-subject';
-import { askForDay, askForPlace } from './questions';
-import {
-  applyDrafts,
-  describeDroppedItems,
-  hasFixedTime,
-  removeItems,
-  retimeSegment,
-} from './trip-changes';
+import { swapDays } from './swap-days';
+import { applyDrafts, removeItems } from './trip-changes';
 import type { Outcome, Turn } from './turn';
-
-async function swapDays(turn: Turn, days: number[]): Promise<Outcome> {
-  const segments = listSegments(turn.trip, { days });
-  const [first, second] = segments.filter(segment =>
-    segments.some(other => other !== segment && other.stop === segment.stop),
-  );
-  if (!first || !second) {
-    const tripDays = listTripDays(turn.trip);
-    const { stop, day } = getElement(tripDays, getElement(days, 0) - 1);
-    return askForDay(
-      turn,
-      turn.messages.daysInOtherCities,
-      tripDays.filter(other => other.stop === stop && other.day !== day),
-    );
-  }
-
-  const listMoves = (from: DatedSegment, { stop, dayOffset }: DatedSegment): EditDraft[] =>
-    listSegmentItems(turn.trip, from).map(({ id }) => ({
-      type: 'moveScheduleItem',
-      itemId: id,
-      stopId: stop.id,
-      dayOffset,
-      beforeItemId: null,
-    }));
-  const drafts = [...listMoves(first, second), ...listMoves(second, first)];
-  if (drafts.length === 0) {
-    return { lines: [turn.messages.nothingPlanned(turn.messages.days(days))] };
-  }
-  const swappedTrip = applyDrafts(turn, turn.trip, drafts);
-  const trip = await retimeSegment(turn, await retimeSegment(turn, swappedTrip, first), second);
-  return {
-    trip,
-    lines: [
-      turn.messages.daysSwapped(first.day, second.day),
-      describeDroppedItems(turn, turn.trip, trip),
-    ],
-  };
-}
 
 /** `subject` on the day, and at the user's time, of `other`. Null when that day is in another city. */
 function findPlacement(turn: Turn, subject: Subject, other: Subject): Placement | null {
@@ -129,7 +84,7 @@ async function swapAcrossDays(turn: Turn, first: Subject, second: Subject): Prom
   return { trip, lines: [...lines, describeBooking(turn, first), describeBooking(turn, second)] };
 }
 
-export function swapParts(
+export function runSwap(
   turn: Turn,
   action: Action,
   subjects: Subject[],

@@ -4,6 +4,7 @@ import { anyOf } from '../../requests/text/patterns';
 import { narrowCandidates } from '../narrow-candidates';
 import type { Subject } from '../subjects/subject';
 import type { Action, ActionKind, Focus } from './action';
+import { applyFocus } from './focus';
 import { readArguments } from './read-arguments';
 import { resolveDay, resolveSubject, type DayContext } from './resolve-references';
 import type { Clause } from './tagged-text';
@@ -24,7 +25,7 @@ export interface ActionContext {
 }
 
 /** The kinds for which "it" or "there" means the place in focus. */
-const PLACE_KINDS: ActionKind[] = [
+const SUBJECT_KINDS: ActionKind[] = [
   'schedule',
   'remove',
   'swap',
@@ -35,8 +36,6 @@ const PLACE_KINDS: ActionKind[] = [
   'cost',
   'booking',
 ];
-/** The kinds that apply to the day or city in focus when they name neither. */
-const DAY_KINDS: ActionKind[] = ['plan', 'clear', 'show'];
 const DAYLESS_KINDS: ActionKind[] = [
   'unsupported',
   'cost',
@@ -45,7 +44,6 @@ const DAYLESS_KINDS: ActionKind[] = [
   'booking',
   'directions',
 ];
-const CITY_KINDS: ActionKind[] = ['nights', 'nearby', 'tickets', 'dayTrip'];
 
 const DESTINATION_FIRST = /[PC].*\bfrom (?:the )?[PC][^PC]*$/;
 /** Korean leaves out an object that is understood, as in 토요일에 넣어줘. */
@@ -95,7 +93,7 @@ function resolveSubjects(
   const cityIds = clause.cityIds.length > 0 ? clause.cityIds : dayCityIds;
   const prefersScheduled = kind === 'remove' || kind === 'show' || MOVE.test(clause.text);
   const named = clause.places.map(matches => resolveSubject(matches, cityIds, prefersScheduled));
-  return focusSubject && PLACE_KINDS.includes(kind)
+  return focusSubject && SUBJECT_KINDS.includes(kind)
     ? addFocusSubject(kind, clause, named, focusSubject)
     : named;
 }
@@ -111,20 +109,6 @@ function selectDays(kind: ActionKind, text: string, days: number[]): number[] {
     return Array.from({ length: last - first + 1 }, (_, index) => first + index);
   }
   return [...new Set(days)];
-}
-
-function applyFocus(action: Action, { day, cityId }: Focus): Action {
-  const { kind, days, cityIds, subjectIds, hasUnknownDay, isWholeTrip } = action;
-  if (days.length + cityIds.length + subjectIds.length > 0 || hasUnknownDay) {
-    return action;
-  }
-  const isAboutDay = DAY_KINDS.includes(kind) && !isWholeTrip;
-  if (day && isAboutDay) {
-    return { ...action, days: [day] };
-  }
-  return cityId && (isAboutDay || CITY_KINDS.includes(kind))
-    ? { ...action, cityIds: [cityId] }
-    : action;
 }
 
 export function buildAction(kind: ActionKind, clause: Clause, context: ActionContext): Action {

@@ -3,88 +3,96 @@ import { describeClause, findKind, type ClauseContext, type Rule } from './claus
 import type { Clause } from './tagged-text';
 import * as changes from './wording/changes';
 import * as questions from './wording/questions';
+import * as searches from './wording/searches';
+import * as smallTalk from './wording/small-talk';
+import * as unsupported from './wording/unsupported';
 
 const QUESTION_RULES: Rule[] = [
-  ['decide', ({ says }) => says(questions.DECISION)],
-  ['pass', ({ says }) => says(questions.RAIL_PASS)],
+  ['decide', ({ matches }) => matches(smallTalk.DECISION)],
+  ['pass', ({ matches }) => matches(questions.RAIL_PASS)],
   [
     'tickets',
-    ({ says, cityCount }) =>
-      says(questions.CITY_TICKETS) || (cityCount === 1 && says(questions.ANY_PASS)),
+    ({ matches, cityCount }) =>
+      matches(questions.CITY_TICKETS) || (cityCount === 1 && matches(questions.ANY_PASS)),
   ],
-  ['pass', ({ says }) => says(questions.ANY_PASS)],
-  ['booking', ({ says }) => says(questions.BOOKING)],
-  ['unsupported', ({ says }) => says(questions.UNSUPPORTED_TASK, questions.FORECAST)],
+  ['pass', ({ matches }) => matches(questions.ANY_PASS)],
+  ['booking', ({ matches }) => matches(questions.BOOKING)],
+  ['unsupported', ({ matches }) => matches(unsupported.TASK, unsupported.FORECAST)],
   // Such a topic can also be the reason for a change: "it isn't safe, so drop it".
   [
     'unsupported',
-    ({ says, placeCount, dayCount }) =>
-      says(questions.UNSUPPORTED_TOPIC) &&
-      !(placeCount > 0 && says(changes.REMOVE, changes.MOVE, changes.ADD_COMMAND)) &&
-      !(dayCount > 0 && says(changes.PLAN_VERB)),
+    ({ matches, placeCount, dayCount }) =>
+      matches(unsupported.TOPIC) &&
+      !(placeCount > 0 && matches(changes.REMOVE, changes.MOVE, changes.ADD_COMMAND)) &&
+      !(dayCount > 0 && matches(changes.PLAN_VERB)),
   ],
-  ['nearby', ({ says, hasCategory }) => hasCategory && says(questions.NEAR, questions.SAVING)],
+  ['nearby', ({ matches, hasCategory }) => hasCategory && matches(searches.NEAR, questions.SAVING)],
   [
     'hours',
-    ({ says }) => says(questions.HOURS) && !says(changes.CLEAR, changes.MOVE, questions.FREE_DAY),
+    ({ matches }) =>
+      matches(questions.HOURS) && !matches(changes.CLEAR, changes.MOVE, questions.FREE_DAY),
   ],
-  ['cost', ({ says }) => says(questions.COST) && !says(questions.PRICE_COMPLAINT)],
+  ['cost', ({ matches }) => matches(questions.COST) && !matches(questions.PRICE_COMPLAINT)],
   [
     'directions',
-    ({ says }) => says(questions.DIRECTIONS) && !says(/보는 ?데|관람|\bhow about\b|for the day/),
+    ({ matches }) =>
+      matches(questions.DIRECTIONS) && !matches(/보는 ?데|관람|\bhow about\b|for the day/),
   ],
 ];
 
 const NAMED_PLACE_RULES: Rule[] = [
   [
     'swap',
-    ({ says, placeCount, refersToPlace, hasTiming }) =>
-      says(changes.SWAP) &&
-      (placeCount > 1 ? !says(/(?:to [DT]|[DT] ?으?로)/) : refersToPlace && !hasTiming),
+    ({ matches, placeCount, refersToPlace, hasTiming }) =>
+      matches(changes.SWAP) &&
+      (placeCount > 1 ? !matches(/(?:to [DT]|[DT] ?으?로)/) : refersToPlace && !hasTiming),
   ],
-  ['swap', ({ says, hasTiming }) => !hasTiming && says(changes.REPLACES_PLACE)],
-  ['plan', ({ says }) => says(changes.PLAN_VERB, /\bre-?(?:plan|do)\b/)],
-  ['nearby', ({ says, hasCategory }) => hasCategory && says(questions.SEARCH)],
-  ['remove', ({ says }) => says(changes.REMOVE) && !says(changes.NEGATED_REMOVE)],
-  ['nearby', ({ says, hasClockTime }) => says(questions.NEAR) && !hasClockTime],
-  ['about', ({ says }) => says(questions.ABOUT)],
+  ['swap', ({ matches, hasTiming }) => !hasTiming && matches(changes.REPLACES_PLACE)],
+  ['plan', ({ matches }) => matches(changes.PLAN_VERB, /\bre-?(?:plan|do)\b/)],
+  ['nearby', ({ matches, hasCategory }) => hasCategory && matches(searches.SEARCH)],
+  ['remove', ({ matches }) => matches(changes.REMOVE) && !matches(changes.NEGATED_REMOVE)],
+  ['nearby', ({ matches, hasClockTime }) => matches(searches.NEAR) && !hasClockTime],
+  ['about', ({ matches }) => matches(questions.ABOUT)],
   // In "day 3 is too much with the Louvre", the place is only the reason.
   [
     'plan',
-    ({ says, dayCount, hasPace }) =>
-      dayCount > 0 && hasPace && (says(/\bmore\b/) || !says(changes.ADD, changes.MOVE)),
+    ({ matches, dayCount, hasPace }) =>
+      dayCount > 0 && hasPace && (matches(/\bmore\b/) || !matches(changes.ADD, changes.MOVE)),
   ],
-  ['show', ({ says }) => says(questions.SHOW)],
+  ['show', ({ matches }) => matches(questions.SHOW)],
   [
     'schedule',
-    ({ says, hasTiming }) => hasTiming || says(changes.ADD, changes.MOVE, changes.NEGATED_REMOVE),
+    ({ matches, hasTiming }) =>
+      hasTiming || matches(changes.ADD, changes.MOVE, changes.NEGATED_REMOVE),
   ],
 ];
 
 const ROUTE_RULES: Rule[] = [
   [
     'dayTrip',
-    ({ says, hasNewCity, dayCount }) =>
-      !says(changes.REMOVE) &&
-      (says(changes.DAY_TRIP) || (hasNewCity && dayCount > 0 && !says(changes.NIGHTS))),
+    ({ matches, hasNewCity, dayCount }) =>
+      !matches(changes.REMOVE) &&
+      (matches(changes.DAY_TRIP) || (hasNewCity && dayCount > 0 && !matches(changes.NIGHTS))),
   ],
   [
     'swap',
-    ({ says, cityCount, dayCount }) => cityCount > 1 && dayCount === 0 && says(changes.SWAP),
+    ({ matches, cityCount, dayCount }) => cityCount > 1 && dayCount === 0 && matches(changes.SWAP),
   ],
   [
     'addCity',
-    ({ says, hasNewCity }) =>
-      hasNewCity && says(changes.ADD, changes.NIGHTS, changes.STAY_LENGTH) && !says(changes.REMOVE),
+    ({ matches, hasNewCity }) =>
+      hasNewCity &&
+      matches(changes.ADD, changes.NIGHTS, changes.STAY_LENGTH) &&
+      !matches(changes.REMOVE),
   ],
   [
     'nights',
-    ({ says, cityCount, dayCount, hasStyle }) =>
-      !says(changes.PLAN_VERB, changes.STAY_PLAN) &&
-      (says(changes.NIGHTS) ||
+    ({ matches, cityCount, dayCount, hasStyle }) =>
+      !matches(changes.PLAN_VERB, changes.STAY_PLAN) &&
+      (matches(changes.NIGHTS) ||
         (dayCount === 0 &&
-          says(changes.STAY_LENGTH) &&
-          says(changes.MORE_NIGHTS, changes.FEWER_NIGHTS, changes.EXACT_NIGHTS) &&
+          matches(changes.STAY_LENGTH) &&
+          matches(changes.MORE_NIGHTS, changes.FEWER_NIGHTS, changes.EXACT_NIGHTS) &&
           (cityCount > 0 || !hasStyle))),
   ],
 ];
@@ -95,85 +103,92 @@ const ONE_PLACE = /\bthe [a-z]+(?<!s)\b/;
 const DAY_RULES: Rule[] = [
   [
     'swap',
-    ({ says, dayCount, hasStyle, refersToPlace }) =>
-      dayCount === 2 && !hasStyle && !refersToPlace && says(changes.SWAP, changes.MOVE),
+    ({ matches, dayCount, hasStyle, refersToPlace }) =>
+      dayCount === 2 && !hasStyle && !refersToPlace && matches(changes.SWAP, changes.MOVE),
   ],
   [
     'schedule',
-    ({ says, refersToPlace, hasTiming }) =>
+    ({ matches, refersToPlace, hasTiming }) =>
       refersToPlace &&
       hasTiming &&
-      says(changes.MOVE, /\b(?:hours?|min[a-z]*)\b|시간|\d분/) &&
-      !says(/start|시작/),
+      matches(changes.MOVE, /\b(?:hours?|min[a-z]*)\b|시간|\d분/) &&
+      !matches(/start|시작/),
   ],
   [
     'nearby',
-    ({ says, hasCategory, hasStartTime }) =>
-      hasCategory && !hasStartTime && !says(changes.PLAN_VERB, changes.REMOVE, changes.MOVE),
+    ({ matches, hasCategory, hasStartTime }) =>
+      hasCategory && !hasStartTime && !matches(changes.PLAN_VERB, changes.REMOVE, changes.MOVE),
   ],
   [
     'plan',
-    ({ says, hasStyle, hasClockTime }) =>
+    ({ matches, hasStyle, hasClockTime }) =>
       hasStyle ||
-      (hasClockTime && says(/\b(?:start|begin|leave|head out)|시작|출발|부터|나[가갈]/)),
+      (hasClockTime && matches(/\b(?:start|begin|leave|head out)|시작|출발|부터|나[가갈]/)),
   ],
-  ['clear', ({ says }) => says(changes.CLEAR)],
+  ['clear', ({ matches }) => matches(changes.CLEAR)],
   [
     'plan',
-    ({ says, hasPlaceKind, refersToPlace }) =>
-      hasPlaceKind && !refersToPlace && says(changes.REMOVE, changes.TOO_MANY) && !says(ONE_PLACE),
+    ({ matches, hasPlaceKind, refersToPlace }) =>
+      hasPlaceKind &&
+      !refersToPlace &&
+      matches(changes.REMOVE, changes.TOO_MANY) &&
+      !matches(ONE_PLACE),
   ],
   [
     'nearby',
-    ({ says, hasPlaceKind, refersToPlace, hasTiming }) =>
-      (hasPlaceKind || says(questions.TOP_SIGHTS)) &&
+    ({ matches, hasPlaceKind, refersToPlace, hasTiming }) =>
+      (hasPlaceKind || matches(searches.TOP_SIGHTS)) &&
       !(refersToPlace && hasTiming) &&
-      !says(changes.PLAN_VERB, changes.REPLAN, changes.REMOVE, changes.MOVE),
+      !matches(changes.PLAN_VERB, changes.REPLAN, changes.REMOVE, changes.MOVE),
   ],
-  ['plan', ({ says }) => says(changes.REPLAN, /\b(?:don'?t|not) like D/)],
-  ['remove', ({ says, refersToPlace }) => refersToPlace && says(changes.REMOVE)],
+  ['plan', ({ matches }) => matches(changes.REPLAN, /\b(?:don'?t|not) like D/)],
+  ['remove', ({ matches, refersToPlace }) => refersToPlace && matches(changes.REMOVE)],
   [
     'clear',
-    ({ says, dayCount }) =>
-      says(changes.REMOVE) &&
-      (says(changes.ALL_ITEMS) ||
-        (dayCount > 0 && says(/^(?:\S+ D[ .!]*$|D[은는을를]? ?(?:다 |싹 )?\S+$)/))),
+    ({ matches, dayCount }) =>
+      matches(changes.REMOVE) &&
+      (matches(changes.ALL_ITEMS) ||
+        (dayCount > 0 && matches(/^(?:\S+ D[ .!]*$|D[은는을를]? ?(?:다 |싹 )?\S+$)/))),
   ],
   [
     'removeCity',
-    ({ says, cityCount }) =>
-      cityCount > 0 && says(changes.REMOVE) && !says(/\b(?:in|from) C|C에서/),
+    ({ matches, cityCount }) =>
+      cityCount > 0 && matches(changes.REMOVE) && !matches(/\b(?:in|from) C|C에서/),
   ],
   [
     'nearby',
-    ({ says, hasClockTime }) =>
-      says(questions.NEAR) && !hasClockTime && !says(changes.PLAN_VERB, questions.OTHER_TOPIC),
+    ({ matches, hasClockTime }) =>
+      matches(searches.NEAR) &&
+      !hasClockTime &&
+      !matches(changes.PLAN_VERB, unsupported.OTHER_TOPIC),
   ],
-  ['unsupported', ({ says }) => says(questions.OTHER_TOPIC)],
+  ['unsupported', ({ matches }) => matches(unsupported.OTHER_TOPIC)],
   [
     'help',
-    ({ says, dayCount, cityCount }) =>
+    ({ matches, dayCount, cityCount }) =>
       dayCount + cityCount === 0 &&
-      says(questions.HELP) &&
-      !says(changes.PLAN_VERB, /일정|itinerary|planning/),
+      matches(smallTalk.HELP) &&
+      !matches(changes.PLAN_VERB, /일정|itinerary|planning/),
   ],
-  ['show', ({ says }) => says(questions.SHOW) && !says(changes.PLAN_VERB)],
-  ['about', ({ says, refersToPlace }) => refersToPlace && says(questions.ABOUT)],
+  ['show', ({ matches }) => matches(questions.SHOW) && !matches(changes.PLAN_VERB)],
+  ['about', ({ matches, refersToPlace }) => refersToPlace && matches(questions.ABOUT)],
   [
     'schedule',
-    ({ says, refersToPlace, hasTiming }) =>
-      refersToPlace && !says(changes.PLAN_VERB) && (hasTiming || says(changes.ADD, changes.MOVE)),
+    ({ matches, refersToPlace, hasTiming }) =>
+      refersToPlace &&
+      !matches(changes.PLAN_VERB) &&
+      (hasTiming || matches(changes.ADD, changes.MOVE)),
   ],
   [
     'plan',
-    ({ says }) =>
-      says(changes.PLAN_VERB) ||
-      (says(changes.PLAN) && !says(/\badd\b|넣|추가|포함/, changes.REMOVE)),
+    ({ matches }) =>
+      matches(changes.PLAN_VERB) ||
+      (matches(changes.PLAN) && !matches(/\badd\b|넣|추가|포함/, changes.REMOVE)),
   ],
-  ['thanks', ({ says }) => says(questions.THANKS)],
+  ['thanks', ({ matches }) => matches(smallTalk.THANKS)],
   // The verb is clear but the place is not in the guides, which the reply then says.
-  ['remove', ({ says }) => says(/\b(?:remove|delete|drop|skip)\b|빼|삭제|지워/)],
-  ['schedule', ({ says }) => says(/\b(?:add|put|move|include)\b|넣|추가|포함|옮/)],
+  ['remove', ({ matches }) => matches(/\b(?:remove|delete|drop|skip)\b|빼|삭제|지워/)],
+  ['schedule', ({ matches }) => matches(/\b(?:add|put|move|include)\b|넣|추가|포함|옮/)],
 ];
 
 /** The first rule that holds decides, so specific wordings precede general ones. */

@@ -5,7 +5,7 @@ import * as changes from './wording/changes';
 import { findDayStyles } from './wording/day-styles';
 import { QUESTION } from './wording/hints';
 import { PLACE_KINDS } from './wording/place-kinds';
-import * as questions from './wording/questions';
+import * as searches from './wording/searches';
 
 export interface ClauseContext {
   routeCityIds: string[];
@@ -19,7 +19,7 @@ export function describeClause(clause: Clause, { routeCityIds, hasFocusSubject }
   const styles = findDayStyles(text);
   return {
     /** True when any of `patterns` matches. */
-    says: (...patterns: RegExp[]) => patterns.some(pattern => pattern.test(text)),
+    matches: (...patterns: RegExp[]) => patterns.some(pattern => pattern.test(text)),
     placeCount: places.length,
     dayCount: days.length,
     cityCount: cityIds.length,
@@ -29,9 +29,9 @@ export function describeClause(clause: Clause, { routeCityIds, hasFocusSubject }
     hasNewCity: cityIds.some(cityId => !routeCityIds.includes(cityId)),
     hasStyle: styles.length > 0,
     hasPace: styles.includes('lighter') || styles.includes('fuller'),
-    hasStartTime: styles.includes('later') && !questions.SEARCH.test(text),
+    hasStartTime: styles.includes('later') && !searches.SEARCH.test(text),
     hasCategory:
-      findTableValue(questions.CATEGORIES, text) !== null && !questions.MEAL_AS_TIME.test(text),
+      findTableValue(searches.CATEGORIES, text) !== null && !searches.MEAL_AS_TIME.test(text),
     hasPlaceKind: findTableValue(PLACE_KINDS, text) !== null,
     isQuestion: QUESTION.test(text),
     hasClockTime: times.length > 0,
@@ -46,5 +46,5 @@ export type ClauseFacts = ReturnType<typeof describeClause>;
 export type Rule = [ActionKind, (facts: ClauseFacts) => boolean];
 
 export function findKind(rules: Rule[], facts: ClauseFacts): ActionKind {
-  return rules.find(([, holds]) => holds(facts))?.[0] ?? 'unknown';
+  return rules.find(([, predicate]) => predicate(facts))?.[0] ?? 'unknown';
 }

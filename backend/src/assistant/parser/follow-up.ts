@@ -1,7 +1,6 @@
 import { getCityIdOfPlace } from '@duru/core/catalogue/place';
 
-import type { Subject } from '../subjects/subject';
-import type { Action, ActionKind, Focus, Memory } from './action';
+import type { Action, ActionKind, Memory } from './action';
 
 /** "And Rome?" repeats a question or a plan. It never repeats a removal unless that asked. */
 const REPEATABLE_KINDS: ActionKind[] = [
@@ -19,7 +18,6 @@ const REPEATABLE_KINDS: ActionKind[] = [
 ];
 const SCOPED_KINDS: ActionKind[] = ['plan', 'clear', 'show', 'nearby', 'tickets'];
 const PLACE_QUESTION_KINDS: ActionKind[] = ['about', 'hours', 'booking'];
-export const SMALL_TALK_KINDS: ActionKind[] = ['decide', 'help', 'thanks'];
 
 /** Puts `answers` in the place of the ambiguous value, or else of all values. */
 function fillValues<T>(values: T[], options: T[], answers: T[], isAppended: boolean): T[] {
@@ -130,22 +128,4 @@ export function inheritArguments(action: Action, { lastAction }: Memory): Action
   return PLACE_QUESTION_KINDS.includes(lastAction.kind)
     ? { ...action, subjectIds: lastAction.subjectIds }
     : action;
-}
-
-export function updateFocus(
-  focus: Focus,
-  action: Action,
-  subject: Subject | undefined,
-  findDayCityId: (day: number | null) => string | undefined,
-): Focus {
-  if (!subject && action.days.length + action.cityIds.length === 0) {
-    return action.isWholeTrip ? { ...focus, subjectId: null, day: null, cityId: null } : focus;
-  }
-  const day = action.days.at(-1) ?? subject?.items[0]?.day ?? null;
-  return {
-    ...focus,
-    subjectId: subject?.id ?? null,
-    day,
-    cityId: action.cityIds.at(-1) ?? subject?.cityId ?? findDayCityId(day) ?? null,
-  };
 }

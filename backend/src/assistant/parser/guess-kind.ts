@@ -19,7 +19,7 @@ const FILLER_WORD = anyOf({
     /으로|그럼|그러면|아니[다야]?|그냥|해 ?줘|하자|있는 ?거|똑같이|마찬가지|어때|알려 ?줘|부탁해?|[은는이가도에로요아]/,
 });
 
-const namesNothing = ({ placeCount, dayCount, cityCount }: ClauseFacts) =>
+const hasNoEntities = ({ placeCount, dayCount, cityCount }: ClauseFacts) =>
   placeCount + dayCount + cityCount === 0;
 
 /** Each kind with its hints and what the clause must name. The earlier kind wins a tie. */
@@ -27,7 +27,8 @@ const HINTED_KINDS: [ActionKind, RegExp, (facts: ClauseFacts) => boolean][] = [
   [
     'directions',
     hints.DIRECTIONS,
-    facts => facts.hasPlace || facts.cityCount > 1 || facts.says(/\bto C|C ?(?:까지|으?로|[가갈])/),
+    facts =>
+      facts.hasPlace || facts.cityCount > 1 || facts.matches(/\bto C|C ?(?:까지|으?로|[가갈])/),
   ],
   ['tickets', hints.TICKETS, facts => facts.placeCount === 0 && facts.cityCount < 2],
   ['booking', hints.BOOKING, facts => facts.hasPlace],
@@ -36,59 +37,60 @@ const HINTED_KINDS: [ActionKind, RegExp, (facts: ClauseFacts) => boolean][] = [
   ['hours', hints.HOURS, facts => facts.hasPlace && facts.isQuestion],
   ['about', hints.ABOUT, facts => facts.hasPlace && !facts.hasTiming && facts.isQuestion],
   ['swap', hints.SWAP, facts => [facts.placeCount, facts.dayCount, facts.cityCount].includes(2)],
-  ['remove', hints.REMOVE, facts => facts.hasPlace && !facts.says(changes.ADD)],
+  ['remove', hints.REMOVE, facts => facts.hasPlace && !facts.matches(changes.ADD)],
   [
     'plan',
     hints.PLAN,
-    facts => facts.placeCount === 0 && !facts.hasNewCity && !namesNothing(facts),
+    facts => facts.placeCount === 0 && !facts.hasNewCity && !hasNoEntities(facts),
   ],
   ['clear', hints.CLEAR, facts => facts.placeCount === 0 && facts.dayCount > 0],
   [
     'removeCity',
     hints.REMOVE,
     facts =>
-      !facts.hasPlace && facts.cityCount > 0 && !facts.says(changes.ADD) && !facts.hasNewCity,
+      !facts.hasPlace && facts.cityCount > 0 && !facts.matches(changes.ADD) && !facts.hasNewCity,
   ],
   ['nearby', hints.NEARBY, facts => !facts.hasPlace && facts.cityCount === 1 && !facts.hasNewCity],
-  ['thanks', hints.THANKS, facts => namesNothing(facts) && !facts.isQuestion],
+  ['thanks', hints.THANKS, facts => hasNoEntities(facts) && !facts.isQuestion],
 ];
 
 // A guess is safe, because a change is only ever proposed.
 const DEFAULT_RULES: Rule[] = [
   [
     'directions',
-    ({ says, placeCount, cityCount }) =>
-      placeCount + cityCount > 1 && says(/\b(?:from|between)\b|에서/),
+    ({ matches, placeCount, cityCount }) =>
+      placeCount + cityCount > 1 && matches(/\b(?:from|between)\b|에서/),
   ],
   ['nearby', ({ placeCount, hasCategory }) => placeCount > 0 && hasCategory],
   [
     'schedule',
-    ({ says, placeCount }) =>
-      placeCount > 0 && says(/\b(?:missing|forgot|what about)\b|빠[졌져진]/),
+    ({ matches, placeCount }) =>
+      placeCount > 0 && matches(/\b(?:missing|forgot|what about)\b|빠[졌져진]/),
   ],
   [
     'schedule',
-    ({ says, hasFocusSubject, dayCount }) =>
-      hasFocusSubject && dayCount === 1 && says(changes.AGREES_TO_VISIT),
+    ({ matches, hasFocusSubject, dayCount }) =>
+      hasFocusSubject && dayCount === 1 && matches(changes.AGREES_TO_VISIT),
   ],
   ['about', ({ placeCount, isQuestion }) => placeCount > 0 && isQuestion],
   [
     'schedule',
-    ({ says, placeCount }) => placeCount > 0 && !says(/\b(?:not?|never|is|was)\b|n't|안 |없/),
+    ({ matches, placeCount }) => placeCount > 0 && !matches(/\b(?:not?|never|is|was)\b|n't|안 |없/),
   ],
-  ['addCity', ({ says, hasNewCity }) => hasNewCity && !says(changes.REMOVE)],
+  ['addCity', ({ matches, hasNewCity }) => hasNewCity && !matches(changes.REMOVE)],
   [
     'plan',
-    ({ says, placeCount, dayCount, cityCount, isQuestion }) =>
+    ({ matches, placeCount, dayCount, cityCount, isQuestion }) =>
       placeCount === 0 &&
-      (dayCount > 0 || (cityCount > 0 && (!isQuestion || says(changes.PLAN_HINT)))),
+      (dayCount > 0 || (cityCount > 0 && (!isQuestion || matches(changes.PLAN_HINT)))),
   ],
   [
     'plan',
-    ({ says, isQuestion }) => !isQuestion && says(changes.WHOLE_TRIP) && says(changes.PLAN_HINT),
+    ({ matches, isQuestion }) =>
+      !isQuestion && matches(changes.WHOLE_TRIP) && matches(changes.PLAN_HINT),
   ],
   // The place is not in the guides, which the reply then says.
-  ['schedule', facts => namesNothing(facts) && facts.says(/\bto (?:see|visit)\b|[보가]고 ?싶/)],
+  ['schedule', facts => hasNoEntities(facts) && facts.matches(/\bto (?:see|visit)\b|[보가]고 ?싶/)],
   ['unsupported', ({ isQuestion }) => isQuestion],
 ];
 
@@ -120,6 +122,6 @@ export function guessKind(
   }
   const facts = describeClause(clause, context);
   const keepsKind =
-    isWeak && (facts.hasTiming || facts.placeCount === 0 || !facts.says(hints.OPEN_QUESTION));
+    isWeak && (facts.hasTiming || facts.placeCount === 0 || !facts.matches(hints.OPEN_QUESTION));
   return findHintedKind(clause, facts) ?? (keepsKind ? statedKind : findKind(DEFAULT_RULES, facts));
 }

@@ -12,12 +12,15 @@ import { listSubjects } from '../subjects/subject';
 import type { Action, ActionKind, Focus, Memory } from './action';
 import { buildAction } from './build-action';
 import { classifyClause } from './classify-clause';
-import { applyFollowUp, inheritArguments, SMALL_TALK_KINDS, updateFocus } from './follow-up';
+import { updateFocus } from './focus';
+import { applyFollowUp, inheritArguments } from './follow-up';
 import { countContentWords, guessKind } from './guess-kind';
 import { splitRequests } from './split-requests';
 import { tagMessage } from './tag-message';
 import { joinClauses, type Clause } from './tagged-text';
 import { TRANSFER } from './wording/changes';
+
+const SMALL_TALK_KINDS: ActionKind[] = ['decide', 'help', 'thanks'];
 
 export interface MessageContext {
   catalogue: Catalogue;

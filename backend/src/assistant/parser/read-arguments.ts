@@ -6,7 +6,8 @@ import type { Clause } from './tagged-text';
 import * as changes from './wording/changes';
 import { findDayStyles } from './wording/day-styles';
 import { PLACE_KINDS } from './wording/place-kinds';
-import { CATEGORIES, SAVING, SIGHTS, SNACK, TRANSIT_CARDS } from './wording/questions';
+import { SAVING, TRANSIT_CARDS } from './wording/questions';
+import { CATEGORIES, SIGHTS, SNACK } from './wording/searches';
 
 const DEFAULT_SHIFT_MIN = 60;
 const MIN_LATE_START = '10:00';

@@ -1,6 +1,7 @@
 import { LIMITS } from '@duru/core/limits';
 
 import { replaceCalendarDates } from '../../requests/dates/calendar-dates';
+import { WEEKDAYS, WEEKEND, WEEKEND_INDEXES } from '../../requests/dates/weekday-names';
 import { regex, type PatternTable } from '../../requests/text/patterns';
 import { ORDINAL, parseOrdinalIndex } from './ordinals';
 import type { DayReference, Entity, TaggedText } from './tagged-text';
@@ -10,17 +11,6 @@ const NUMBER_LIST = regex`\d+(?: ?(?:${RANGE_WORD}|,|&|and) ?\d+(?![\d:]| ?(?:[a
 const DAY_NUMBERS = regex`\bdays (${NUMBER_LIST})
   |\b(?:day|dya|dy|d)[ -](\d+(?: ?(?:[-~,&]|and) ?\d+(?![\d:]| ?(?:[ap]m|nights?)\b))*)
   |(${NUMBER_LIST}) ?(?:일 ?[차째]|days 째)(?: ?날(?![씨짜려]))?|데이 ?(\d+)`;
-
-const WEEKDAYS = [
-  /\bmon(?:days?)?\b|월(?:요일|욜)/,
-  /\btue(?:s|sdays?)?\b|화(?:요일|욜)/,
-  /\bwed(?:s|nesdays?)?\b(?! (?:like|love|rather|prefer))|수(?:요일|욜)/,
-  /\bthu(?:rs?|rsdays?)?\b|목(?:요일|욜)/,
-  /\bfri(?:days?)?\b|금(?:요일|욜)/,
-  /\bsat(?:urdays?)?\b|토(?:요일|욜)/,
-  /(?<!the )\bsun\b|\bsundays?\b|일(?:요일|욜)/,
-];
-const WEEKEND_INDEXES = [5, 6];
 
 const NAMED_DAYS: PatternTable<DayReference> = [
   [{ by: 'today', offset: 2 }, /\bday after tomorrow\b|(?:내일 ?)?모레/],
@@ -91,7 +81,7 @@ export function tagDayNames(message: TaggedText, minDate: string): void {
   WEEKDAYS.forEach((pattern, weekdayIndex) =>
     message.tagMatches(pattern, () => [createDay({ by: 'weekday', weekdayIndex })]),
   );
-  message.tagMatches(/\bweekend\b|주말/, () =>
+  message.tagMatches(WEEKEND, () =>
     WEEKEND_INDEXES.map(weekdayIndex => createDay({ by: 'weekday', weekdayIndex })),
   );
 }

@@ -7,7 +7,8 @@ import { LRUCache } from 'lru-cache';
 import { isHangul } from '../../requests/places/word-boundaries';
 import { splitList } from '../../requests/text/patterns';
 import { toPhoneticKey } from '../../requests/text/spelling';
-import { GENERIC_WORDS, isCommonWord, NICKNAMES_BY_PLACE_ID } from './name-words';
+import { GENERIC_WORDS, isCommonWord } from './name-words';
+import { NICKNAMES_BY_PLACE_ID } from './nicknames';
 
 /** One way to name a subject. */
 export interface NameKey {

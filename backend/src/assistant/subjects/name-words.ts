@@ -3,6 +3,9 @@ import * as changes from '../parser/wording/changes';
 import { STYLES } from '../parser/wording/day-styles';
 import * as hints from '../parser/wording/hints';
 import * as questions from '../parser/wording/questions';
+import * as searches from '../parser/wording/searches';
+import * as smallTalk from '../parser/wording/small-talk';
+import * as unsupported from '../parser/wording/unsupported';
 
 // Model-written.
 
@@ -37,37 +40,13 @@ const ORDINARY_WORDS = new Set(
 
 /** The literal words of the wording patterns, so that "money" is never a misspelt Monet. */
 const REQUEST_WORDS = new Set(
-  [...Object.values(changes), ...Object.values(questions), ...Object.values(hints), STYLES]
+  [changes, questions, searches, smallTalk, unsupported, hints, { STYLES }]
+    .flatMap((wordings): unknown[] => Object.values(wordings))
     .flat(2)
     .filter(value => value instanceof RegExp)
     .flatMap(({ source }) => source.replace(/\\[a-z]/g, ' ').match(/[a-z]{3,}|[가-힣]{2,}/g) ?? [])
     .flatMap(word => [word, word.replace(/s$/, '')]),
 );
-
-/** What travellers call a place, where that is no part of its name in the guide. */
-export const NICKNAMES_BY_PLACE_ID: Record<string, string> = {
-  'paris.louvre-museum': 'mona lisa, 모나리자',
-  'paris.notre-dame-de-paris': '노틀담',
-  'paris.arc-de-triomphe': 'arc',
-  'paris.sacre-coeur': 'montmartre, 몽마르트르, 몽마르트',
-  'paris.bateaux-mouches': 'seine cruise, river cruise, 센강 유람선, 세느강 유람선, 유람선',
-  'paris.palais-garnier': 'opera garnier, opera house',
-  'rome.vatican-museums': 'sistine chapel, 시스티나',
-  'rome.spanish-steps': 'piazza di spagna, 스페인 광장',
-  'rome.castel-santangelo': '천사의 성',
-  'rome.colosseum': 'coliseum, colosseo',
-  'barcelona.casa-mila': 'pedrera, 페드레라',
-  'barcelona.camp-nou': '캄프 누, 캄 누, nou camp',
-  'barcelona.bunkers-del-carmel': '벙커',
-  'barcelona.magic-fountain-of-montjuic': 'fountain show, 몬주익 분수, 몬주익 분수쇼, 분수쇼',
-  'barcelona.la-rambla': 'ramblas, 람블라',
-  'interlaken.jungfraujoch': 'jungfrau, 융프라우',
-  'vienna.belvedere-palace': 'klimt, 클림트',
-  'florence.accademia-gallery': "statue of david, michelangelo's david, 다비드상",
-  'madrid.reina-sofia-museum': 'guernica, 게르니카',
-  'amsterdam.rijksmuseum': 'night watch',
-  'london.british-museum': '대영 박물관, 영국 박물관',
-};
 
 export function isCommonWord(word: string): boolean {
   return GENERIC_WORDS.has(word) || ORDINARY_WORDS.has(word) || REQUEST_WORDS.has(word);

@@ -4,7 +4,7 @@ import type { ScheduleItem } from '@duru/core/trip/schedule-item';
 import type { TripContent } from '@duru/core/trip/trip';
 
 import type { Catalogue } from '../../catalogue/catalogue';
-import { toNameKey } from '../../requests/places/gazetteer';
+import { toNameKey } from '../../catalogue/city-lookup';
 import { isSuggestedItem } from '../../scheduling/items/item-roles';
 import { listItemKeys, listPlaceKeys, type NameKey } from './name-keys';
 

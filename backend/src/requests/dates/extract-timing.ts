@@ -6,6 +6,7 @@ import { extractCalendarDates } from './calendar-dates';
 import { findHolidayMonth } from './holidays';
 import { MONTH_NAME, parseMonth } from './month-names';
 import { extractWeekIndex, findWeekStart } from './week-of-month';
+import { WEEKDAYS, WEEKEND, WEEKEND_INDEXES } from './weekday-names';
 
 const SEASONS: PatternTable<Season> = [
   ['spring', /(?<!hot )\bspring(?:time)?\b|(?<![가해와])봄/],
@@ -34,15 +35,6 @@ const DAY_OFFSETS: PatternTable<number> = [
   [2, /모레|day after tomorrow/],
   [1, /내일|tomorrow/],
 ];
-const WEEKDAYS = [
-  /월요일|monday/,
-  /화요일|tuesday/,
-  /수요일|wednesday/,
-  /목요일|thursday/,
-  /금요일|friday/,
-  /토요일|주말|saturday|weekend/,
-  /일요일|sunday/,
-];
 
 /** `in 2 weeks` alone is a length, as in `Italy in 2 weeks`. */
 const createDelayPattern = (
@@ -65,6 +57,15 @@ function resolveRelativeMonths(scanner: Scanner, today: string): void {
   }
 }
 
+/** The named weekday's index, or else the first of the weekend or of the week. */
+function readStartWeekday(text: string): number {
+  const weekdayIndex = WEEKDAYS.findIndex(weekday => weekday.test(text));
+  if (weekdayIndex >= 0) {
+    return weekdayIndex;
+  }
+  return WEEKEND.test(text) ? WEEKEND_INDEXES[0] : 0;
+}
+
 function extractRelativeDate(scanner: Scanner, today: string): string | null {
   const [dayCount = findTableValue(DAY_OFFSETS, scanner.text)] = [
     ...scanner.takeNumbers(DAY_DELAY),
@@ -77,10 +78,7 @@ function extractRelativeDate(scanner: Scanner, today: string): string | null {
   if (weekOffset === null) {
     return null;
   }
-  const weekdayIndex = Math.max(
-    0,
-    WEEKDAYS.findIndex(weekday => weekday.test(scanner.text)),
-  );
+  const weekdayIndex = readStartWeekday(scanner.text);
   return addDays(today, Math.max(0, 7 * weekOffset + weekdayIndex - getWeekdayIndex(today)));
 }
 

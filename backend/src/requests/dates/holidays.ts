@@ -1,5 +1,5 @@
 import { findKoreanHoliday } from '@duru/core/estimate/korean-holidays';
-import { addDays, getMonth } from '@duru/core/time/dates';
+import { getMonth, listDates } from '@duru/core/time/dates';
 import { gregorianEaster } from 'date-easter';
 
 import { findTableValue, regex, type PatternTable } from '../text/patterns';
@@ -52,8 +52,6 @@ export function findHolidayMonth(text: string, minDate: string): number | null {
   if (!isHoliday) {
     return findTableValue(FIXED_HOLIDAY_MONTHS, text);
   }
-  const date = Array.from({ length: MAX_WAIT_DAYS }, (_, index) => addDays(minDate, index)).find(
-    isHoliday,
-  );
+  const date = listDates(minDate, MAX_WAIT_DAYS).find(isHoliday);
   return date ? getMonth(date) : null;
 }

@@ -1,4 +1,4 @@
-import { addDays, getMonth, getWeekdayIndex } from '@duru/core/time/dates';
+import { addDays, getMonth, getWeekdayIndex, listDates } from '@duru/core/time/dates';
 
 import { findTableValue, regex, type PatternTable } from '../text/patterns';
 import type { Scanner } from '../text/scanner';
@@ -32,9 +32,7 @@ export function extractWeekIndex(scanner: Scanner): number | null {
 export function findWeekStart(month: number, weekIndex: number, minDate: string): string | null {
   const year = Number(minDate.slice(0, 4)) + Number(month < getMonth(minDate));
   const firstDate = `${year}-${String(month).padStart(2, '0')}-01`;
-  const dates = Array.from({ length: MAX_DAYS_PER_MONTH }, (_, index) =>
-    addDays(firstDate, index),
-  ).filter(date => getMonth(date) === month);
+  const dates = listDates(firstDate, MAX_DAYS_PER_MONTH).filter(date => getMonth(date) === month);
   const thursday = dates.filter(date => getWeekdayIndex(date) === THURSDAY_INDEX).at(weekIndex);
   return dates.find(date => thursday && date >= addDays(thursday, -THURSDAY_INDEX)) ?? null;
 }

@@ -1,5 +1,6 @@
 import { anyOf, regex } from '../text/patterns';
-import { isWithin, type Mention } from './mentions';
+import { isWithin } from './destinations';
+import type { Mention } from './mentions';
 
 const ENGLISH_FILLER = regex`(?: (?:to|go|going|visit|visiting|see|include|including|need|for|in|of
   |the|more|any|back|stops?|interested|interest|keen on|through|via|do

@@ -1,7 +1,8 @@
 import { CONSUMED_MARK } from '../text/scanner';
+import { isWithin, type Destination } from './destinations';
 import { findExcludedMentions } from './exclusions';
-import type { Destination, Gazetteer } from './gazetteer';
-import { findMentions, isWithin, type Mention } from './mentions';
+import type { Gazetteer } from './gazetteer';
+import { findMentions, type Mention } from './mentions';
 import { findRouteEnds } from './route-ends';
 
 /** Stands in the remaining text for each distinct place that can have its own nights. */

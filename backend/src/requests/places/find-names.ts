@@ -1,7 +1,8 @@
 import { toGlobal } from '../text/patterns';
 import { CONSUMED_MARK } from '../text/scanner';
 import { expandAbbreviation } from './abbreviations';
-import type { Destination, Gazetteer } from './gazetteer';
+import type { Destination } from './destinations';
+import type { Gazetteer } from './gazetteer';
 import { FALSE_NAME } from './homonyms';
 import { isHangul, isNameJoint, isWordEnd, isWordStart } from './word-boundaries';
 

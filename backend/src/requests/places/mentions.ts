@@ -1,7 +1,8 @@
 import { MONTH_NAME } from '../dates/month-names';
 import { regex } from '../text/patterns';
+import { isWithin, type Destination } from './destinations';
 import { findNames, type NameMatch } from './find-names';
-import type { Destination, Gazetteer } from './gazetteer';
+import type { Gazetteer } from './gazetteer';
 import { AMBIGUOUS_NAMES, TRAVEL_WORD_NAMES } from './homonyms';
 import { SHARED_LANDMARKS } from './landmarks';
 
@@ -32,24 +33,6 @@ function addContext(text: string, matches: readonly NameMatch[]): Mention[] {
     before: text.slice(matches[index - 1]?.end ?? 0, match.start),
     after: text.slice(match.end, matches[index + 1]?.start),
   }));
-}
-
-export function isWithin(inner: Destination, outer: Destination): boolean {
-  switch (outer.kind) {
-    case 'europe':
-      return inner.countries.length > 0;
-    case 'region':
-    case 'country':
-      return (
-        inner.kind !== outer.kind &&
-        inner.kind !== 'region' &&
-        inner.countries.some(code => outer.countries.includes(code))
-      );
-    case 'area':
-      return inner.kind === 'city' && outer.cityIds.includes(inner.id);
-    default:
-      return false;
-  }
 }
 
 /** The mentions directly before and after `mentions[index]` in a list, each with its separator. */

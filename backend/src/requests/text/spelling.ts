@@ -1,18 +1,5 @@
 import { distance } from 'fastest-levenshtein';
 
-import { splitList } from './patterns';
-
-const KEYWORDS = splitList(`honeymoon, backpacking, backpack, family, friends, parents, people,
-  adults, nights, night, weeks, fortnight, budget, christmas, summer, winter, autumn, january,
-  february, april, august, september, october, november, december, eastern, western, northern,
-  southern, central`);
-/** Real words that are one typo away from a keyword. */
-const KEYWORD_LOOKALIKES = new Set(
-  splitList(
-    'easter, friend, parent, patents, adult, weeds, winner, winker, simmer, nighty, fiends',
-  ),
-);
-
 /** Jamo that Korean spellings of foreign names use interchangeably, the canonical one first. */
 const SIMILAR_JAMO = ['ᄏᄁ', 'ᄐᄄ', 'ᄑᄈ', 'ᄉᄊ', 'ᄌᄍ', 'ᅦᅢᅨ', 'ᅩᅥ', 'ᅮᅳᅱᅲ', 'ᅬᅰᅫ'];
 const CANONICAL_JAMO = new Map(
@@ -36,10 +23,11 @@ export function countTypos(word: string, expected: string): number {
   return Math.min(distance(word, expected), distance(swapped, expected) + 1);
 }
 
+/** Corrects each word that is one typo from a keyword, unless it is among `lookalikes`. */
 export function correctKeywords(
   text: string,
-  keywords = KEYWORDS,
-  lookalikes = KEYWORD_LOOKALIKES,
+  keywords: readonly string[],
+  lookalikes: ReadonlySet<string>,
 ): string {
   return text.replace(/[a-z]{5,}/g, word => {
     if (keywords.includes(word) || lookalikes.has(word)) {

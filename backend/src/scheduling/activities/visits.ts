@@ -99,7 +99,7 @@ function listKeptOptions(context: PlanningContext, frame: DayFrame): VisitOption
       return [];
     }
     const place = findItemPlace(context.catalogue, item);
-    const durationMin = getItemDurationMin(item, place);
+    const durationMin = getItemDurationMin(context.catalogue, item);
     return {
       key: item.id,
       item,

@@ -11,7 +11,7 @@ import { roundDownToStep } from './time-step';
 /** The search starts by trading whole sights, and ends by trading minutes of travel. */
 const TEMPERATURES = { startTemperature: 120, endTemperature: 10 };
 const MAX_DAY_TRIP_WAIT_MIN = 45;
-const REFRESHMENTS = new Set<ActivityCategory>(['dinner', 'drink', 'snack']);
+const FOOD_AND_DRINK_CATEGORIES = new Set<ActivityCategory>(['dinner', 'drink', 'snack']);
 
 /** Adds to each visit the travel time to the next one, or back to the base. */
 function listStops(problem: Problem, tourIndex: number, timedVisits: TimedVisit[]) {
@@ -53,7 +53,7 @@ function postponeStops(stops: TourStop[], anchorIndex: number): void {
 function dropIdleEvening({ activities }: CityTask, stops: TourStop[]): TourStop[] {
   const lastSightIndex = stops.findLastIndex(({ visitIndex }) => {
     const activity = activities[visitIndex];
-    return !activity || activity.isRequired || !REFRESHMENTS.has(activity.category);
+    return !activity || activity.isRequired || !FOOD_AND_DRINK_CATEGORIES.has(activity.category);
   });
   const lastIndex = stops.findIndex(
     (_, index) => index >= lastSightIndex && getIdleMin(stops, index) > MAX_DAY_TRIP_WAIT_MIN,

@@ -1,6 +1,5 @@
 import type { Place } from '@duru/core/catalogue/place';
 import { hasCoordinates } from '@duru/core/geo/distance';
-import { parseClockTime } from '@duru/core/time/clock-time';
 import { getLocalDate } from '@duru/core/time/zoned-time';
 import { isTransportBooking, type Booking } from '@duru/core/trip/booking';
 import { listBookingEntries } from '@duru/core/trip/day-timeline';
@@ -8,7 +7,7 @@ import { listBookingEntries } from '@duru/core/trip/day-timeline';
 import { getActivityCategory, getLoadMin } from '../activities/activity';
 import { MEALS } from '../activities/meals';
 import type { Appointment } from '../city/city-task';
-import { findItemPlace, findItemPoint, getItemRole, getItemDurationMin } from '../items/item-roles';
+import { findFixedInterval, findItemPlace, findItemPoint } from '../items/item-roles';
 import { listBookedPlaces } from '../places/booked-places';
 import { MEAL_KINDS } from '../places/place-traits';
 import type { PlanningContext } from '../planning-context';
@@ -27,14 +26,10 @@ interface FixedEvent extends Pick<Appointment, 'point' | 'startMin' | 'endMin'> 
 
 function listItemEvents(context: PlanningContext, frame: DayFrame): FixedEvent[] {
   return listSegmentItems(context.trip, frame).flatMap(item => {
-    if (!item.startTime || getItemRole(context, item) !== 'fixed') {
-      return [];
-    }
+    const interval = findFixedInterval(context.catalogue, item);
     const place = findItemPlace(context.catalogue, item);
-    const startMin = parseClockTime(item.startTime);
     const point = findItemPoint(context.catalogue, item) ?? frame.base;
-    const endMin = startMin + getItemDurationMin(item, place);
-    return [{ title: item.title, place, point, startMin, endMin }];
+    return interval ? { title: item.title, place, point, ...interval } : [];
   });
 }
 

@@ -6,7 +6,7 @@ import { isTransportBooking, type Booking } from '@duru/core/trip/booking';
 import { listBookingEntries } from '@duru/core/trip/day-timeline';
 import type { Stop } from '@duru/core/trip/stop';
 
-import { findItemPlace, getItemDurationMin } from '../items/item-roles';
+import { findFixedInterval } from '../items/item-roles';
 import type { PlanningContext } from '../planning-context';
 import { isDepartureSegment, listSegmentItems, type DatedSegment } from './segments';
 
@@ -40,11 +40,8 @@ function estimateTransfer(context: PlanningContext, from: Stop, to: Stop, date: 
   const journey = context.intercityRouter.findJourney(from.cityId, to.cityId, { month });
   const journeyMin = journey?.durationMin ?? 0;
   const lastItems = listSegmentItems(context.trip, { stop: from, dayOffset: from.nights });
-  const fixedEndsMin = lastItems.flatMap(item =>
-    item.startTime && !item.isAutoTimed
-      ? parseClockTime(item.startTime) +
-        getItemDurationMin(item, findItemPlace(context.catalogue, item))
-      : [],
+  const fixedEndsMin = lastItems.flatMap(
+    item => findFixedInterval(context.catalogue, item)?.endMin ?? [],
   );
   // After a single night, the morning is half of the time that the town gets.
   const needsMorning = from.nights === 1 && journeyMin <= MAX_AFTERNOON_JOURNEY_MIN;

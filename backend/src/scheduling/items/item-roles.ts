@@ -1,6 +1,7 @@
 import type { Place } from '@duru/core/catalogue/place';
 import { hasCoordinates, type Coordinates } from '@duru/core/geo/distance';
 import { isDerivedId } from '@duru/core/ids';
+import { parseClockTime } from '@duru/core/time/clock-time';
 import type { ScheduleItem } from '@duru/core/trip/schedule-item';
 
 import type { Catalogue } from '../../catalogue/catalogue';
@@ -28,8 +29,17 @@ export function findItemPoint(catalogue: Catalogue, item: ScheduleItem): Coordin
   return source && { lat: source.lat, lon: source.lon };
 }
 
-export function getItemDurationMin(item: ScheduleItem, place: Place | undefined): number {
-  return item.durationMin ?? place?.durationMin ?? DEFAULT_ITEM_MIN;
+export function getItemDurationMin(catalogue: Catalogue, item: ScheduleItem): number {
+  return item.durationMin ?? findItemPlace(catalogue, item)?.durationMin ?? DEFAULT_ITEM_MIN;
+}
+
+/** In minutes after midnight. Null unless a user set the item's time. */
+export function findFixedInterval(catalogue: Catalogue, item: ScheduleItem) {
+  if (!item.startTime || item.isAutoTimed) {
+    return null;
+  }
+  const startMin = parseClockTime(item.startTime);
+  return { startMin, endMin: startMin + getItemDurationMin(catalogue, item) };
 }
 
 /**
@@ -41,7 +51,7 @@ export function isSuggestedItem({ id, isAutoTimed, note, titleKo }: ScheduleItem
 }
 
 export function getItemRole(context: PlanningContext, item: ScheduleItem): ItemRole {
-  if ((item.startTime && !item.isAutoTimed) || !findItemPoint(context.catalogue, item)) {
+  if (hasFixedTime(item) || !findItemPoint(context.catalogue, item)) {
     return 'fixed';
   }
   if (item.placeId) {
@@ -53,4 +63,9 @@ export function getItemRole(context: PlanningContext, item: ScheduleItem): ItemR
   }
   // Meal breaks, free time and transfers follow from the rest of the day, so they are made anew.
   return isSuggestedItem(item) ? 'released' : 'fixed';
+}
+
+/** True when a user set the item's time. */
+export function hasFixedTime({ startTime, isAutoTimed }: ScheduleItem): boolean {
+  return startTime !== null && !isAutoTimed;
 }

@@ -1,8 +1,6 @@
-import type { PlaceCategory } from '@duru/core/catalogue/place';
-
 import { anyOf, regex, words, type PatternTable } from '../../../requests/text/patterns';
 
-// Wordings of questions and small talk. P, C, D and T stand for a place, city, day and time.
+// Wordings of questions. P, C, D and T stand for a place, city, day and time.
 
 export const RAIL_PASS = anyOf({
   pass: /\b(?:eu-?rail|euro ?rail|inter-?rail|(?:rail|train|swiss(?: travel)?) pass)/,
@@ -43,38 +41,6 @@ export const BOOKING = anyOf({
   whatKo: /(?:숙소|호텔|항공|비행기|기차|표|티켓).*(?:언제|(?:사|끊어|잡아)[야도])/,
   availabilityKo: /현장 ?(?:구매|발권|에서)|매진/,
 });
-
-export const UNSUPPORTED_TASK = anyOf({
-  purchase: regex`^(?:(?:and|please|pls|can|could|you|u|just) )*
-    (?:book|reserve|buy|pay|order|call|rent|hire|email|text)\b`,
-  bookingChange: words`(?:cancel|change|rebook|upgrade)\b.*\b(?:flight|hotel|booking|reservation|seat)s?`,
-  table: words`(?:me|us) an? (?:table|room|seat)`,
-  purchaseKo:
-    /(?:예[약매]|결제|구매|발권|주문) ?(?:좀 ?)?(?:해 ?[줘주줄]|부탁)|(?:끊어|불러) ?[줘주]/,
-  bookingChangeKo: /(?:항공|비행기|호텔|숙소).*(?:취소|변경|잡아)/,
-});
-
-export const UNSUPPORTED_TOPIC = anyOf({
-  paperwork: words`visas?|passport|etias|insurance|embassy|refund|customs|vat`,
-  language: words`translate|how do (?:you|i) say|speak english|joke|poem|who won`,
-  money: words`exchange (?:rate|money)|atm|cash|credit cards?|tipping|(?:i|we|to|you) tip`,
-  safety: words`pickpockets?|safe|scams?|dangerous|police|stolen|strikes|tap water|pharmacy|hospital|doctor`,
-  services: words`e-?sim|sim card|wi-?fi|plug|adapter|airport|taxi|cab|uber|rental|luggage|laundry
-    |(?:leave|store|drop)(?: off)? (?:my|our|the) (?:bags|suitcases?)|lockers?|roaming|socket
-    |toilets?|restrooms?|dress code|time difference|(?:what|should) (?:to|i|we) (?:wear|pack|bring)`,
-  paperworkKo: /비자|여권|보험|대사관|체크인|택스|면세|입국 ?심사/,
-  languageKo: /번역|통역|[어말]로 ?(?:뭐|어떻게)|영어.{0,4}통/,
-  moneyKo: /환[율전불]|현금|카드.{0,4}[돼되]|(?<![가-힣])팁[은을]? ?(?:문화|줘|주|얼마)/,
-  safetyKo: /소매치기|치안|위험|안전|파업|약국(?! ?(?:화장품|쇼핑))|병원|잃어버|분실|수돗물/,
-  servicesKo:
-    /[유이]심|로밍|와이파이|콘센트|렌[터트]|공항|택시|우버|짐 ?(?:보관|맡)|캐리어|화장실|빨래|전압/,
-  clothesKo: /옷차림|복장|뭐 ?입|챙겨|준비물/,
-});
-/** Unsupported unless the message also says how to change a day, or asks for a cost or a way. */
-export const OTHER_TOPIC =
-  /\b(?:weather|forecast|temperature|hotels?|hostels?|airbnb|flights?)\b|날씨|기온|호텔|숙소|민박|호스텔|에어비앤비|항공/;
-export const FORECAST =
-  /^(?:will it|is it going to|is it gonna) (?:rain|snow)|[비눈] ?(?:올까|오나|와요?\?)/;
 
 export const HOURS = anyOf({
   state: words`open|opens|opening|closed|closes|closing|shuts?|close(?! (?:to|by))|(?<!\d )hours`,
@@ -146,78 +112,4 @@ export const ABOUT = anyOf({
     /어떤|뭐 ?하는|에 ?[대관]해|P ?알려|소개|꿀팁|포인트|설명|정보|유명[해한].*\?|왜 ?유명|P[이가] ?뭐/,
   worthKo:
     /[볼갈] ?만[해한함]|소요|(?:보는|도는|관람하는) ?데|몇 ?시간|시간이?면 ?(?:충분|[돼되될다])|^P ?(?:어때|괜찮아)/,
-});
-
-export const NEAR = anyOf({
-  english: words`near|nearby|nearest|closest|around|close (?:to|by)|next to|walking distance
-    |(?:by|after) (?:the )?P`,
-  korean: /근처|주변|가까[운이]|인근|부근|근방|주위|옆에?|P ?[쪽앞]/,
-});
-
-export const SEARCH = anyOf({
-  english: words`where|bite|fancy|craving|somewhere|anywhere|find|recommend|suggest|spots?|options|ideas`,
-  korean:
-    /어디|추천|찾아|알려|맛집|[을실할] ?(?:만한 ?)?[곳데]|뭐 ?먹|(?:보고|갔다가|끝나고|나서).*먹/,
-});
-
-export const TOP_SIGHTS = anyOf({
-  english: words`must[ -](?:see|do|visit)s?|(?:top|best|main) (?:\d+ )?(?:sights|attractions)`,
-  korean: /꼭 ?(?:가|봐|가 ?봐)야 ?(?:할|하는|되는|될)|필수 ?(?:명소|관광지)|대표 ?명소/,
-});
-export const SIGHTS =
-  /\b(?:sees?|do|visit|sights?|attractions?|museums?|else)\b|볼|봐야|구경|관광|명소|갈 ?만한/;
-export const SNACK = anyOf({
-  english: words`coffee|espresso|cafes?|desserts?|gelato|ice cream|baker(?:y|ies)|croissants?
-    |pastr(?:y|ies)|churros|cake|snacks?|something sweet`,
-  korean: /카페|까페|커피|디저트|젤라[또토]|아이스크림|빵|간식|[츄추]러스|마카롱|케이크|당 ?떨어/,
-});
-
-const FOOD = anyOf({
-  snack: SNACK,
-  meal: words`eat|eats|food|lunch|dinner|breakfast|brunch|bite|meal|dine|dining|supper`,
-  hunger: words`hungry|starving|peckish|thirsty`,
-  venue: words`restaurants?|bistros?|eater(?:y|ies)|bars?|pubs?`,
-  dish: words`tapas|pizza|pasta|carbonara|paella|steak|seafood|vegan|vegetarian
-    |sandwich(?:es)?|burgers?|sushi|noodles|ramen|salad|crepes?|cheese|sangria|halal|gluten|michelin|drinks?|wine|beer`,
-  mealKo:
-    /먹(?!고 (?!싶))|밥|식사|요기|끼니|때[울우]|야식|브런치|(?:점심|저녁)(?! ?(?:에|먹고|후|부터|으로|때|T))/,
-  hungerKo: /배고|출출|마실|한잔|맛있/,
-  venueKo: /맛집|식당|음식|레스토랑|술집|[한중일]식|미[슐쉐][랭린]|비건|채식/,
-  dishKo:
-    /파스타|피자|빠에야|타파스|스테이크|해산물|[까카]르보나라|하몽|크레페|에스카르고|슈니첼|굴라[쉬시]|퐁듀|라멘|국물|고기/,
-});
-const SHOPPING = anyOf({
-  venue: words`shops?|shopping|stores?|markets?|malls?|boutiques?|outlets?`,
-  goods: words`souvenirs?|gifts?|presents|clothes|fashion|luxury|(?:hand)?bags?|perfume|cosmetics|shoes|vintage|(?:to|i|we) buy`,
-  venueKo: /매장|아[울웃]렛|편집[샵숍]|쇼핑|백화점|가게|상점|시장|살 ?(?:곳|데|만한)/,
-  goodsKo: /명품|소품|기념품|선물|가방|향수|화장품|신발|빈티지|사고 ?싶|사려/,
-});
-
-export const CATEGORIES: PatternTable<PlaceCategory> = [
-  ['eat', FOOD],
-  ['shop', SHOPPING],
-];
-
-/** A message about a whole day that merely mentions a meal. */
-export const MEAL_AS_TIME = /\b(?:after|before|until) (?:lunch|dinner|breakfast)/;
-
-const DECISION_WORD = anyOf({
-  english: words`yes|yeah|yep|ok|okay|sure|no|nope|accept|reject|apply|confirm|do it|go ahead
-    |(?:sounds|looks) good|never ?mind|please|it|that`,
-  korean: /응|네|넵|예|그래|좋아요?|오케이|아니[요야]?|됐어요?|그렇게|해 ?[줘주](?:세요)?/,
-  // The lookahead leaves one way to match a word, which keeps the repetition below linear.
-  verbKo: /(?:수락|거절|적용)[가-힣]*(?![가-힣])/,
-});
-export const DECISION = anyOf({
-  onlyDecision: regex`^(?:${DECISION_WORD}[ ,.!]*)+$`,
-  undo: /\b(?:undo|revert)\b|되돌[려리]|원래대로|실행 ?취소|방금.*취소/,
-});
-export const THANKS =
-  /\b(?:thanks?|thx|ty|cheers|perfect|awesome|great|appreciated?)\b|고마[워웠]|고맙|감사|땡큐|최고|수고/;
-export const HELP = anyOf({
-  greeting: /\b(?:hi|hello|hey)\b|안녕|하이/,
-  english: words`help|what (?:else )?(?:can|do) (?:you|u) do|(?:who|what) are you
-    |how (?:does this work|do i use)|(?:can|do) i (?:ask|say)|what are my options|commands|features|capable`,
-  korean:
-    /도움|도와|사용법|기능|누구|어떻게 ?(?:[쓰써]|[사이]용)|[뭐뭘] ?물어|(?:뭐|뭘|무엇을|어떤 ?[거걸]) ?(?:할|해 ?줄) ?[수줄]/,
 });

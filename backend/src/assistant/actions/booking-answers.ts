@@ -11,23 +11,6 @@ import { findTripJourney } from './journeys';
 import { findDayDate } from './opening-checks';
 import type { Outcome, Turn } from './turn';
 
-export async function answerPass({ trip, tools, messages, format }: Turn): Promise<Outcome> {
-  const { recommended, eurail, ticketsKrw } = await tools.passes.getAdvice(trip);
-  const passNames = recommended?.passes.map(messages.passName).join(' + ');
-  return {
-    lines: [
-      recommended && passNames
-        ? messages.passSaves(passNames, format.formatKrw(recommended.netSavingKrw))
-        : messages.noPassPays,
-      ticketsKrw > 0 && messages.ticketsTotal(format.formatKrw(ticketsKrw)),
-      eurail &&
-        eurail.netSavingKrw < 0 &&
-        messages.eurailLoses(format.formatKrw(-eurail.netSavingKrw)),
-      messages.seePasses,
-    ],
-  };
-}
-
 /** The date `daysAhead` before `day`, or only the count for a trip without dates. */
 function describeBookingDate(
   turn: Turn,

@@ -1,42 +1,18 @@
 import { sumBy } from '@duru/core/collections';
-import type { TripType } from '@duru/core/trip/trip';
 
-import { findTableValue, regex, toGlobal, type PatternTable } from './text/patterns';
-import type { Scanner } from './text/scanner';
-
-const CHILD_EN =
-  /(?:kid|toddler|infant|teen|teenager|son|daughter)s?\b|child(?:ren)?\b|bab(?:y|ies)\b/;
-const CHILD_KO = regex`아이(?![스디폰템돌])들?|(?<![가-힣])(?:애(?:들|기)?(?![가-힣](?<![랑와과하데]))|딸(?![기린]))
-  |아기|아들|자녀|어린이(?!날)|아동|유아|소아|청소년|[초중고]딩|초등학?생|중학생|고등학생`;
-const ADULT_KO = /성인|어른|대인/;
-const PARTNER = regex`\b(?:wife|husband|hubby|spouse|partner|[gb]f|(?:girl|boy)friend|fiancee?)\b
-  |남편|아내|와이프|신랑|배우자|[여남]자 ?친구|[여남]친|애인|연인|짝꿍|오빠|여보|집사람`;
-/** `결혼 _` is `결혼 5주년` once its number has been read. */
-const COUPLE =
-  /\bcouple\b(?! of)|\bcouple'?s\b|\banniversary|\bbabymoon|커플|부부|모녀|모자 ?여행|부자 ?여행|부녀|결혼 ?(?:_|기념)/;
-const PARENTS = /\b(?:grand)?parents\b|\bin-laws\b|부모|엄빠|어르신/;
-const RELATIVE = regex`\b(?:m[ou]m|mother|dad|father|sister|brother|aunt|uncle|cousin|grand(?:ma|pa|mother|father))\b
-  |엄마|어머[니님]|아빠|아버[지님]|할머니|언니|누나|이모|고모|삼촌|사촌|동생|장모님|(?<![가-힣])형(?=이랑|과|하고)`;
-const FRIEND = regex`\b(?:friends?|mates?|budd(?:y|ies)|pals|besties?|(?:class|room|flat|team)mates|colleagues|coworkers)\b
-  |(?<![여남]자 ?)친구|동기|동창|동료|절친|베프|룸메|선배|후배|지인|동호회`;
-
-const TRIP_TYPES: PatternTable<TripType> = [
-  [
-    'honeymoon',
-    regex`(?:honey|mini) ?moon|newly ?wed|(?:just|just got|getting) married|after (?:our|the) wedding
-      |신혼|신행|예비 ?(?:부부|신[랑부])|결혼 ?(?:하는|예정|앞)|허니문|결혼식 ?(?:끝|마치|올리|후|직후)`,
-  ],
-  [
-    'family',
-    regex`\bfamil(?:y|ies)|\b${CHILD_EN}|${CHILD_KO}|${PARENTS}|${RELATIVE}|\bgenerations|\bsiblings|\bsisters
-      |\b(?:\d|1[0-7])[ -](?:years?|yrs?)[ -]olds?|가족|식구|효도|모녀|부녀|자매|남매|형제|환갑|칠순|팔순|조카|손[주자녀]|[3삼]대[가 ]|\b(?:niece|nephew|aunt|uncle|cousin|grandkid)`,
-  ],
-  ['backpack', /back ?pack|배낭|베낭|백패[킹커]/],
-  [
-    'friends',
-    regex`${FRIEND}|우정|\b(?:girls|guys|boys|lads)'? (?:trip|weekend|getaway|holiday)|\bbachelor|\b(?:stag|hen) (?:do|party)`,
-  ],
-];
+import { TRIP_TYPES } from './trip-types';
+import { findTableValue, regex, toGlobal } from '../text/patterns';
+import type { Scanner } from '../text/scanner';
+import {
+  CHILD_EN,
+  CHILD_KO,
+  ADULT_KO,
+  PARTNER,
+  COUPLE,
+  PARENTS,
+  RELATIVE,
+  FRIEND,
+} from './companions';
 
 const ABSENT_COMPANION = regex`\b(?:no|without)(?: the| my| our)? ${CHILD_EN}|${CHILD_KO}[은는]? ?(?:없이|없는|두고|빼고|맡기고)`;
 const AGE_LIST = /\d+(?:(?:, ?| and | & )\d{1,2}\b(?! ?(?:days|nights|weeks|adults)))*/;
