@@ -80,6 +80,29 @@ function listContrastSeeds(best: Proposal): Seed[] {
   }));
 }
 
+function isFeasible({ nights }: Search, { stops }: Proposal): boolean {
+  return stops.length <= LIMITS.stopsPerTrip && countNights(stops) === nights;
+}
+
+/** Routes of the required stops and at most two more, whether or not their nights suit them. */
+export function proposeUnadaptedRoutes(search: Search): Proposal[] {
+  const anchors = listAnchorSeeds(search).flatMap(seed => seed.route);
+  return anchors
+    .flatMap((anchor, index) => [
+      [anchor],
+      ...anchors.slice(index + 1).map(other => [anchor, other]),
+    ])
+    .map(route => orderRoute(search, coverRequirements(search, { route })))
+    .map(route => createProposal(search, route, EMPTY_SEED))
+    .filter(proposal => isFeasible(search, proposal));
+}
+
+/** The same stays from the other end. Empty for a single stop, or when an end is fixed. */
+export function proposeReversedRoute(search: Search, { route }: Proposal): Proposal[] {
+  const isReversible = route.length > 1 && !search.first && !search.last;
+  return isReversible ? [createProposal(search, route.toReversed(), EMPTY_SEED)] : [];
+}
+
 /** Adapts the closest stored plans, and composes further routes in case those are few or alike. */
 export function proposeRoutes(
   search: Search,
@@ -87,11 +110,7 @@ export function proposeRoutes(
   cityCount: number,
 ): Proposal[] {
   const adaptSeeds = (seeds: Seed[]) =>
-    seeds
-      .map(seed => proposeRoute(search, seed))
-      .filter(
-        ({ stops }) => stops.length <= LIMITS.stopsPerTrip && countNights(stops) === search.nights,
-      );
+    seeds.map(seed => proposeRoute(search, seed)).filter(proposal => isFeasible(search, proposal));
   const limitSeeds = (seeds: Seed[]) =>
     seeds.slice(0, Math.ceil((seeds.length * FULL_SEARCH_NIGHTS) / search.nights));
   const proposals = adaptSeeds([

@@ -222,6 +222,28 @@ describe('RouteMatcher', () => {
     expect(routes.length).toBeGreaterThanOrEqual(3);
   });
 
+  it('offers three routes for two nights in a country of three cities', () => {
+    expect(matchRoutes({ countries: ['LV'], nights: 2 }).routes).toHaveLength(3);
+  });
+
+  it('offers each city of a tiny country for a single night', () => {
+    const { routes } = matchRoutes({ countries: ['MK'], nights: 1 });
+    expect(routes.flatMap(listCityIds).sort()).toEqual(['ohrid', 'skopje']);
+  });
+
+  it('offers both directions when the named cities take every night', () => {
+    const { routes } = matchRoutes({ cities: ['paris', 'rome'], nights: 2 });
+    expect(routes.map(listCityIds)).toEqual([
+      ['paris', 'rome'],
+      ['rome', 'paris'],
+    ]);
+  });
+
+  it('does not reverse a route with a fixed first city', () => {
+    const { routes } = matchRoutes({ firstCity: 'paris', cities: ['rome'], nights: 2 });
+    expect(routes.map(listCityIds)).toEqual([['paris', 'rome']]);
+  });
+
   it('avoids an excluded country', () => {
     const { routes } = matchRoutes({ excludeCountries: ['FR'], nights: 20 });
     expect(routes.flatMap(listCities).map(city => city.country)).not.toContain('FR');

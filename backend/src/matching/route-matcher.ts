@@ -12,8 +12,10 @@ import type { Geography } from './geography';
 import type { Proposal } from './proposal';
 import {
   proposeLiteralRoute,
+  proposeReversedRoute,
   proposeRoute,
   proposeRoutes,
+  proposeUnadaptedRoutes,
   restrictToNearbyTowns,
 } from './propose-routes';
 import { isExcluded, resolveScope, type Scope } from './scope';
@@ -50,7 +52,8 @@ export class RouteMatcher {
 
     let routes = this.findRoutes(options, blocks);
     if (routes.length < MIN_ROUTE_COUNT && scope.allowedCities.length <= MAX_TINY_SCOPE_CITIES) {
-      routes = this.findRoutes({ ...options, scope: this.widenScope(options) }, blocks);
+      const widerRoutes = this.findRoutes({ ...options, scope: this.widenScope(options) }, blocks);
+      routes = widerRoutes.length >= routes.length ? widerRoutes : routes;
     } else if (!options.prefersCheapCities && routes.every(route => route.fitsBudget === false)) {
       routes = this.findRoutes({ ...options, prefersCheapCities: true }, blocks);
     }
@@ -84,14 +87,30 @@ export class RouteMatcher {
     const { isNarrow } = options.scope;
     const fullSearch = createSearch(this.geography, options);
     const search = isNarrow ? restrictToNearbyTowns(fullSearch) : fullSearch;
-    const proposals = proposeRoutes(search, blocks, this.geography.graph.cities.length).map(
-      proposal => this.applyBudget(proposal, options.conditions),
-    );
     const getRank = ({ variant, fitsBudget }: MatchedRoute) =>
       variant === 'literal' ? 0 : 1 + Number(fitsBudget === false);
-    return selectRoutes(search, proposals, isNarrow ? proposeLiteralRoute(search) : null)
+    return this.selectProposals(search, blocks)
       .map(proposal => this.presentRoute(search, proposal))
       .sort((first, second) => getRank(first) - getRank(second));
+  }
+
+  /** A request with few possible routes is topped up with less natural ones. */
+  private selectProposals(search: Search, blocks: readonly PlanBlock[]): Proposal[] {
+    const literal = search.isNarrow ? proposeLiteralRoute(search) : null;
+    const selectFrom = (proposals: Proposal[]) =>
+      selectRoutes(
+        search,
+        proposals.map(proposal => this.applyBudget(proposal, search.conditions)),
+        literal,
+      );
+    const proposals = proposeRoutes(search, blocks, this.geography.graph.cities.length);
+    const selected = selectFrom(proposals);
+    if (selected.length >= MIN_ROUTE_COUNT) {
+      return selected;
+    }
+    const extended = selectFrom([...proposals, ...proposeUnadaptedRoutes(search)]);
+    const reversed = extended.flatMap(proposal => proposeReversedRoute(search, proposal));
+    return [...extended, ...reversed].slice(0, MIN_ROUTE_COUNT);
   }
 
   private applyBudget(proposal: Proposal, conditions: Conditions): Proposal {
