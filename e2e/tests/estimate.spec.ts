@@ -141,7 +141,7 @@ test('the estimate is readable after a restart without the server', async ({ pag
 });
 
 test('a flight that leaves no time for its transfer has a warning', async ({ page, user }) => {
-  await openEstimate(page, user, { stops: [{ cityId: 'lofoten', nights: 3 }] });
+  await openEstimate(page, user, { stops: [{ cityId: 'isle-of-skye', nights: 3 }] });
 
-  await expect(page.getByText(/^(Lands late|Leaves early): .*Lofoten/).first()).toBeVisible();
+  await expect(page.getByText(/^(Lands late|Leaves early): .*Isle of Skye/).first()).toBeVisible();
 });
