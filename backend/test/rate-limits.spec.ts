@@ -3,7 +3,9 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createDevDependencies } from '../../dev/server/dev-dependencies';
 import { createClient } from '../../dev/server/test-user';
 import { createServer } from '../src/create-server';
+import { createProductionDependencies } from '../src/production-dependencies';
 import { DEFAULT_RATE_LIMITS } from '../src/rate-limits/rate-limits';
+import { parseSettings } from '../src/settings/settings';
 import { setUpTestServer } from './support/test-server';
 
 const requests = {
@@ -114,4 +116,16 @@ test('one address can take only a tenth of the daily cap', async () => {
     sendFrom(address, { ...request, token: await createToken(address) }),
   );
   expect(statuses).toEqual([200, 200, 429, 200]);
+});
+
+test('RATE_LIMIT_MULTIPLIER multiplies the request limits', () => {
+  const settings = parseSettings({
+    DATABASE_URL: proxiedServer.databaseUrl,
+    RATE_LIMIT_MULTIPLIER: '3',
+  });
+
+  expect(createProductionDependencies(settings).rateLimits.requests).toMatchObject({
+    accountRequests: { requestCount: 6000 },
+    computations: { requestCount: 180 },
+  });
 });

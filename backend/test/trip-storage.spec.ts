@@ -122,3 +122,38 @@ describe('of the commits in one event-loop turn', () => {
     expect((await readStoredTrip()).title).toBe('C');
   });
 });
+
+describe('a list that was read before', () => {
+  const listTrips = async (reader = user) => (await reader.get('/v1/trips')).body;
+
+  test('shows a later edit', async () => {
+    await listTrips();
+
+    await renameTrip('새 이름');
+
+    expect((await listTrips()).trips).toMatchObject([
+      { title: '새 이름', version: trip.version + 1 },
+    ]);
+  });
+
+  test('shows a new trip', async () => {
+    await listTrips();
+
+    const { id } = await user.createTrip();
+
+    expect((await listTrips()).trips).toContainEqual(expect.objectContaining({ id }));
+  });
+
+  test("shows a member's removal", async () => {
+    const companion = await server.createUser();
+    await companion.joinTrip(user, trip.id);
+    await listTrips(companion);
+
+    await user.delete(`/v1/trips/${trip.id}/members/${companion.accountId}`);
+
+    expect(await listTrips(companion)).toEqual({
+      trips: [],
+      revoked: [{ tripId: trip.id, reason: 'removed' }],
+    });
+  });
+});

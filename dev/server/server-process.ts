@@ -58,7 +58,7 @@ export function startServerProcess(
 }
 
 /** Runs what `npm start` runs. The caller must read `stdout` and `stderr`. */
-export function spawnProductionServer(databaseUrl: string) {
+export function spawnProductionServer(databaseUrl: string, environment: NodeJS.ProcessEnv = {}) {
   const settings = {
     DATABASE_URL: databaseUrl,
     HOST: '127.0.0.1',
@@ -67,13 +67,16 @@ export function spawnProductionServer(databaseUrl: string) {
     PUBLIC_URL: 'https://duru.example',
   };
   return spawn(process.execPath, [...readHeapOptions(), resolveBackendPath('dist/main.js')], {
-    env: { ...process.env, ...settings },
+    env: { ...process.env, ...settings, ...environment },
   });
 }
 
 /** Resolves once the server has logged its URL, and discards the rest of its log. */
-export function startProductionServer(databaseUrl: string): Promise<ServerProcess> {
-  const child = spawnProductionServer(databaseUrl);
+export function startProductionServer(
+  databaseUrl: string,
+  environment?: NodeJS.ProcessEnv,
+): Promise<ServerProcess> {
+  const child = spawnProductionServer(databaseUrl, environment);
   child.stderr.pipe(process.stderr);
   return waitUntilListening(child, listener => {
     const lines = createInterface(child.stdout).on('line', line => {

@@ -36,6 +36,14 @@ export interface RateLimits {
 
 export const DEFAULT_RATE_LIMITS: RateLimits = { requests: REQUEST_LIMITS, freeSlotPercent: 10 };
 
+export function multiplyRequestLimits(limits: RateLimits, multiplier: number): RateLimits {
+  const entries = Object.entries(limits.requests).map(([name, limit]) => [
+    name,
+    { ...limit, requestCount: limit.requestCount * multiplier },
+  ]);
+  return { ...limits, requests: Object.fromEntries(entries) as RateLimits['requests'] };
+}
+
 /** The injection token for `RateLimits`. */
 export const RATE_LIMITS = Symbol('RateLimits');
 

@@ -16,6 +16,7 @@ const settingsSchema = z.object({
     .transform(list => list.split(',').map(entry => entry.trim()))
     .pipe(z.array(proxySchema))
     .optional(),
+  RATE_LIMIT_MULTIPLIER: z.coerce.number().int().min(1).max(100_000).default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 
   PUBLIC_URL: z
@@ -56,9 +57,12 @@ export type Settings = z.infer<typeof settingsSchema>;
 export const SETTINGS = Symbol('Settings');
 
 /** An empty variable counts as unset, so `.env.example` can be copied as it is. */
+export function omitEmptyVariables(environment: NodeJS.ProcessEnv): NodeJS.ProcessEnv {
+  return Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+}
+
 export function parseSettings(environment: NodeJS.ProcessEnv): Settings {
-  const variables = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = settingsSchema.safeParse(Object.fromEntries(variables));
+  const result = settingsSchema.safeParse(omitEmptyVariables(environment));
   if (!result.success) {
     const causes = result.error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`);
     throw new Error(`Invalid settings. ${causes.join('; ')}`);

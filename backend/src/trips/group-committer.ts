@@ -12,7 +12,8 @@ export interface TripWrite {
   updatedAt: string;
   snapshot: string | null;
   patch: string | null;
-  summary: string;
+  /** Null keeps the stored one. */
+  summary: string | null;
   adviceDates: string;
   processedEdits: string;
 }
@@ -20,30 +21,19 @@ export interface TripWrite {
 /** Undefined when `baseRevision` is outdated or an edit id has been processed before. */
 type WriteResult = { version: number; revision: string } | undefined;
 
-const PARAMETER_FIELDS = [
-  'tripId',
-  'baseRevision',
-  'updatedAt',
-  'snapshot',
-  'patch',
-  'summary',
-  'adviceDates',
-  'processedEdits',
-] as const;
-
-// Of several writes to one trip, UPDATE applies and returns only one.
+// Of several writes to one trip, UPDATE applies and returns only one. $1 repeats the trip ids,
+// because the planner expects 100 rows of JSON and might otherwise scan the whole table.
 const COMMIT_SQL = `
   WITH applied AS (
     UPDATE trips trip
-    SET version = trip.version + 1, updated_at = write.updated_at, summary = write.summary,
-        advice_dates = write.advice_dates, content = NULL,
+    SET version = trip.version + 1, updated_at = write.updated_at, content = NULL,
+        advice_dates = write.advice_dates, summary = coalesce(write.summary, trip.summary),
         snapshot = coalesce(write.snapshot, trip.snapshot, trip.content)
-    FROM unnest($1::uuid[], $2::xid[], $3::timestamptz[], $4::json[], $5::json[], $6::json[],
-                $7::json[], $8::json[])
-      WITH ORDINALITY AS write (trip_id, base_revision, updated_at, snapshot, patch, summary,
-                                advice_dates, edits, ordinal)
-    WHERE trip.id = write.trip_id AND trip.xmin = write.base_revision
-    RETURNING write.ordinal, write.trip_id, write.patch, write.edits, trip.version,
+    FROM json_to_recordset($2) AS write (
+      write_index integer, trip_id uuid, base_revision xid, updated_at timestamptz,
+      snapshot json, patch json, summary json, advice_dates json, edits json)
+    WHERE trip.id = ANY($1) AND trip.id = write.trip_id AND trip.xmin = write.base_revision
+    RETURNING write.write_index, write.trip_id, write.patch, write.edits, trip.version,
               trip.xmin AS revision
   ), appended_patches AS (
     INSERT INTO trip_patches (trip_id, version, patch)
@@ -56,22 +46,28 @@ const COMMIT_SQL = `
     SELECT trip_id, edit."editId", version, edit.rejection
     FROM applied, json_to_recordset(edits) AS edit ("editId" uuid, rejection json)
   )
-  SELECT ordinal, version, revision FROM applied`;
+  SELECT write_index AS "writeIndex", version, revision FROM applied`;
 
 /** Bounds a statement's size and the number of rows that it locks. */
 const MAX_GROUP_SIZE = 32;
+
+/** Joins the JSON texts as they are, since escaping them would cost more than serialising them. */
+function serializeWrite(write: TripWrite, writeIndex: number): string {
+  return `{"write_index":${writeIndex},"trip_id":"${write.tripId}",
+    "base_revision":${write.baseRevision},"updated_at":"${write.updatedAt}",
+    "snapshot":${write.snapshot},"patch":${write.patch},"summary":${write.summary},
+    "advice_dates":${write.adviceDates},"edits":${write.processedEdits}}`;
+}
 
 async function executeWrites(
   database: Database,
   writes: readonly TripWrite[],
 ): Promise<WriteResult[]> {
-  // Servers lock rows in the same order, so that their groups do not deadlock.
-  const sortedWrites = writes.toSorted((first, second) => (first.tripId < second.tripId ? -1 : 1));
-  const rows = await database.query<WriteResult & { ordinal: number }>(
-    COMMIT_SQL,
-    PARAMETER_FIELDS.map(field => sortedWrites.map(write => write[field])),
-  );
-  return writes.map(write => rows.find(row => sortedWrites[row.ordinal - 1] === write));
+  const rows = await database.query<WriteResult & { writeIndex: number }>(COMMIT_SQL, [
+    writes.map(write => write.tripId),
+    `[${writes.map(serializeWrite).join()}]`,
+  ]);
+  return writes.map((_write, index) => rows.find(row => row.writeIndex === index));
 }
 
 /** Commits the writes of one event-loop turn in one statement, and so with one WAL flush. */

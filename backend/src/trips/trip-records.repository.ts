@@ -15,7 +15,7 @@ import {
   type StoredContent,
   type StoredSize,
 } from './stored-content';
-import { HEADER_COLUMNS, serializeSummary } from './trips.repository';
+import { HEADER_COLUMNS, serializeChangedSummary } from './trips.repository';
 
 /** Shared between requests, so it must never be mutated. */
 export interface TripRecord extends Pick<Trip, 'ownerId' | 'version' | 'updatedAt' | 'members'> {
@@ -94,7 +94,7 @@ export class TripRecordsRepository {
       updatedAt,
       snapshot,
       patch,
-      summary: serializeSummary(content),
+      summary: serializeChangedSummary(base.content, content),
       adviceDates: JSON.stringify(adviceDates),
       processedEdits: JSON.stringify(edits),
     });

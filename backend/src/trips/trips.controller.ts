@@ -29,8 +29,8 @@ export class TripsController {
 
   @Route(listTrips)
   @Header('content-type', JSON_CONTENT_TYPE)
-  listTrips(@CurrentCaller() caller: Caller): Promise<string> {
-    return this.trips.readTripListJson(caller);
+  listTrips(@CurrentCaller() caller: Caller): Promise<Uint8Array> {
+    return this.trips.readTripListBody(caller);
   }
 
   @Route(createTrip)

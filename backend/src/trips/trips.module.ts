@@ -4,6 +4,7 @@ import { GroupCommitter } from './group-committer';
 import { TripDeletionService } from './trip-deletion.service';
 import { TripEditsService } from './trip-edits.service';
 import { TripEvents } from './trip-events';
+import { TripListsRepository } from './trip-lists.repository';
 import { TripRecordsRepository } from './trip-records.repository';
 import { TripsController } from './trips.controller';
 import { TripsRepository } from './trips.repository';
@@ -15,6 +16,7 @@ import { TripsService } from './trips.service';
     GroupCommitter,
     TripsRepository,
     TripRecordsRepository,
+    TripListsRepository,
     TripsService,
     TripEditsService,
     TripDeletionService,

@@ -1,5 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { Revocation } from '@duru/core/api/trips';
-import { getElement } from '@duru/core/collections';
 import type { Trip, TripContent, TripSummary } from '@duru/core/trip/trip';
 import { Injectable } from '@nestjs/common';
 
@@ -10,10 +11,20 @@ type StoredSummary = Omit<TripSummary, keyof TripHeader>;
 
 export const HEADER_COLUMNS = `trip.owner_id AS "ownerId", trip.version, trip.updated_at AS "updatedAt"`;
 
-export function serializeSummary(content: TripContent): string {
+function selectSummary(content: TripContent): StoredSummary {
   const { id, title, startDate, travellers, tripType, season, stops } = content;
-  const summary: StoredSummary = { id, title, startDate, travellers, tripType, season, stops };
-  return JSON.stringify(summary);
+  return { id, title, startDate, travellers, tripType, season, stops };
+}
+
+/** Null when `content` has the same summary as `previousContent`. */
+export function serializeChangedSummary(
+  previousContent: TripContent,
+  content: TripContent,
+): string | null {
+  const summary = selectSummary(content);
+  return isDeepStrictEqual(summary, selectSummary(previousContent))
+    ? null
+    : JSON.stringify(summary);
 }
 
 @Injectable()
@@ -24,29 +35,12 @@ export class TripsRepository {
   async insertTrip(content: TripContent, ownerId: string, now: Date): Promise<void> {
     await this.database.query(
       `WITH trip AS (
-         INSERT INTO trips (id, owner_id, version, content, summary, updated_at)
+         INSERT INTO trips (id, owner_id, version, snapshot, summary, updated_at)
          VALUES ($1, $2, 1, $3, $4, $5) ON CONFLICT (id) DO NOTHING RETURNING id
        )
        INSERT INTO trip_members (trip_id, account_id, joined_at) SELECT id, $2, $5 FROM trip`,
-      [content.id, ownerId, JSON.stringify(content), serializeSummary(content), now],
+      [content.id, ownerId, JSON.stringify(content), JSON.stringify(selectSummary(content)), now],
     );
-  }
-
-  /** The whole `listTrips` response. Each stored summary is extended as text, without parsing it. */
-  async readTripListJson(accountId: string): Promise<string> {
-    const rows = await this.database.query<{ json: string }>(
-      `SELECT format('{"trips":[%s],"revoked":[%s]}',
-         (SELECT string_agg(
-                   format('{"ownerId":"%s","version":%s,"updatedAt":"%s",%s', owner_id, version,
-                     to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
-                     substr(summary::text, 2)),
-                   ',' ORDER BY updated_at DESC)
-          FROM trip_members JOIN trips ON id = trip_id WHERE account_id = $1 AND deleted_at IS NULL),
-         (SELECT string_agg(json_build_object('tripId', trip_id, 'reason', reason)::text, ',')
-          FROM trip_revocations WHERE account_id = $1)) AS json`,
-      [accountId],
-    );
-    return getElement(rows, 0).json;
   }
 
   async listDeletedSummaries(ownerId: string): Promise<(TripSummary & { deletedAt: string })[]> {

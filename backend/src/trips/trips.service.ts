@@ -10,6 +10,7 @@ import { Clock } from '../clock';
 import { ApiError } from '../http/api-error';
 import { presentTrip } from './present-trip';
 import { TripEvents } from './trip-events';
+import { TripListsRepository } from './trip-lists.repository';
 import { TripRecordsRepository, type TripRecord } from './trip-records.repository';
 import { TripsRepository } from './trips.repository';
 
@@ -18,6 +19,7 @@ export class TripsService {
   constructor(
     private readonly repository: TripsRepository,
     private readonly records: TripRecordsRepository,
+    private readonly lists: TripListsRepository,
     private readonly events: TripEvents,
     private readonly catalogue: Catalogue,
     private readonly clock: Clock,
@@ -27,8 +29,8 @@ export class TripsService {
     return { now: this.clock.getNow(), findCity: cityId => this.catalogue.findCity(cityId) };
   }
 
-  readTripListJson({ accountId }: Caller): Promise<string> {
-    return this.repository.readTripListJson(accountId);
+  readTripListBody({ accountId }: Caller): Promise<Uint8Array> {
+    return this.lists.readListBody(accountId);
   }
 
   async assertCanOwnAnotherTrip(caller: Caller): Promise<void> {
