@@ -5,6 +5,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { buildAddItem } from '../../core/test/trip-builders';
 import expected from '../../dev/fixtures/format-1/expected.json';
 import { createClient } from '../../dev/server/test-user';
+import { ProcessedEditsRepository } from '../src/trips/processed-edits.repository';
 import { createRecordsRepository } from './support/records-repository';
 import { setUpTestServer } from './support/test-server';
 
@@ -57,4 +58,25 @@ describe('after an edit to a stored trip', () => {
 
     expect(rows).toEqual([{ content: null }]);
   });
+});
+
+test('a stored edit id is still known after its trip is edited and archived', async () => {
+  const client = createClient(server.url, expected.token);
+  const postRename = async (id, title) => {
+    const { version } = (await client.get(tripPath)).body.trip;
+    return client.post(`${tripPath}/edits`, {
+      version,
+      edits: [{ id, type: 'updateTrip', changes: { title } }],
+    });
+  };
+  const [{ editId }] = await server.database.query(
+    'SELECT edit_id AS "editId" FROM processed_edits WHERE trip_id = $1',
+    [trip.id],
+  );
+  await postRename(crypto.randomUUID(), 'Renamed');
+  await server.app.get(ProcessedEditsRepository).archiveEditIds(new Date('2028-01-01'));
+
+  const { body } = await postRename(editId, 'Applied twice');
+
+  expect(body.trip.title).toBe('Renamed');
 });

@@ -12,12 +12,9 @@ import { computeAdviceDates } from '../advice/advice-dates';
 import { Catalogue } from '../catalogue/catalogue';
 import { ApiError } from '../http/api-error';
 import { presentTrip } from './present-trip';
+import { ProcessedEditsRepository, type ProcessedEdit } from './processed-edits.repository';
 import { TripEvents } from './trip-events';
-import {
-  TripRecordsRepository,
-  type ProcessedEdit,
-  type TripRecord,
-} from './trip-records.repository';
+import { TripRecordsRepository, type TripRecord } from './trip-records.repository';
 import { TripsService } from './trips.service';
 
 type EditBatch = BodyOf<typeof postEdits>;
@@ -37,6 +34,7 @@ export class TripEditsService {
   constructor(
     private readonly trips: TripsService,
     private readonly records: TripRecordsRepository,
+    private readonly processedEdits: ProcessedEditsRepository,
     private readonly events: TripEvents,
     private readonly catalogue: Catalogue,
   ) {}
@@ -46,8 +44,9 @@ export class TripEditsService {
     // An attempt fails only when another request committed first, which the next attempt sees.
     while (!result) {
       const record = await this.trips.getRecord(caller, tripId);
-      const processedEdits = await this.records.listProcessedEdits(
-        record,
+      const processedEdits = await this.processedEdits.listProcessedEdits(
+        tripId,
+        record.version,
         batch.edits.map(edit => edit.id),
       );
       result = await this.attemptBatch(caller, record, batch, processedEdits);
@@ -58,9 +57,11 @@ export class TripEditsService {
   /** Assumes that the cache is current and every edit is new. The commit verifies both. */
   private attemptOnCachedRecord(caller: Caller, tripId: string, batch: EditBatch) {
     const record = this.records.findCachedRecord(tripId);
-    return record?.version === batch.version && findMember(record, caller.accountId)
-      ? this.attemptBatch(caller, record, batch, [])
-      : undefined;
+    const isUsable =
+      record?.version === batch.version &&
+      !record.hasArchivedEdits &&
+      findMember(record, caller.accountId);
+    return isUsable ? this.attemptBatch(caller, record, batch, []) : undefined;
   }
 
   private async attemptBatch(

@@ -1,4 +1,3 @@
-import type { Rejection } from '@duru/core/edits/rejection';
 import type { Trip, TripContent } from '@duru/core/trip/trip';
 import { Injectable } from '@nestjs/common';
 import { LRUCache } from 'lru-cache';
@@ -7,6 +6,7 @@ import type { AdviceDates } from '../advice/advice-dates';
 import { createBatchLoader } from '../database/batch-loader';
 import { Database } from '../database/database';
 import { GroupCommitter } from './group-committer';
+import type { ProcessedEdit } from './processed-edits.repository';
 import {
   measureStoredContent,
   parseStoredContent,
@@ -24,14 +24,10 @@ export interface TripRecord extends Pick<Trip, 'ownerId' | 'version' | 'updatedA
   /** The row's `xmin`. Unlike `version`, it also differs when a purged id is created again. */
   revision: string;
   storedSize: StoredSize;
+  hasArchivedEdits: boolean;
 }
 
 type TripRow = Omit<TripRecord, 'content' | 'storedSize'> & StoredContent;
-
-export interface ProcessedEdit {
-  editId: string;
-  rejection: Rejection | null;
-}
 
 /** The total length of the stored JSON: about two hundred usual trips. */
 const CACHE_SIZE = 8_000_000;
@@ -68,18 +64,10 @@ export class TripRecordsRepository {
     return this.cache.get(tripId);
   }
 
-  /** Ignores later versions' edits, so that the result matches `record`. */
-  listProcessedEdits(record: TripRecord, editIds: string[]): Promise<ProcessedEdit[]> {
-    return this.database.query(
-      `SELECT edit_id AS "editId", rejection FROM processed_edits
-       WHERE trip_id = $1 AND edit_id = ANY($2) AND version <= $3`,
-      [record.content.id, editIds, record.version],
-    );
-  }
-
   /**
    * Stores `changes` and their edit ids atomically. It stores nothing, and returns undefined, if
-   * `base` is outdated or one of `edits` has been processed before.
+   * `base` is outdated or one of `edits` has been processed before. The caller must rule out
+   * archived edits itself.
    */
   async commitEdits(
     base: TripRecord,
@@ -109,6 +97,7 @@ export class TripRecordsRepository {
     const [row] = await this.database.query<TripRow>(
       `SELECT ${HEADER_COLUMNS}, ${STORED_CONTENT_COLUMNS},
          xmin AS revision, advice_dates AS "adviceDates",
+         archived_edit_ids IS NOT NULL AS "hasArchivedEdits",
          (SELECT json_agg(json_build_object(
                    'tripId', trip_id, 'accountId', account_id,
                    'role', CASE WHEN account_id = trip.owner_id THEN 'owner' ELSE 'editor' END,

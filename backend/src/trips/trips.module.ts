@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 
+import { EditArchiver } from './edit-archiver';
 import { GroupCommitter } from './group-committer';
+import { ProcessedEditsRepository } from './processed-edits.repository';
 import { TripDeletionService } from './trip-deletion.service';
 import { TripEditsService } from './trip-edits.service';
 import { TripEvents } from './trip-events';
@@ -13,7 +15,9 @@ import { TripsService } from './trips.service';
 @Module({
   controllers: [TripsController],
   providers: [
+    EditArchiver,
     GroupCommitter,
+    ProcessedEditsRepository,
     TripsRepository,
     TripRecordsRepository,
     TripListsRepository,
