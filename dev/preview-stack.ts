@@ -21,7 +21,8 @@ export async function startPreviewStack(environment: NodeJS.ProcessEnv = {}) {
   });
   const previewServer = await preview({
     ...createPreviewConfig('production', api.url),
-    preview: { port: 0 },
+    // A phone reads its bundle from disk. Chromium reuses compiled code only if it does so too.
+    preview: { port: 0, headers: { 'Cache-Control': 'max-age=3600' } },
   });
   return {
     databaseUrl,

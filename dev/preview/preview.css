@@ -1,14 +1,14 @@
 @font-face {
   font-family: Pretendard-Regular;
-  src: url('pretendard/dist/web/static/woff2/Pretendard-Regular.woff2');
+  src: url('pretendard/dist/public/static/Pretendard-Regular.otf');
 }
 @font-face {
   font-family: Pretendard-Bold;
-  src: url('pretendard/dist/web/static/woff2/Pretendard-Bold.woff2');
+  src: url('pretendard/dist/public/static/Pretendard-Bold.otf');
 }
 @font-face {
   font-family: Pretendard-Black;
-  src: url('pretendard/dist/web/static/woff2/Pretendard-Black.woff2');
+  src: url('pretendard/dist/public/static/Pretendard-Black.otf');
 }
 @font-face {
   font-family: Ionicons;
@@ -41,13 +41,17 @@ textarea {
 /* A phone keeps a covered screen laid out. With no height, its drawer would lose its position. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  z-index: -1;
 }
 
-/*
- * A phone detaches an inactive tab, so its controls cannot take focus. `[style]` must be the
- * selector's subject: as an ancestor, every animation frame would restyle the descendants.
- */
-[style*='z-index: -1']:has(> [aria-hidden='true']) {
-  visibility: hidden;
+/* A phone does not draw or focus a covered screen, an inactive tab or a page that is off screen. */
+[aria-hidden='true'][style*='display: none'],
+[style*='z-index: -1'],
+[data-testid='inactive-page'] {
+  content-visibility: hidden;
+}
+
+/* A phone moves a view without drawing it again. */
+[data-testid='map-plane'] {
+  will-change: transform;
 }
