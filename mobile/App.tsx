@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import ToastHost from './src/components/ToastHost';
+import { postponeIdleTasks } from './src/lib/idle-tasks';
 import { createServices, ServicesContext } from './src/lib/services';
 import { startServices } from './src/lib/start-services';
 import RootNavigator from './src/navigation/RootNavigator';
@@ -18,7 +19,7 @@ export default function App({ platform }: AppProps) {
   useEffect(() => startServices(services), [services]);
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onTouchStart={postponeIdleTasks} onTouchMove={postponeIdleTasks}>
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <QueryClientProvider client={services.queryClient}>

@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { startPreviewStack } from '../../dev/preview-stack';
 import { createUser } from '../../dev/server/test-user';
+import { restrictLocatorsToVisible } from './visible-locators';
 
 export { expect };
 
@@ -26,7 +27,7 @@ export const test = base.extend({
   page: async ({ page }, use) => {
     const uncaughtErrors = [];
     page.on('pageerror', error => uncaughtErrors.push(error.stack));
-    await use(page);
+    await use(restrictLocatorsToVisible(page));
     expect(uncaughtErrors).toEqual([]);
   },
 });

@@ -92,8 +92,8 @@ test('tapping a cluster zooms in', async ({ page, user }) => {
   const initialScaleKm = await getScaleKm();
 
   await page
-    .getByRole('button', { name: /places around/ })
-    .first()
+    .getByRole('button', { name: /^\d\d places around/ })
+    .last()
     .click();
 
   await expect.poll(getScaleKm).toBeLessThan(initialScaleKm);

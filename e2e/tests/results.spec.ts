@@ -65,7 +65,9 @@ test('Home reopens the last results', async ({ page, user }) => {
 test('a second request needs a pack', async ({ page, user }) => {
   await user.post('/v1/routes/match', { text: 'Paris 3 nights' });
   await openResults(page, user, HONEYMOON_TEXT);
-  await expect(page.getByText('You have used your free route request')).toBeAttached();
+  await expect(page.getByRole('heading', { name: 'Self Pack', exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(page.getByText('You have used your free route request')).toBeVisible();
 });
 
 test('a request needs a connection, and can be retried', async ({ page, user }) => {

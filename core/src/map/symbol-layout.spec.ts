@@ -75,7 +75,7 @@ test('replacePins turns a marker into a pin and keeps the others', () => {
   const [first, second] = createPlaces(2);
   const layout = layOutSymbols([first, second], 17);
 
-  const { symbols } = replacePins(layout, [{ ...first, isSelected: true }, second], 17, []);
+  const { symbols } = replacePins(layout, [{ ...first, isSelected: true }, second], 17, {});
 
   expect(symbols).toMatchObject([{ id: first.id, isSelected: true }, { id: second.id }]);
 });

@@ -1,3 +1,4 @@
+import type { Coordinates } from '../geo/distance';
 import type { Annotation } from './annotations';
 import { clusterMarkers } from './clusters';
 import { traceLine } from './line-shapes';
@@ -8,6 +9,8 @@ import type { MapSymbol } from './symbols';
 
 interface LayoutOptions {
   lines?: readonly MapLine[];
+  /** The points that the camera fits, by default the pins. Labels keep to that view if they can. */
+  focus?: readonly Coordinates[];
   annotations?: readonly Annotation[];
   /** In world points. Without it the layout covers the world, so panning never changes it. */
   bounds?: Box;
@@ -37,9 +40,15 @@ function isPin({ kind, isSelected }: MapMarker): boolean {
 export function layOutSymbols(
   markers: readonly MapMarker[],
   zoom: number,
-  { lines = [], annotations = [], bounds, pinRadius }: LayoutOptions = {},
+  {
+    lines = [],
+    focus = markers.filter(isPin),
+    annotations = [],
+    bounds,
+    pinRadius,
+  }: LayoutOptions = {},
 ): SymbolLayout {
-  const placer = new SymbolPlacer(zoom, bounds);
+  const placer = new SymbolPlacer(zoom, focus.map(projectCoordinates), bounds);
   const placeAnnotations = (kind: Annotation['kind']) =>
     annotations
       .filter(annotation => annotation.kind === kind)
@@ -88,9 +97,9 @@ export function replacePins(
   layout: SymbolLayout,
   markers: readonly MapMarker[],
   zoom: number,
-  lines: readonly MapLine[],
+  options: LayoutOptions,
 ): SymbolLayout {
-  const pins = layOutSymbols(markers.filter(isPin), zoom, { lines }).symbols;
+  const pins = layOutSymbols(markers.filter(isPin), zoom, options).symbols;
   const otherSymbols = layout.symbols.filter(
     symbol =>
       !symbol.markers.some(isPin) &&

@@ -6,6 +6,7 @@ import type { MapMarker } from './map-content';
 import {
   computeBounds,
   containsBox,
+  containsPoint,
   createBox,
   getWorldSize,
   projectCoordinates,
@@ -26,6 +27,7 @@ const SYMBOL_RADII: Record<MapSymbol['kind'], number> = {
   station: 3.5,
   area: 0,
 };
+const ICON_KINDS: readonly MapSymbol['kind'][] = ['see', 'eat', 'shop'];
 const SELECTED_RADIUS = 16;
 /** The empty space around a landmark or station, which keeps the backdrop quiet. */
 const ANNOTATION_CLEARANCE = 22;
@@ -33,9 +35,9 @@ const LINE_SAMPLE_SPACING = 10;
 const MAX_SEGMENT_SAMPLE_COUNT = 20;
 /** Pins this close to the easternmost one are near the edge of a fitted view. */
 const EASTERN_MARGIN = 60;
-/** The room that a fitted view leaves beyond the outermost pins. The buttons are in the east. */
+/** The room that a fitted view leaves beyond its outermost points. The buttons are in the east. */
 const FITTED_VIEW_MARGINS = { west: 66, east: 16 };
-/** The width that pins are fitted to on the narrowest phone. */
+/** The width that points are fitted to on the narrowest phone. */
 const MIN_FITTED_WIDTH = 184;
 /** Crowded pins may overlap down to this fraction of their radius, and stay readable. */
 const PIN_CORE_FRACTION = 0.6;
@@ -59,15 +61,17 @@ function createMarkerSymbol(marker: MapMarker): MapSymbol {
 export class SymbolPlacer {
   readonly symbols: MapSymbol[] = [];
   private readonly worldSize: number;
+  private readonly fittedView: Box;
   private readonly collisions: CollisionIndex;
   /** Markers without their labels, for keeping tap targets apart. */
   private readonly targets = new CollisionIndex();
   /** What a marker's label covers only as a last resort. */
   private readonly softObstacles = new CollisionIndex();
 
-  /** Nothing is placed across the edge of `bounds`, which is in world points. */
-  constructor(zoom: number, bounds?: Box) {
+  /** Nothing is placed across the edge of `bounds`. It and `focus` are in world points. */
+  constructor(zoom: number, focus: readonly Point[], bounds?: Box) {
     this.worldSize = getWorldSize(zoom);
+    this.fittedView = this.estimateFittedView(computeBounds(focus));
     this.collisions = new CollisionIndex(
       bounds && {
         left: bounds.left * this.worldSize,
@@ -110,10 +114,9 @@ export class SymbolPlacer {
     });
     const { left, right } = computeBounds(pins.map(pin => pin.point));
     const eastX = Math.max((left + right) / 2, right - EASTERN_MARGIN / this.worldSize);
-    const fittedView = this.estimateFittedView(left, right);
     for (const pin of pins) {
       if (!pins.some(other => other.label && other.name === pin.name)) {
-        this.labelSymbol(pin, pin.point.x > eastX, fittedView);
+        this.labelSymbol(pin, pin.point.x > eastX);
       }
     }
   }
@@ -168,8 +171,8 @@ export class SymbolPlacer {
     }));
   }
 
-  /** The columns in view when the camera fits pins between the world positions `left` and `right`. */
-  private estimateFittedView(left: number, right: number): Box {
+  /** The columns in view when the camera fits a box of world points. */
+  private estimateFittedView({ left, right }: Box): Box {
     const centerX = ((left + right) / 2) * this.worldSize;
     const halfWidth = Math.max(MIN_FITTED_WIDTH, (right - left) * this.worldSize) / 2;
     return {
@@ -202,18 +205,23 @@ export class SymbolPlacer {
     return symbol.label !== null;
   }
 
-  /** Takes the best free side: within `preferredBox` if possible, then without a soft obstacle. */
-  private labelSymbol(symbol: MapSymbol, prefersLeft = false, preferredBox?: Box): void {
+  /** Takes the best free side: within the fitted view if possible, then without a soft obstacle. */
+  private labelSymbol(symbol: MapSymbol, prefersLeft = false): void {
     const center = this.scalePoint(symbol.point);
     const isFreeIn = (index: CollisionIndex) => (label: PlacedLabel) =>
       index.isFree(getLabelBox(center, label));
     const freeLabels = listLabelCandidates(symbol.name, symbol.radius, prefersLeft).filter(
       isFreeIn(this.collisions),
     );
-    const preferredLabels = preferredBox
-      ? freeLabels.filter(label => containsBox(preferredBox, getLabelBox(center, label)))
-      : [];
-    const labels = preferredLabels.length > 0 ? preferredLabels : freeLabels;
+    const labelsInView = freeLabels.filter(label =>
+      containsBox(this.fittedView, getLabelBox(center, label)),
+    );
+    // A place's icon can stand alone, which looks better than a name cut off by the view's edge.
+    const mayOmitLabel =
+      ICON_KINDS.includes(symbol.kind) &&
+      !symbol.isSelected &&
+      containsPoint(this.fittedView, center);
+    const labels = labelsInView.length > 0 || mayOmitLabel ? labelsInView : freeLabels;
     const fallbackLabel = symbol.markers.length > 0 ? labels[0] : undefined;
     symbol.label = labels.find(isFreeIn(this.softObstacles)) ?? fallbackLabel ?? null;
     if (symbol.label) {

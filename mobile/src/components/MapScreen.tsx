@@ -2,13 +2,12 @@ import { useCallback, useMemo, useState, type ReactNode, type Ref } from 'react'
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useValueAfterPaint } from '../lib/use-value-after-paint';
 import { useBottomInset } from '../navigation/bottom-inset';
 import { colors, sizes, spacing } from '../theme/tokens';
 import Drawer, { type DrawerHandle, type DrawerPosition } from './drawer/Drawer';
 import FocusedStatusBar from './FocusedStatusBar';
+import DeferredMap from './map/DeferredMap';
 import type { MapContent } from './map/map-types';
-import MapView from './map/MapView';
 import Row from './Row';
 
 const LOW_DRAWER_HEIGHT = 130;
@@ -45,8 +44,6 @@ export default function MapScreen({
     (position: DrawerPosition) => setIsDrawerLow(position === 'low'),
     [],
   );
-  // The drawer answers a tap first; the map, which is slower to draw, follows.
-  const deferredContent = useValueAfterPaint<MapContent | null>(mapContent, null);
 
   const heights = useMemo(
     () => ({
@@ -64,9 +61,7 @@ export default function MapScreen({
   return (
     <View style={styles.screen}>
       <FocusedStatusBar isOverDark />
-      {deferredContent && (
-        <MapView {...(isMapPrimary ? mapContent : deferredContent)} insets={mapInsets} />
-      )}
+      <DeferredMap content={mapContent} insets={mapInsets} isPrimary={isMapPrimary} />
       <Row style={[styles.header, { top: headerTop }]}>{header}</Row>
       <Drawer
         ref={drawerRef}

@@ -1,8 +1,8 @@
 import type { City } from '@duru/core/catalogue/city';
 import { getFormatter } from '@duru/core/format/formatter';
 import { getLocalizedName, type Language } from '@duru/core/language';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import i18next from 'i18next';
+import { useSyncExternalStore } from 'react';
 
 import { findCity, findCountry } from '../lib/cities';
 
@@ -20,8 +20,19 @@ function createLocale(language: Language) {
 
 export type Locale = ReturnType<typeof createLocale>;
 
+const locales: Partial<Record<Language, Locale>> = {};
+
+function getLocale(): Locale {
+  const language = i18next.language === 'ko' ? 'ko' : 'en';
+  return (locales[language] ??= createLocale(language));
+}
+
+function subscribeToLanguage(onChange: () => void): () => void {
+  i18next.on('languageChanged', onChange);
+  return () => i18next.off('languageChanged', onChange);
+}
+
 /** The current language, with its formats and names. */
 export function useLocale(): Locale {
-  const language = useTranslation().i18n.language === 'ko' ? 'ko' : 'en';
-  return useMemo(() => createLocale(language), [language]);
+  return useSyncExternalStore(subscribeToLanguage, getLocale);
 }

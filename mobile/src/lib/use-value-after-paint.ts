@@ -1,8 +1,9 @@
 import { startTransition, useEffect, useState } from 'react';
 
-const UPDATE_FRAME_COUNT = 2;
-/** A new screen takes several frames to measure and position its drawer and lists. */
-const MOUNT_FRAME_COUNT = 8;
+import { runAfterPaint } from './run-after-paint';
+
+/** A new screen takes a few frames to position its drawer. */
+const MOUNT_FRAME_COUNT = 6;
 
 /**
  * Follows `value`, which must be memoised, once the screen has been painted. It keeps slow,
@@ -14,22 +15,13 @@ export function useValueAfterPaint<Value>(value: Value, initialValue: Value = va
     value: initialValue,
     isInitial: initialValue !== value,
   });
-
   useEffect(() => {
-    if (painted.value === value) {
-      return;
+    if (painted.value !== value) {
+      return runAfterPaint(
+        () => startTransition(() => setPainted({ value, isInitial: false })),
+        painted.isInitial ? MOUNT_FRAME_COUNT : 1,
+      );
     }
-    let remainingFrameCount = painted.isInitial ? MOUNT_FRAME_COUNT : UPDATE_FRAME_COUNT;
-    let requestId = requestAnimationFrame(function countFrame() {
-      remainingFrameCount -= 1;
-      if (remainingFrameCount > 0) {
-        requestId = requestAnimationFrame(countFrame);
-      } else {
-        startTransition(() => setPainted({ value, isInitial: false }));
-      }
-    });
-    return () => cancelAnimationFrame(requestId);
   }, [painted, value]);
-
   return painted.value;
 }

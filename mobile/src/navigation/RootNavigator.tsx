@@ -8,45 +8,53 @@ import LoadErrorScreen from '../screens/start/LoadErrorScreen';
 import StartScreen from '../screens/start/StartScreen';
 import { useStatusBarStyle } from '../store/status-bar-store';
 import { colors } from '../theme/tokens';
-import { createLazyScreen, usePreloadedScreens } from './lazy-screen';
+import { createLazyComponent, usePreloadedModules } from '../lib/lazy-component';
 import type { RootParams } from './routes';
 import { renderScreenLayout } from './ScreenErrorBoundary';
 import TabNavigator from './TabNavigator';
 
 // Screens are preloaded in this order.
-const TripScreen = createLazyScreen(() => import('../screens/trip/TripScreen'));
-const CityGuideScreen = createLazyScreen(() => import('../screens/guide/CityGuideScreen'));
-const RouteResultsScreen = createLazyScreen(() => import('../screens/results/RouteResultsScreen'));
-const AboutScreen = createLazyScreen(() => import('../screens/me/AboutScreen'));
-const AssistantScreen = createLazyScreen(() => import('../screens/assistant/AssistantScreen'));
-const BrowseDetailScreen = createLazyScreen(() => import('../screens/browse/BrowseDetailScreen'));
-const BudgetScreen = createLazyScreen(() => import('../screens/budget/BudgetScreen'));
-const ChecklistScreen = createLazyScreen(() => import('../screens/checklist/ChecklistScreen'));
-const DayPreviewScreen = createLazyScreen(() => import('../screens/preview/DayPreviewScreen'));
-const DeletedTripsScreen = createLazyScreen(() => import('../screens/me/DeletedTripsScreen'));
-const EditBookingScreen = createLazyScreen(() => import('../screens/bookings/EditBookingScreen'));
-const EditExpenseScreen = createLazyScreen(() => import('../screens/expenses/EditExpenseScreen'));
-const EditItemScreen = createLazyScreen(() => import('../screens/days/EditItemScreen'));
-const EditRouteScreen = createLazyScreen(() => import('../screens/studio/EditRouteScreen'));
-const EditTripDetailsScreen = createLazyScreen(
+const TripScreen = createLazyComponent(() => import('../screens/trip/TripScreen'));
+const CityGuideScreen = createLazyComponent(() => import('../screens/guide/CityGuideScreen'));
+const RouteResultsScreen = createLazyComponent(
+  () => import('../screens/results/RouteResultsScreen'),
+);
+const AboutScreen = createLazyComponent(() => import('../screens/me/AboutScreen'));
+const AssistantScreen = createLazyComponent(() => import('../screens/assistant/AssistantScreen'));
+const BrowseDetailScreen = createLazyComponent(
+  () => import('../screens/browse/BrowseDetailScreen'),
+);
+const BudgetScreen = createLazyComponent(() => import('../screens/budget/BudgetScreen'));
+const ChecklistScreen = createLazyComponent(() => import('../screens/checklist/ChecklistScreen'));
+const DayPreviewScreen = createLazyComponent(() => import('../screens/preview/DayPreviewScreen'));
+const DeletedTripsScreen = createLazyComponent(() => import('../screens/me/DeletedTripsScreen'));
+const EditBookingScreen = createLazyComponent(
+  () => import('../screens/bookings/EditBookingScreen'),
+);
+const EditExpenseScreen = createLazyComponent(
+  () => import('../screens/expenses/EditExpenseScreen'),
+);
+const EditItemScreen = createLazyComponent(() => import('../screens/days/EditItemScreen'));
+const EditRouteScreen = createLazyComponent(() => import('../screens/studio/EditRouteScreen'));
+const EditTripDetailsScreen = createLazyComponent(
   () => import('../screens/route/EditTripDetailsScreen'),
 );
-const ExpensesScreen = createLazyScreen(() => import('../screens/expenses/ExpensesScreen'));
-const ExportsScreen = createLazyScreen(() => import('../screens/exports/ExportsScreen'));
-const GuidebookScreen = createLazyScreen(() => import('../screens/guidebook/GuidebookScreen'));
-const JoinScreen = createLazyScreen(() => import('../screens/join/JoinScreen'));
-const PacksScreen = createLazyScreen(() => import('../screens/packs/PacksScreen'));
-const PassesScreen = createLazyScreen(() => import('../screens/passes/PassesScreen'));
-const RecoveryScreen = createLazyScreen(() => import('../screens/me/RecoveryScreen'));
-const ShareScreen = createLazyScreen(() => import('../screens/share/ShareScreen'));
-const TripCheckScreen = createLazyScreen(() => import('../screens/check/TripCheckScreen'));
+const ExpensesScreen = createLazyComponent(() => import('../screens/expenses/ExpensesScreen'));
+const ExportsScreen = createLazyComponent(() => import('../screens/exports/ExportsScreen'));
+const GuidebookScreen = createLazyComponent(() => import('../screens/guidebook/GuidebookScreen'));
+const JoinScreen = createLazyComponent(() => import('../screens/join/JoinScreen'));
+const PacksScreen = createLazyComponent(() => import('../screens/packs/PacksScreen'));
+const PassesScreen = createLazyComponent(() => import('../screens/passes/PassesScreen'));
+const RecoveryScreen = createLazyComponent(() => import('../screens/me/RecoveryScreen'));
+const ShareScreen = createLazyComponent(() => import('../screens/share/ShareScreen'));
+const TripCheckScreen = createLazyComponent(() => import('../screens/check/TripCheckScreen'));
 
 const Stack = createNativeStackNavigator<RootParams>();
 
 export default function RootNavigator() {
   const { isLoaded, hasLoadError, credentials } = useStore(useServices().session.state);
   const statusBarStyle = useStatusBarStyle();
-  usePreloadedScreens();
+  usePreloadedModules();
   if (!isLoaded) {
     return <View style={styles.launch} />;
   }

@@ -6,15 +6,15 @@ import { createTripClock } from '../lib/trip-clock';
 import AdviceWatcher from '../screens/advice/AdviceWatcher';
 import { useOpenPendingInvite } from '../screens/join/use-invite-links';
 import TodayScreen from '../screens/today/TodayScreen';
-import { createLazyScreen } from './lazy-screen';
+import { createLazyComponent } from '../lib/lazy-component';
 import type { TabParams } from './routes';
 import { renderScreenLayout } from './ScreenErrorBoundary';
 import TabPill from './TabPill';
 
-const HomeScreen = createLazyScreen(() => import('../screens/home/HomeScreen'));
-const StudioScreen = createLazyScreen(() => import('../screens/studio/StudioScreen'));
-const BrowseScreen = createLazyScreen(() => import('../screens/browse/BrowseScreen'));
-const MeScreen = createLazyScreen(() => import('../screens/me/MeScreen'));
+const HomeScreen = createLazyComponent(() => import('../screens/home/HomeScreen'));
+const StudioScreen = createLazyComponent(() => import('../screens/studio/StudioScreen'));
+const BrowseScreen = createLazyComponent(() => import('../screens/browse/BrowseScreen'));
+const MeScreen = createLazyComponent(() => import('../screens/me/MeScreen'));
 
 const Tab = createBottomTabNavigator<TabParams>();
 

@@ -9,6 +9,7 @@ import { useIsKeyboardVisible } from '../lib/use-is-keyboard-visible';
 import { colors, radii, shadows, sizes, spacing, spring } from '../theme/tokens';
 import { getTabPillOffset } from './bottom-inset';
 import type { TabParams } from './routes';
+import { usePreloadedTabs } from './use-preloaded-tabs';
 
 const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Home: 'home',
@@ -23,6 +24,7 @@ export default function TabPill({ state, navigation, insets }: BottomTabBarProps
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
+  usePreloadedTabs(navigation);
   const tabWidth = (width - 2 * (spacing.xl + PADDING)) / state.routes.length;
   const indicatorOffset = state.index * tabWidth;
   const indicatorStyle = useAnimatedStyle(() => ({

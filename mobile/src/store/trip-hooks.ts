@@ -5,7 +5,6 @@ import type { NewTrip } from '@duru/core/trip/new-trip';
 import type { Trip } from '@duru/core/trip/trip';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { createEditContext } from '../lib/cities';
@@ -13,22 +12,22 @@ import { useServices } from '../lib/services';
 import { useAccountId } from './session-hooks';
 import { showToast } from './toast-store';
 import type { TripEntry } from './trip-store';
+import { useTripsState } from './use-trips-state';
 
 export function useTripEntry(tripId: string | undefined): TripEntry | undefined {
-  return useStore(useServices().tripStore.state, state => state.entries[tripId ?? '']);
+  return useTripsState(state => state.entries[tripId ?? '']);
 }
 
 /** Undefined once the trip has been deleted or the user has been removed from it. */
 export function useTrip(tripId: string | undefined): Trip | undefined {
-  return useStore(useServices().tripStore.state, state => {
+  return useTripsState(state => {
     const entry = state.entries[tripId ?? ''];
     return entry?.stored.status === 'active' ? entry.trip : undefined;
   });
 }
 
 export function useTrips(): Trip[] {
-  return useStore(
-    useServices().tripStore.state,
+  return useTripsState(
     useShallow(state =>
       Object.values(state.entries)
         .filter(entry => entry.stored.status === 'active')

@@ -10,6 +10,8 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { colors, radii, shadows, spring } from '../../theme/tokens';
 import { memoExceptChildren } from '../memo-except-children';
@@ -20,6 +22,8 @@ export type DrawerPosition = (typeof POSITIONS)[number];
 
 /** Only a vertical drag moves the drawer, so sideways lists and swipes in it keep their touches. */
 const ACTIVE_OFFSET_Y: [number, number] = [-8, 8];
+/** The grip's touch target extends this far above the surface, so that the grip looks slim. */
+const GRIP_OVERHANG = 16;
 
 export interface DrawerHandle {
   snapTo(position: DrawerPosition): void;
@@ -33,29 +37,29 @@ interface DrawerProps {
   ref?: Ref<DrawerHandle>;
 }
 
+function Surface() {
+  return <View style={styles.surface} />;
+}
+
 function Drawer({ heights, initialPosition, onPositionChange, children, ref }: DrawerProps) {
   const { t } = useTranslation();
   const sheetRef = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(initialPosition === 'high');
-  const snapPoints = useMemo(() => POSITIONS.map(position => heights[position]), [heights]);
+  const snapPoints = useMemo(
+    () => POSITIONS.map(position => heights[position] + GRIP_OVERHANG),
+    [heights],
+  );
 
   const snapTo = useCallback((position: DrawerPosition) => {
     sheetRef.current?.snapToIndex(POSITIONS.indexOf(position));
   }, []);
   useImperativeHandle(ref, () => ({ snapTo }), [snapTo]);
 
-  // The grip is also a button, for people who cannot drag.
-  const renderGrip = useCallback(
-    () => (
-      <Touchable
-        aria-label={t(isExpanded ? 'collapseDrawer' : 'expandDrawer')}
-        style={styles.grip}
-        onPress={() => snapTo(isExpanded ? 'middle' : 'high')}>
-        <View style={styles.gripBar} />
-      </Touchable>
-    ),
-    [isExpanded, snapTo, t],
-  );
+  // Given its container's size and no handle of its own to measure, the sheet is placed at once.
+  const containerLayout = useSharedValue({
+    height: useSafeAreaFrame().height,
+    offset: { top: 0, right: 0, bottom: 0, left: 0 },
+  });
 
   const handleChange = (index: number) => {
     const position = POSITIONS[index] ?? 'high';
@@ -79,10 +83,17 @@ function Drawer({ heights, initialPosition, onPositionChange, children, ref }: D
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      handleComponent={renderGrip}
-      backgroundComponent={null}
-      style={styles.sheet}
+      containerLayoutState={containerLayout}
+      handleComponent={null}
+      backgroundComponent={Surface}
       onChange={handleChange}>
+      {/* The grip is also a button, for people who cannot drag. */}
+      <Touchable
+        aria-label={t(isExpanded ? 'collapseDrawer' : 'expandDrawer')}
+        style={styles.grip}
+        onPress={() => snapTo(isExpanded ? 'middle' : 'high')}>
+        <View style={styles.gripBar} />
+      </Touchable>
       {children}
     </BottomSheet>
   );
@@ -91,13 +102,15 @@ function Drawer({ heights, initialPosition, onPositionChange, children, ref }: D
 export default memoExceptChildren(Drawer);
 
 const styles = StyleSheet.create({
-  sheet: {
+  surface: {
+    position: 'absolute',
+    inset: 0,
+    top: GRIP_OVERHANG,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
     boxShadow: shadows.drawer,
   },
-  // The touch target extends above the sheet, so that the visible grip stays slim.
-  grip: { marginTop: -16, paddingTop: 16, alignItems: 'center', justifyContent: 'center' },
+  grip: { paddingTop: GRIP_OVERHANG, alignItems: 'center', justifyContent: 'center' },
   gripBar: { width: 40, height: 4, borderRadius: radii.pill, backgroundColor: colors.fieldBorder },
 });

@@ -1,25 +1,33 @@
-import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
 
-import { useBottomInset } from '../../navigation/bottom-inset';
-import { spacing } from '../../theme/tokens';
 import ListGap from '../ListGap';
+import DrawerScrollView from './DrawerScrollView';
+
+// FlashList passes more props, which are new on every render and would defeat the memoisation.
+function renderScrollView({
+  ref,
+  onScroll,
+  children,
+}: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+  return (
+    <DrawerScrollView ref={ref} hasGaps={false} keyboardDismissMode="on-drag" onScroll={onScroll}>
+      {children}
+    </DrawerScrollView>
+  );
+}
 
 /** A virtualised list that shares its scroll gesture with the drawer. */
 export default function DrawerList<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+  props: Omit<FlashListProps<Item>, keyof ScrollViewProps> & { ref?: Ref<FlashListRef<Item>> },
 ) {
-  const DrawerScrollable = useBottomSheetScrollableCreator();
-  const paddingBottom = useBottomInset() + spacing.lg;
   return (
     <FlashList
-      renderScrollComponent={DrawerScrollable}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={renderScrollView}
       // These lists are filtered and re-sorted, so the position should not follow a row.
       maintainVisibleContentPosition={{ disabled: true }}
       ItemSeparatorComponent={ListGap}
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       {...props}
     />
   );

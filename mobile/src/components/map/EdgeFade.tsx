@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -10,7 +10,7 @@ interface EdgeFadeProps {
 }
 
 /** Fades one edge of a map into the black shell. */
-export default function EdgeFade({ edge, height }: EdgeFadeProps) {
+function EdgeFade({ edge, height }: EdgeFadeProps) {
   const gradientId = useId();
   const [start, end] = edge === 'top' ? [0, 1] : [1, 0];
   return (
@@ -27,6 +27,8 @@ export default function EdgeFade({ edge, height }: EdgeFadeProps) {
     </View>
   );
 }
+
+export default memo(EdgeFade);
 
 const styles = StyleSheet.create({
   fade: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },

@@ -1,4 +1,5 @@
 import type { MapSymbol } from '@duru/core/map/symbols';
+import useLatestCallback from 'use-latest-callback';
 
 import { useIsOnline } from '../../lib/connectivity';
 import { usePlatform } from '../../lib/services';
@@ -26,6 +27,8 @@ export default function InteractiveMap({ viewport, ...content }: InteractiveMapP
     useMapCamera(content, viewport);
   const { userPosition, locateUser } = useUserPosition(showPosition);
   useVisibleMarkers(content, isAtTarget ? null : camera, viewport);
+  const handleZoom = useLatestCallback(zoomBy);
+  const handleLocate = useLatestCallback(() => void locateUser());
 
   function handleSymbolPress(symbol: MapSymbol) {
     if (symbol.kind === 'cluster') {
@@ -43,6 +46,7 @@ export default function InteractiveMap({ viewport, ...content }: InteractiveMapP
         camera={camera}
         markers={content.markers}
         lines={content.lines ?? NO_LINES}
+        focus={content.focus}
         cityId={content.cityId}
         userPosition={userPosition}
         areMarkersPressable={content.onMarkerPress !== undefined}
@@ -54,8 +58,8 @@ export default function InteractiveMap({ viewport, ...content }: InteractiveMapP
       <MapControls
         zoom={camera.zoom}
         bottomInset={viewport.insets.bottom}
-        onZoom={zoomBy}
-        onLocate={content.canLocateUser ? () => void locateUser() : undefined}
+        onZoom={handleZoom}
+        onLocate={content.canLocateUser ? handleLocate : undefined}
       />
     </>
   );

@@ -1,4 +1,5 @@
 import { MAX_ZOOM, MIN_ZOOM } from '@duru/core/map/camera';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,7 +22,7 @@ function renderButton(icon: IconName, label: string, onPress: () => void, isDisa
   );
 }
 
-export default function MapControls({ zoom, bottomInset, onZoom, onLocate }: MapControlsProps) {
+function MapControls({ zoom, bottomInset, onZoom, onLocate }: MapControlsProps) {
   const { t } = useTranslation('map');
   return (
     <View style={[styles.controls, { bottom: bottomInset + spacing.md }]}>
@@ -35,6 +36,8 @@ export default function MapControls({ zoom, bottomInset, onZoom, onLocate }: Map
     </View>
   );
 }
+
+export default memo(MapControls);
 
 const styles = StyleSheet.create({
   controls: { position: 'absolute', right: spacing.sm, gap: spacing.sm },

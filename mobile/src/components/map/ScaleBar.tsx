@@ -1,5 +1,6 @@
 import type { Camera } from '@duru/core/map/camera';
 import { computeScaleBar } from '@duru/core/map/scale-bar';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, COMPACT_MAX_FONT_SCALE, radii, sizes, spacing } from '../../theme/tokens';
@@ -11,7 +12,7 @@ interface ScaleBarProps {
 }
 
 /** It sits beside the buttons: the native map's logo takes the other corner. */
-export default function ScaleBar({ camera, bottomInset }: ScaleBarProps) {
+function ScaleBar({ camera, bottomInset }: ScaleBarProps) {
   const { width, label } = computeScaleBar(camera);
   return (
     <View testID="map-scale" style={[styles.scale, { bottom: bottomInset + spacing.xs }]}>
@@ -22,6 +23,8 @@ export default function ScaleBar({ camera, bottomInset }: ScaleBarProps) {
     </View>
   );
 }
+
+export default memo(ScaleBar);
 
 const styles = StyleSheet.create({
   scale: {

@@ -37,7 +37,10 @@ export interface MapRendererHandle {
 }
 
 /** The interface that the vector map and the native map both implement. */
-export interface MapRendererProps extends Pick<MapContent, 'markers' | 'cityId' | 'onMapPress'> {
+export interface MapRendererProps extends Pick<
+  MapContent,
+  'markers' | 'focus' | 'cityId' | 'onMapPress'
+> {
   ref: Ref<MapRendererHandle>;
   viewport: Viewport;
   /** The last camera given to `onCameraChange`. A renderer starts from it, and draws for it. */

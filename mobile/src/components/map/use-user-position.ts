@@ -1,8 +1,9 @@
 import type { Coordinates } from '@duru/core/geo/distance';
 import { isWithinMap } from '@duru/core/map/camera';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { usePlatform } from '../../lib/services';
 import { showToast } from '../../store/toast-store';
@@ -11,7 +12,6 @@ import { showToast } from '../../store/toast-store';
 export function useUserPosition(onLocated: (position: Coordinates) => void) {
   const { t } = useTranslation('map');
   const { location } = usePlatform();
-  const isFocused = useIsFocused();
   const [isPermitted, setIsPermitted] = useState(false);
   const [userPosition, setUserPosition] = useState<Coordinates | null>(null);
 
@@ -23,15 +23,17 @@ export function useUserPosition(onLocated: (position: Coordinates) => void) {
     }
   }
 
-  const handlePosition = useEffectEvent((position: Coordinates) => {
+  const handlePosition = useLatestCallback((position: Coordinates) => {
     if (!userPosition) {
       revealPosition(position);
     }
     setUserPosition(position);
   });
-  useEffect(
-    () => (isPermitted && isFocused ? location.watchPosition(handlePosition) : undefined),
-    [isFocused, isPermitted, location],
+  useFocusEffect(
+    useCallback(
+      () => (isPermitted ? location.watchPosition(handlePosition) : undefined),
+      [handlePosition, isPermitted, location],
+    ),
   );
 
   async function locateUser() {

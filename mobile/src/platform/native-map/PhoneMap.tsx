@@ -38,6 +38,7 @@ export default function PhoneMap({
   camera,
   markers,
   lines,
+  focus,
   userPosition,
   onCameraChange,
   onSymbolPress,
@@ -67,8 +68,8 @@ export default function PhoneMap({
 
   const layoutZoom = getLayoutZoom(camera);
   const { symbols } = useMemo(
-    () => layOutSymbols(markers, layoutZoom, { lines }),
-    [layoutZoom, lines, markers],
+    () => layOutSymbols(markers, layoutZoom, { lines, focus }),
+    [focus, layoutZoom, lines, markers],
   );
   const { bounds } = createCanvas(
     { ...camera, zoom: layoutZoom },

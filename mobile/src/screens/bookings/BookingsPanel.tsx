@@ -1,6 +1,8 @@
 import { getLocalDate } from '@duru/core/time/zoned-time';
 import type { Booking } from '@duru/core/trip/booking';
 import { isOutsideTrip } from '@duru/core/trip/booking-rules';
+import type { Trip } from '@duru/core/trip/trip';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,14 +18,15 @@ import { useLocale } from '../../i18n/use-locale';
 import { useAppNavigation } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import BookNext from '../advice/BookNext';
-import type { TripPanelProps } from '../trip/trip-panel';
+import { TripViewContext } from '../trip/trip-view-state';
 import BookingRow from './BookingRow';
 import BookingTotals from './BookingTotals';
 
-export default function BookingsPanel({ trip }: TripPanelProps) {
+export default function BookingsPanel({ trip }: { trip: Trip }) {
   const { t } = useTranslation('bookings');
   const { formatDateWithWeekday } = useLocale();
   const navigation = useAppNavigation();
+  const viewState = use(TripViewContext);
   const { bookings } = trip;
   const openNewBooking = () => navigation.navigate('EditBooking', { tripId: trip.id });
 
@@ -40,7 +43,7 @@ export default function BookingsPanel({ trip }: TripPanelProps) {
           variant="plain"
           isCompact
           label={t('openEstimate')}
-          onPress={() => navigation.setParams({ panel: 'estimate' })}
+          onPress={() => viewState.setState({ panel: 'estimate' })}
         />
       </DrawerScrollView>
     );

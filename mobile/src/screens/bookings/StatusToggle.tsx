@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import Icon from '../../components/Icon';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import { useInstantValue } from '../../lib/use-instant-value';
 
 const STATUS_ICONS = {
   planned: 'ellipse-outline',
@@ -18,17 +19,18 @@ interface StatusToggleProps {
 }
 
 /** Switches between planned and booked. Cancelling is done in the form. */
-export default function StatusToggle({ booking: { status, title }, onChange }: StatusToggleProps) {
+export default function StatusToggle({ booking, onChange }: StatusToggleProps) {
   const { t } = useTranslation('bookings');
+  const [status, changeStatus] = useInstantValue(booking.status, onChange);
   const isBooked = status === 'booked';
   const color = isBooked ? 'success' : 'secondary';
   return (
     <Touchable
       role="checkbox"
       aria-checked={isBooked}
-      aria-label={t('bookedToggle', { title })}
+      aria-label={t('bookedToggle', { title: booking.title })}
       style={styles.toggle}
-      onPress={() => onChange(isBooked ? 'planned' : 'booked')}>
+      onPress={() => changeStatus(isBooked ? 'planned' : 'booked')}>
       <Icon name={STATUS_ICONS[status]} size={26} color={color} />
       <Text variant="label" color={color} maxFontSizeMultiplier={1.3}>
         {t(`status.${status}`)}

@@ -1,5 +1,5 @@
 import type { TripDay } from '@duru/core/trip/days';
-import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 // React Native's own list does not scroll sideways inside the drawer on Android.
@@ -7,8 +7,9 @@ import { FlatList } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 
 import { useLocale } from '../../i18n/use-locale';
+import { runAfterPaint } from '../../lib/run-after-paint';
 import { spacing } from '../../theme/tokens';
-import DayTab, { MAX_TAB_FONT_SCALE, type DaySelection } from './DayTab';
+import DayTab, { DayTabsContext, MAX_TAB_FONT_SCALE, type DaySelection } from './DayTab';
 
 const DAY_TAB_WIDTH = 68;
 const UNSCHEDULED_TAB_WIDTH = 48;
@@ -72,39 +73,31 @@ export default function DayStrip({
   }));
 
   // Keeps the previous day in view too, so that an item can be dropped on either neighbour.
-  const scrollToSelection = () => {
+  const scrollToSelection = useLatestCallback(() => {
     if (selection !== 'unscheduled') {
       listRef.current?.scrollToOffset({ offset: Math.max(0, selection - 2) * tabPitch });
     }
-  };
-  useEffect(scrollToSelection, [selection, tabPitch]);
+  });
+  useEffect(() => runAfterPaint(scrollToSelection), [scrollToSelection, selection]);
 
   const selectTab = useLatestCallback(onSelect);
-  const getTabProps = (tab: DaySelection) => ({
-    tab,
-    isSelected: tab === selection,
-    onSelect: selectTab,
-    ...(dropFrame && ({ dropState: tab === hoveredTab ? 'hovered' : 'available' } as const)),
-  });
-
-  const renderDay = ({ item: { day, date, stop } }: { item: TripDay }) => (
-    <View style={{ width: tabPitch }}>
-      <DayTab
-        title={t('common:dayNumber', { day })}
-        detail={date ? formatDate(date) : getCityName(stop.cityId)}
-        width={tabWidth}
-        {...getTabProps(day)}
-      />
-    </View>
-  );
-
-  return (
-    <View ref={stripRef} collapsable={false} role="radiogroup" style={styles.strip}>
+  const dayList = useMemo(
+    () => (
       <FlatList
         ref={listRef}
         horizontal
         data={days}
-        renderItem={renderDay}
+        renderItem={({ item: { day, date, stop } }) => (
+          <View style={{ width: tabPitch }}>
+            <DayTab
+              tab={day}
+              title={t('common:dayNumber', { day })}
+              detail={date ? formatDate(date) : getCityName(stop.cityId)}
+              width={tabWidth}
+              onSelect={selectTab}
+            />
+          </View>
+        )}
         keyExtractor={({ day }) => String(day)}
         getItemLayout={(_days, index) => ({ index, length: tabPitch, offset: tabPitch * index })}
         initialNumToRender={6}
@@ -115,12 +108,22 @@ export default function DayStrip({
           scrollOffset.current = nativeEvent.contentOffset.x;
         }}
       />
-      <DayTab
-        title={t('unscheduled')}
-        detail={String(unscheduledCount)}
-        width={UNSCHEDULED_TAB_WIDTH}
-        {...getTabProps('unscheduled')}
-      />
+    ),
+    [days, formatDate, getCityName, scrollToSelection, selectTab, t, tabPitch, tabWidth],
+  );
+
+  return (
+    <View ref={stripRef} collapsable={false} role="radiogroup" style={styles.strip}>
+      <DayTabsContext value={{ selection, hoveredTab: dropFrame ? hoveredTab : undefined }}>
+        {dayList}
+        <DayTab
+          tab="unscheduled"
+          title={t('unscheduled')}
+          detail={String(unscheduledCount)}
+          width={UNSCHEDULED_TAB_WIDTH}
+          onSelect={selectTab}
+        />
+      </DayTabsContext>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { createContext, memo, use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import Icon from '../../components/Icon';
@@ -11,25 +11,40 @@ export const MAX_TAB_FONT_SCALE = 1.4;
 /** A day number, or the list of items that have no day. */
 export type DaySelection = number | 'unscheduled';
 
+/** Changing it renders the tabs, but not the list that holds them. */
+export const DayTabsContext = createContext<{
+  selection?: DaySelection;
+  /** While an item is dragged, the tab under the finger or else null. */
+  hoveredTab?: DaySelection | null;
+}>({});
+
 interface DayTabProps {
   tab: DaySelection;
   /** The Unscheduled tab shows an icon instead, and only screen readers get this. */
   title: string;
   detail: string;
   width: number;
-  isSelected: boolean;
-  /** While an item is dragged: `hovered` under the finger, and `available` elsewhere. */
-  dropState?: 'available' | 'hovered';
   onSelect: (tab: DaySelection) => void;
 }
 
-function DayTab({ tab, title, detail, width, isSelected, dropState, onSelect }: DayTabProps) {
+interface TabButtonProps extends DayTabProps {
+  appearance: 'plain' | 'selected' | 'available' | 'hovered';
+}
+
+const TabButton = memo(function TabButton({
+  tab,
+  title,
+  detail,
+  width,
+  appearance,
+  onSelect,
+}: TabButtonProps) {
   return (
     <Touchable
       role="radio"
       aria-label={`${title}, ${detail}`}
-      aria-checked={isSelected}
-      style={[styles.tab, { width }, isSelected ? styles.selected : dropState && styles[dropState]]}
+      aria-checked={appearance === 'selected'}
+      style={[styles.tab, { width }, styles[appearance]]}
       onPress={() => onSelect(tab)}>
       {tab === 'unscheduled' ? (
         <Icon name="file-tray-outline" size={18} />
@@ -43,9 +58,14 @@ function DayTab({ tab, title, detail, width, isSelected, dropState, onSelect }: 
       </Text>
     </Touchable>
   );
-}
+});
 
-export default memo(DayTab);
+export default function DayTab(props: DayTabProps) {
+  const { selection, hoveredTab } = use(DayTabsContext);
+  const dropAppearance = props.tab === hoveredTab ? 'hovered' : 'available';
+  const appearance = hoveredTab === undefined ? 'plain' : dropAppearance;
+  return <TabButton {...props} appearance={props.tab === selection ? 'selected' : appearance} />;
+}
 
 const styles = StyleSheet.create({
   tab: {
@@ -54,8 +74,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.field,
     borderWidth: 2,
-    borderColor: colors.hairline,
   },
+  plain: { borderColor: colors.hairline },
   selected: { borderColor: colors.selected },
   available: { borderStyle: 'dashed', borderColor: colors.fieldBorder },
   hovered: { borderColor: colors.accent, backgroundColor: colors.accentTint },

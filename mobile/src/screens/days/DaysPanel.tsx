@@ -1,12 +1,15 @@
 import { getElement } from '@duru/core/collections';
 import type { DayRow } from '@duru/core/trip/day-rows';
 import { listTripDays } from '@duru/core/trip/days';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import type { Trip } from '@duru/core/trip/trip';
+import { use, useCallback, useMemo, useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { useStore } from 'zustand';
 
 import { useAppNavigation } from '../../navigation/routes';
+import { useIdleTask } from '../../navigation/use-idle-task';
 import { useDayRows } from '../transit/use-day-rows';
-import { usePanelMapContent, type TripPanelProps } from '../trip/trip-panel';
+import { TripViewContext, usePanelMapContent } from '../trip/trip-view-state';
 import DaySchedule from './DaySchedule';
 import DayStrip, { type DayStripHandle } from './DayStrip';
 import type { DaySelection } from './DayTab';
@@ -15,7 +18,8 @@ import UnscheduledList from './UnscheduledList';
 import { useDayMapContent } from './use-day-map-content';
 import { useMoveItem } from './use-move-item';
 
-export default function DaysPanel({ trip, day, onDayChange }: TripPanelProps) {
+export default function DaysPanel({ trip }: { trip: Trip }) {
+  const viewState = use(TripViewContext);
   const navigation = useAppNavigation();
   const moveItem = useMoveItem(trip);
   const stripRef = useRef<DayStripHandle>(null);
@@ -24,6 +28,7 @@ export default function DaysPanel({ trip, day, onDayChange }: TripPanelProps) {
 
   const { id: tripId, startDate, stops, schedule } = trip;
   const days = useMemo(() => listTripDays({ startDate, stops }), [startDate, stops]);
+  const day = useStore(viewState, state => Math.min(state.day, days.length));
   const tripDay = getElement(days, day - 1);
   const rows = useDayRows(trip, tripDay);
   const unscheduledItems = useMemo(() => schedule.filter(item => item.day === null), [schedule]);
@@ -39,13 +44,20 @@ export default function DaysPanel({ trip, day, onDayChange }: TripPanelProps) {
     },
     [navigation, tripId],
   );
-  const mapContent = useDayMapContent(rows, tripDay.stop.cityId, openRow);
-  usePanelMapContent(showsUnscheduled ? null : mapContent);
+  const { cityId } = tripDay.stop;
+  useIdleTask(
+    useCallback(
+      () => navigation.preload('CityGuide', { cityId, tripId }),
+      [cityId, navigation, tripId],
+    ),
+  );
+  const mapContent = useDayMapContent(rows, cityId, openRow);
+  usePanelMapContent('days', showsUnscheduled ? null : mapContent);
 
   const selectTab = (tab: DaySelection) => {
     setShowsUnscheduled(tab === 'unscheduled');
     if (tab !== 'unscheduled') {
-      onDayChange(tab);
+      viewState.setState({ day: tab });
     }
   };
 

@@ -2,12 +2,13 @@ import type { BookingContext, OptionBooking } from '@duru/core/estimate/option-b
 import { isEstimateOutOfDate } from '@duru/core/estimate/out-of-date';
 import { createId } from '@duru/core/ids';
 import { hasBookingFromSource } from '@duru/core/trip/booking';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '../../i18n/use-locale';
 import { getCity } from '../../lib/cities';
-import { useAppNavigation } from '../../navigation/routes';
 import { useEditTrip } from '../../store/trip-hooks';
+import { TripViewContext } from '../trip/trip-view-state';
 import CardAction from './CardAction';
 import type { EstimateSectionProps } from './section-props';
 
@@ -18,7 +19,7 @@ interface AddToBookingsProps extends EstimateSectionProps {
 export default function AddToBookings({ trip, estimate, createBookings }: AddToBookingsProps) {
   const { t } = useTranslation('estimate');
   const { language } = useLocale();
-  const navigation = useAppNavigation();
+  const viewState = use(TripViewContext);
   const editTrip = useEditTrip(trip.id);
   const missingBookings = createBookings({ estimate, language, getCity }).filter(
     booking => !hasBookingFromSource(trip.bookings, booking.sourceKey),
@@ -40,7 +41,7 @@ export default function AddToBookings({ trip, estimate, createBookings }: AddToB
         icon="checkmark"
         color="success"
         label={t('bookings.open')}
-        onPress={() => navigation.setParams({ panel: 'bookings' })}
+        onPress={() => viewState.setState({ panel: 'bookings' })}
       />
     );
   }

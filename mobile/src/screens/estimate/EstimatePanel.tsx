@@ -1,13 +1,18 @@
+import type { Trip } from '@duru/core/trip/trip';
 import { useState } from 'react';
 
 import DrawerScrollView from '../../components/drawer/DrawerScrollView';
 import QueryView from '../../components/QueryView';
-import type { TripPanelProps } from '../trip/trip-panel';
 import { useEstimate } from './estimate-queries';
 import EstimateForm from './EstimateForm';
 import EstimateView from './EstimateView';
 
-export default function EstimatePanel({ trip, snapDrawerTo }: TripPanelProps) {
+interface EstimatePanelProps {
+  trip: Trip;
+  onShowMap: () => void;
+}
+
+export default function EstimatePanel({ trip, onShowMap }: EstimatePanelProps) {
   const query = useEstimate(trip);
   const [isFormOpen, setIsFormOpen] = useState(false);
 
@@ -17,7 +22,7 @@ export default function EstimatePanel({ trip, snapDrawerTo }: TripPanelProps) {
         trip={trip}
         estimate={query.data}
         onRequestNew={() => setIsFormOpen(true)}
-        onShowMap={() => snapDrawerTo('middle')}
+        onShowMap={onShowMap}
       />
     );
   }

@@ -5,6 +5,7 @@ import Card from '../../components/Card';
 import Column from '../../components/Column';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
+import { useInstantValue } from '../../lib/use-instant-value';
 import { spacing } from '../../theme/tokens';
 import CardActions from './CardActions';
 
@@ -24,13 +25,18 @@ export default function OptionCard({
   actions,
   children,
 }: OptionCardProps) {
+  const [isChecked, setIsChecked] = useInstantValue(isSelected, onSelect);
   return (
-    <Card testID={testID} isSelected={isSelected}>
-      <Touchable role="radio" aria-checked={isSelected} style={styles.radio} onPress={onSelect}>
+    <Card testID={testID} isSelected={isChecked}>
+      <Touchable
+        role="radio"
+        aria-checked={isChecked}
+        style={styles.radio}
+        onPress={() => setIsChecked(true)}>
         <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
           size={22}
-          color={isSelected ? 'selected' : 'secondary'}
+          color={isChecked ? 'selected' : 'secondary'}
         />
         <Column gap="sm" grows>
           {children}

@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 
 import type { MapContent, MapMarker } from '../../components/map/map-types';
 import { useLocale } from '../../i18n/use-locale';
-import { usePanelMapContent } from '../trip/trip-panel';
+import { usePanelMapContent } from '../trip/trip-view-state';
 import { useChooseOptions } from './estimate-queries';
 
 function createMarker(id: string, label: string, { lat, lon }: LodgingOption): MapMarker {
@@ -45,5 +45,5 @@ export function useLodgingMap(
     };
   }, [chooseOptions, estimate, focusedStopId, getCityName, onFocusStop]);
 
-  usePanelMapContent(content.markers.length > 0 ? content : null);
+  usePanelMapContent('estimate', content.markers.length > 0 ? content : null);
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
+import { useInstantValue } from '../../lib/use-instant-value';
 import { isClosedOnDay, isPlannedOnDay } from './place-facts';
 import { useAddPlace } from './use-add-place';
 
@@ -19,7 +20,9 @@ export default function AddToDayButton({ trip, tripDay, place }: AddToDayButtonP
   const { t } = useTranslation('guide');
   const { addPlace } = useAddPlace(trip, place);
   const { day } = tripDay;
-  const isPlanned = isPlannedOnDay(place, trip, tripDay);
+  const [isPlanned, setIsPlanned] = useInstantValue(isPlannedOnDay(place, trip, tripDay), () =>
+    addPlace(tripDay),
+  );
   return (
     <>
       {isClosedOnDay(place, tripDay) && (
@@ -28,7 +31,7 @@ export default function AddToDayButton({ trip, tripDay, place }: AddToDayButtonP
       <Button
         label={t(isPlanned ? 'plannedOnDay' : 'addToDay', { day })}
         disabled={isPlanned}
-        onPress={() => addPlace(tripDay)}
+        onPress={() => setIsPlanned(true)}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { listDayTrips } from '@duru/core/api/day-trips';
 import type { City } from '@duru/core/catalogue/city';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCachedQuery } from '../../api/queries';
@@ -17,7 +18,7 @@ interface CityOverviewProps {
 }
 
 /** What the guide says about the city as a whole. */
-export default function CityOverview({ city, onCityPress }: CityOverviewProps) {
+function CityOverview({ city, onCityPress }: CityOverviewProps) {
   const { t } = useTranslation('guide');
   const { getCitySummary } = useLocale();
   const query = useCachedQuery(listDayTrips, { params: { id: city.id } });
@@ -45,3 +46,5 @@ export default function CityOverview({ city, onCityPress }: CityOverviewProps) {
     </DrawerScrollView>
   );
 }
+
+export default memo(CityOverview);

@@ -1,18 +1,16 @@
 import type { City } from '@duru/core/catalogue/city';
 import type { Place } from '@duru/core/catalogue/place';
 import type { Trip } from '@duru/core/trip/trip';
-import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type LayoutRectangle } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import BackButton from '../../components/BackButton';
 import Column from '../../components/Column';
 import type { DrawerHandle } from '../../components/drawer/Drawer';
-import DrawerList from '../../components/drawer/DrawerList';
-import EmptyState from '../../components/EmptyState';
+import DrawerScrollView from '../../components/drawer/DrawerScrollView';
 import MapScreen from '../../components/MapScreen';
+import Page from '../../components/pages/Page';
 import QueryView from '../../components/QueryView';
 import SearchPill from '../../components/SearchPill';
 import SegmentedControl from '../../components/SegmentedControl';
@@ -20,13 +18,9 @@ import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import { spacing } from '../../theme/tokens';
 import CityOverview from './CityOverview';
-import { findPlannedItem } from './place-facts';
-import PlaceCard from './PlaceCard';
+import PlaceList from './PlaceList';
 import { useGuideMapContent } from './use-guide-map-content';
 import { GUIDE_TABS, useGuidePlaces, type GuideTab } from './use-guide-places';
-
-/** In points. Part of the list's own viewport is usually below the screen, and is drawn too. */
-const DRAW_DISTANCE = 200;
 
 export interface GuideBrowserHandle {
   selectPlace(placeId: string): void;
@@ -46,16 +40,14 @@ function GuideBrowser({ city, trip, onOpenPlace, onAddPlace, onOpenCity, ref }: 
   const { t } = useTranslation(['guide', 'search']);
   const cityName = useLocale().getName(city);
   const drawerRef = useRef<DrawerHandle>(null);
-  const listRef = useRef<FlashListRef<Place>>(null);
   const [tab, setTab] = useState<GuideTab>('see');
   const [searchText, setSearchText] = useState('');
   const [selectedPlace, setSelectedPlace] = useState<Place>();
   const [visiblePlaceIds, setVisiblePlaceIds] = useState<string[] | null>(null);
   const isSearching = searchText !== '';
-  // Until the drawer is measured its content has no height limit, and every card would be mounted.
-  const maxListHeight = useSafeAreaFrame().height;
 
-  const { query, places, shownPlaces } = useGuidePlaces(city.id, tab, searchText);
+  const { query, places, placesByTab, matchingPlaces } = useGuidePlaces(city.id, searchText);
+  const shownPlaces = isSearching ? matchingPlaces : placesByTab[tab];
   const mappedPlaces = useMemo(
     () => (selectedPlace ? [...new Set([selectedPlace, ...shownPlaces])] : shownPlaces),
     [selectedPlace, shownPlaces],
@@ -64,19 +56,14 @@ function GuideBrowser({ city, trip, onOpenPlace, onAddPlace, onOpenCity, ref }: 
     const visiblePlaces = mappedPlaces.filter(
       place => place === selectedPlace || visiblePlaceIds?.includes(place.id),
     );
-    return [...new Set([...visiblePlaces, ...mappedPlaces])];
+    return visiblePlaces.length > 0
+      ? [...new Set([...visiblePlaces, ...mappedPlaces])]
+      : mappedPlaces;
   }, [mappedPlaces, selectedPlace, visiblePlaceIds]);
 
-  const followMap = useCallback((placeIds: string[] | null) => {
-    setVisiblePlaceIds(placeIds);
-    if (placeIds) {
-      listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    }
-  }, []);
   const resetList = useCallback((firstPlace?: Place) => {
     setSelectedPlace(firstPlace);
     setVisiblePlaceIds(null);
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, []);
   const selectPlace = useCallback(
     (placeId: string) => {
@@ -91,7 +78,13 @@ function GuideBrowser({ city, trip, onOpenPlace, onAddPlace, onOpenCity, ref }: 
     [places, resetList],
   );
   useImperativeHandle(ref, () => ({ selectPlace }), [selectPlace]);
-  const mapContent = useGuideMapContent(city, mappedPlaces, selectedPlace, selectPlace, followMap);
+  const mapContent = useGuideMapContent(
+    city,
+    mappedPlaces,
+    selectedPlace,
+    selectPlace,
+    setVisiblePlaceIds,
+  );
 
   const header = (
     <>
@@ -109,11 +102,27 @@ function GuideBrowser({ city, trip, onOpenPlace, onAddPlace, onOpenCity, ref }: 
       </Column>
     </>
   );
-  const emptyState = isSearching ? (
-    <EmptyState icon="search" title={t('search:noMatch')} message={t('search:noMatchHint')} />
-  ) : (
-    <EmptyState icon="map-outline" title={t('emptyCategory')} message={t('emptyCategoryHint')} />
-  );
+  const listProps = { trip, onOpen: onOpenPlace, onLocate: selectPlace, onAdd: onAddPlace };
+  function renderPage(name: GuideTab) {
+    if (name === 'overview' && !(name === tab && isSearching)) {
+      return <CityOverview city={city} onCityPress={onOpenCity} />;
+    }
+    if (!query.data) {
+      return (
+        <DrawerScrollView>
+          <QueryView query={query}>{() => null}</QueryView>
+        </DrawerScrollView>
+      );
+    }
+    return (
+      <PlaceList
+        places={name === tab ? listedPlaces : placesByTab[name]}
+        selectedPlace={selectedPlace}
+        isSearchResult={name === tab && isSearching}
+        {...listProps}
+      />
+    );
+  }
 
   return (
     <MapScreen mapContent={mapContent} header={header} drawerRef={drawerRef}>
@@ -133,29 +142,13 @@ function GuideBrowser({ city, trip, onOpenPlace, onAddPlace, onOpenCity, ref }: 
           />
         )}
       </Column>
-      {tab === 'overview' && !isSearching ? (
-        <CityOverview city={city} onCityPress={onOpenCity} />
-      ) : (
-        <DrawerList
-          ref={listRef}
-          data={listedPlaces}
-          keyExtractor={place => place.id}
-          style={{ maxHeight: maxListHeight }}
-          drawDistance={DRAW_DISTANCE}
-          keyboardDismissMode="on-drag"
-          ListEmptyComponent={<QueryView query={query}>{() => emptyState}</QueryView>}
-          renderItem={({ item: place }) => (
-            <PlaceCard
-              place={place}
-              plannedItem={findPlannedItem(place, trip)}
-              isSelected={place === selectedPlace}
-              onOpen={onOpenPlace}
-              onLocate={selectPlace}
-              onAdd={onAddPlace}
-            />
-          )}
-        />
-      )}
+      <Column grows>
+        {GUIDE_TABS.map(name => (
+          <Page key={name} isActive={name === tab}>
+            {renderPage(name)}
+          </Page>
+        ))}
+      </Column>
     </MapScreen>
   );
 }

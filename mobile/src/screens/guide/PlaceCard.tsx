@@ -13,14 +13,17 @@ import { spacing } from '../../theme/tokens';
 import { getPlaceNote } from './place-facts';
 import PlaceBadges from './PlaceBadges';
 
-interface PlaceCardProps {
-  place: Place;
-  plannedItem: ScheduleItem | undefined;
-  isSelected: boolean;
+export interface PlaceActions {
   /** `cardFrame` is relative to the window. */
   onOpen: (place: Place, cardFrame: LayoutRectangle) => void;
   onLocate: (placeId: string) => void;
   onAdd: (place: Place) => void;
+}
+
+interface PlaceCardProps extends PlaceActions {
+  place: Place;
+  plannedItem: ScheduleItem | undefined;
+  isSelected: boolean;
 }
 
 function PlaceCard({ place, plannedItem, isSelected, onOpen, onLocate, onAdd }: PlaceCardProps) {
@@ -35,10 +38,12 @@ function PlaceCard({ place, plannedItem, isSelected, onOpen, onLocate, onAdd }: 
     locale.formatDuration(place.durationMin),
     admission && (admission.amount > 0 ? locale.formatMoney(admission) : t('free')),
   ];
-  const openDetail = () =>
-    cardRef.current?.measureInWindow((x, y, width, height) =>
-      onOpen(place, { x, y, width, height }),
-    );
+  function openDetail() {
+    if (cardRef.current) {
+      const { x, y, width, height } = cardRef.current.getBoundingClientRect();
+      onOpen(place, { x, y, width, height });
+    }
+  }
 
   return (
     <View

@@ -10,6 +10,7 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
+import { useValueAfterPaint } from '../../lib/use-value-after-paint';
 import Admission from './Admission';
 import OpeningHours from './OpeningHours';
 import { getPlaceNote } from './place-facts';
@@ -34,6 +35,8 @@ export default function PlaceDetail({ place, plannedItem, footer, onLocate }: Pl
   const { t } = useTranslation('guide');
   const locale = useLocale();
   const note = getPlaceNote(place, locale);
+  // The card grows for several frames before it reveals the facts.
+  const showsFacts = useValueAfterPaint(true, false);
   const positionStatus =
     place.source === 'model' || place.source === 'import'
       ? t('positionUnchecked')
@@ -60,15 +63,19 @@ export default function PlaceDetail({ place, plannedItem, footer, onLocate }: Pl
           {t('timeToSpend', { duration: locale.formatDuration(place.durationMin) })}
         </Text>
       </Row>
-      {place.admission && <Admission admission={place.admission} priceYear={place.priceYear} />}
-      <OpeningHours place={place} />
-      <ActionRow
-        icon="map-outline"
-        title={t('showOnMap')}
-        subtitle={positionStatus}
-        onPress={onLocate}
-      />
-      <Text variant="caption">{t('factsCaveat')}</Text>
+      {showsFacts && (
+        <>
+          {place.admission && <Admission admission={place.admission} priceYear={place.priceYear} />}
+          <OpeningHours place={place} />
+          <ActionRow
+            icon="map-outline"
+            title={t('showOnMap')}
+            subtitle={positionStatus}
+            onPress={onLocate}
+          />
+          <Text variant="caption">{t('factsCaveat')}</Text>
+        </>
+      )}
     </Screen>
   );
 }

@@ -12,20 +12,26 @@ export type GuideTab = (typeof GUIDE_TABS)[number];
 const NO_PLACES: readonly Place[] = [];
 
 /** A search covers every category, and also matches a kind, such as "museum". */
-export function useGuidePlaces(cityId: string, tab: GuideTab, searchText: string) {
+export function useGuidePlaces(cityId: string, searchText: string) {
   const { t } = useTranslation('guide');
   const query = useCachedQuery(listPlaces, { params: { id: cityId } });
   const places = query.data?.places ?? NO_PLACES;
+  const placesByTab = useMemo((): Record<GuideTab, readonly Place[]> => {
+    const listCategory = (category: Place['category']) =>
+      places.filter(place => place.category === category);
+    return {
+      see: listCategory('see'),
+      eat: listCategory('eat'),
+      shop: listCategory('shop'),
+      overview: places,
+    };
+  }, [places]);
+
   const searchPlaces = useMemo(
     () => createNameSearch(places, place => [place.name, place.nameKo, t(`kind.${place.kind}`)]),
     [places, t],
   );
   const deferredText = useDeferredValue(searchText);
-  const shownPlaces = useMemo(() => {
-    const showsOneCategory = deferredText === '' && tab !== 'overview';
-    return showsOneCategory
-      ? places.filter(place => place.category === tab)
-      : searchPlaces(deferredText);
-  }, [deferredText, places, searchPlaces, tab]);
-  return { query, places, shownPlaces };
+  const matchingPlaces = useMemo(() => searchPlaces(deferredText), [deferredText, searchPlaces]);
+  return { query, places, placesByTab, matchingPlaces };
 }

@@ -1,6 +1,6 @@
 import { sortTrips } from '@duru/core/trip/countdown';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -10,6 +10,8 @@ import FocusedStatusBar from '../../components/FocusedStatusBar';
 import ListGap from '../../components/ListGap';
 import Text from '../../components/Text';
 import { useBottomInset } from '../../navigation/bottom-inset';
+import { useAppNavigation } from '../../navigation/routes';
+import { useIdleTask } from '../../navigation/use-idle-task';
 import { useTrip, useTrips } from '../../store/trip-hooks';
 import { colors, spacing } from '../../theme/tokens';
 import HomeHeader from './HomeHeader';
@@ -28,6 +30,16 @@ export default function HomeScreen() {
   const [optionsTripId, setOptionsTripId] = useState<string>();
   const optionsTrip = useTrip(optionsTripId);
   const paddingBottom = useBottomInset() + spacing.lg;
+
+  const navigation = useAppNavigation();
+  const featuredTripId = sortedTrips[0]?.id;
+  useIdleTask(
+    useCallback(() => {
+      if (featuredTripId) {
+        navigation.preload('Trip', { tripId: featuredTripId });
+      }
+    }, [featuredTripId, navigation]),
+  );
 
   return (
     <SafeAreaView edges={['top']} style={styles.screen}>

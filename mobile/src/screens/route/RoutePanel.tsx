@@ -1,4 +1,5 @@
 import { getMonth } from '@duru/core/time/dates';
+import type { Trip } from '@duru/core/trip/trip';
 import { useTranslation } from 'react-i18next';
 
 import ActionRow from '../../components/ActionRow';
@@ -10,10 +11,9 @@ import Text from '../../components/Text';
 import { useLocale } from '../../i18n/use-locale';
 import { useAppNavigation } from '../../navigation/routes';
 import TripCheckRow from '../check/TripCheckRow';
-import type { TripPanelProps } from '../trip/trip-panel';
 import RouteTimeline from './RouteTimeline';
 
-export default function RoutePanel({ trip }: TripPanelProps) {
+export default function RoutePanel({ trip }: { trip: Trip }) {
   const { t } = useTranslation(['route', 'common']);
   const { formatDateWithYear } = useLocale();
   const navigation = useAppNavigation();

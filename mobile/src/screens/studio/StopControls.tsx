@@ -3,6 +3,7 @@ import type { NewStop } from '@duru/core/trip/stop';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
@@ -17,13 +18,18 @@ import { showRejection } from './show-rejection';
 
 export interface StopControlsProps {
   draft: RouteDraft;
-  stop: NewStop;
+  stopId: string;
   onOpen: (stop: NewStop) => void;
 }
 
-function StopControls({ draft, stop, onOpen }: StopControlsProps) {
+function StopControls({ draft, stopId, onOpen }: StopControlsProps) {
   const { t } = useTranslation(['studio', 'common']);
-  const city = useLocale().getCityName(stop.cityId);
+  const { getCityName } = useLocale();
+  const stop = useStore(draft.state, ({ stops }) => stops.find(({ id }) => id === stopId));
+  if (!stop) {
+    return null;
+  }
+  const city = getCityName(stop.cityId);
   return (
     <>
       {/* On a narrow phone or with large text, the stepper wraps under the name. */}

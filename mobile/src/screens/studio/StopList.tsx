@@ -1,10 +1,11 @@
 import type { RouteLeg } from '@duru/core/api/studio';
 import type { NewStop } from '@duru/core/trip/stop';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { SORTABLE_LIST_PROPS } from '../../components/sortable-list-props';
 import { useValueAfterPaint } from '../../lib/use-value-after-paint';
@@ -21,17 +22,20 @@ interface StopListProps {
 }
 
 function StopList({ draft, legs, tripId, scrollRef }: StopListProps) {
-  const allStops = useStore(draft.state, state => state.stops);
+  const allIds = useStore(
+    draft.state,
+    useShallow(({ stops }) => stops.map(stop => stop.id)),
+  );
   // A new row is slow to mount, so it follows its pin. Any other change shows at once.
-  const paintedStops = useValueAfterPaint(allStops);
-  const stops = useMemo(
-    () => allStops.filter(stop => paintedStops.some(({ id }) => id === stop.id)),
-    [allStops, paintedStops],
+  const paintedIds = useValueAfterPaint(allIds);
+  const stopIds = useStore(
+    draft.state,
+    useShallow(({ stops }) => stops.map(stop => stop.id).filter(id => paintedIds.includes(id))),
   );
   const [openStop, setOpenStop] = useState<NewStop | null>(null);
-  const renderStop = useCallback<SortableGridRenderItem<NewStop>>(
+  const renderStop = useCallback<SortableGridRenderItem<string>>(
     ({ item, index }) => (
-      <StopRow draft={draft} stop={item} index={index} leg={legs[index]} onOpen={setOpenStop} />
+      <StopRow draft={draft} stopId={item} index={index} leg={legs[index]} onOpen={setOpenStop} />
     ),
     [draft, legs],
   );
@@ -39,7 +43,7 @@ function StopList({ draft, legs, tripId, scrollRef }: StopListProps) {
   return (
     <>
       <Sortable.Grid
-        data={stops}
+        data={stopIds}
         renderItem={renderStop}
         scrollableRef={scrollRef}
         onDragEnd={({ fromIndex, toIndex }) => draft.moveStop(fromIndex, toIndex)}

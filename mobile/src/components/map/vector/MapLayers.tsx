@@ -128,7 +128,8 @@ export default memo(function MapLayers({
           key={[camera.zoom, origin.x, origin.y].join()}
           camera={liveCamera}
           origin={origin}
-          drawnZoom={camera.zoom}>
+          drawnZoom={camera.zoom}
+          symbols={!isTilted && overlays}>
           <GroundImage
             {...projectToPlane(canvas.center)}
             canvas={canvas}
@@ -137,7 +138,6 @@ export default memo(function MapLayers({
             lines={lines}
             dots={layout.dots}
           />
-          {!isTilted && overlays}
         </GroundPlane>
       </View>
       {isTilted && overlays}

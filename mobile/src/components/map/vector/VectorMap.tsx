@@ -3,20 +3,17 @@ import { getBackgroundRole } from '@duru/core/map/land-shapes';
 import { unprojectPoint, type Point } from '@duru/core/map/projection';
 import { findTappedSymbol } from '@duru/core/map/symbols';
 import { startTransition, useCallback, useImperativeHandle } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 
 import { mapColors } from '../../../theme/tokens';
 import EdgeFade from '../EdgeFade';
 import type { MapRendererProps } from '../map-types';
+import MapGestureArea from './MapGestureArea';
 import MapLayers from './MapLayers';
 import { useCityBackdrop } from './use-city-backdrop';
 import { useDoubleTap } from './use-double-tap';
 import { useLiveCamera } from './use-live-camera';
-import { useMapGestures } from './use-map-gestures';
 import { useSymbolLayout } from './use-symbol-layout';
 
 const DOUBLE_TAP_ZOOM_DURATION_MS = 250;
@@ -26,6 +23,7 @@ const HORIZON_HEIGHT_PER_DEGREE = 3;
 export default function VectorMap({
   ref,
   markers,
+  focus,
   cityId,
   onCameraChange,
   onSymbolPress,
@@ -41,7 +39,7 @@ export default function VectorMap({
   );
   const live = useLiveCamera(camera, requestRedraw);
   const registerTap = useDoubleTap();
-  const layout = useSymbolLayout(markers, lines, camera, backdrop);
+  const layout = useSymbolLayout({ markers, lines, focus }, camera, backdrop);
 
   const moveCamera = (target: Camera, durationMs: number) =>
     scheduleOnUI(live.animateCamera, target, durationMs, false);
@@ -65,35 +63,26 @@ export default function VectorMap({
       onSymbolPress(symbol);
     }
   });
-  const gesture = useMapGestures(live, viewport.center, handleTap);
-
-  const centerOffset = Math.round(viewport.center.y - viewport.height / 2);
-  const centeringStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: withTiming(centerOffset) }],
-  }));
-  const backgroundColor = mapColors[getBackgroundRole(camera.zoom)];
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={[styles.map, { backgroundColor }]}>
-        <Animated.View style={[StyleSheet.absoluteFill, centeringStyle]}>
-          <MapLayers
-            {...layerProps}
-            liveCamera={live.camera}
-            layout={layout}
-            backdrop={backdrop}
-            onActivateSymbol={activateSymbol}
-          />
-        </Animated.View>
-        <EdgeFade
-          edge="top"
-          height={viewport.insets.top + camera.pitch * HORIZON_HEIGHT_PER_DEGREE}
+    <>
+      <MapGestureArea
+        liveCamera={live}
+        viewport={viewport}
+        backgroundColor={mapColors[getBackgroundRole(camera.zoom)]}
+        onTap={handleTap}>
+        <MapLayers
+          {...layerProps}
+          liveCamera={live.camera}
+          layout={layout}
+          backdrop={backdrop}
+          onActivateSymbol={activateSymbol}
         />
-      </View>
-    </GestureDetector>
+      </MapGestureArea>
+      <EdgeFade
+        edge="top"
+        height={viewport.insets.top + camera.pitch * HORIZON_HEIGHT_PER_DEGREE}
+      />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { flex: 1 },
-});

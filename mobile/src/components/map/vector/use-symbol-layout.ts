@@ -1,16 +1,16 @@
 import { listAnnotations } from '@duru/core/map/annotations';
 import { getLayoutZoom, type Camera } from '@duru/core/map/camera';
-import type { CityBackdrop, MapLine, MapMarker } from '@duru/core/map/map-content';
+import type { CityBackdrop } from '@duru/core/map/map-content';
 import { layOutSymbols, replacePins, type SymbolLayout } from '@duru/core/map/symbol-layout';
 import { useMemo } from 'react';
 
 import { useLocale } from '../../../i18n/use-locale';
 import { useValueAfterPaint } from '../../../lib/use-value-after-paint';
+import type { MapRendererProps } from '../map-types';
 
 /** Changed pins show at once. Hundreds of other markers make room for them in a later render. */
 export function useSymbolLayout(
-  markers: readonly MapMarker[],
-  lines: readonly MapLine[],
+  { markers, lines, focus }: Pick<MapRendererProps, 'markers' | 'lines' | 'focus'>,
   camera: Camera,
   backdrop: CityBackdrop | undefined,
 ): SymbolLayout {
@@ -22,15 +22,16 @@ export function useSymbolLayout(
     () =>
       layOutSymbols(deferredMarkers, layoutZoom, {
         lines: deferredLines,
+        focus,
         annotations: listAnnotations(camera.zoom, language, backdrop),
       }),
-    [backdrop, camera.zoom, deferredLines, deferredMarkers, language, layoutZoom],
+    [backdrop, camera.zoom, deferredLines, deferredMarkers, focus, language, layoutZoom],
   );
   return useMemo(
     () =>
       markers === deferredMarkers
         ? deferredLayout
-        : replacePins(deferredLayout, markers, layoutZoom, lines),
-    [deferredLayout, deferredMarkers, layoutZoom, lines, markers],
+        : replacePins(deferredLayout, markers, layoutZoom, { lines, focus }),
+    [deferredLayout, deferredMarkers, focus, layoutZoom, lines, markers],
   );
 }
