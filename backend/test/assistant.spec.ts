@@ -242,3 +242,34 @@ describe('follow-up questions and dislikes', () => {
     expect(hasLouvre(await acceptReply("we don't like museums"))).toBe(false);
   });
 });
+
+describe('a day that the trip no longer has', () => {
+  it.each(['plan day 9', 'clear day 9', 'swap day 8 and 9', 'day trip on day 9'])(
+    'asks for another day for "%s"',
+    async request => {
+      const { reply } = await (await startChat()).sendMessage(`remove rome, then ${request}`);
+      expect(reply).toContain("isn't one of your trip's 6 days");
+    },
+  );
+});
+
+describe('a remark about a day that no wording explains', () => {
+  const REMARK = 'day 3 is something of an odyssey';
+
+  it('offers changes when the day has a plan', async () => {
+    const chat = await startChat([
+      { ...LOUVRE, day: 3 },
+      { ...ORSAY, day: 3 },
+    ]);
+
+    expect(await chat.sendMessage(REMARK)).toMatchObject({
+      proposal: null,
+      choices: expect.arrayContaining(['Make it lighter', 'Less walking']),
+    });
+  });
+
+  it('plans the day when it is empty', async () => {
+    const { proposal } = await (await startChat()).sendMessage(REMARK);
+    expect(proposal.days).toMatchObject([{ day: 3 }]);
+  });
+});

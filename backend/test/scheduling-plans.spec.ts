@@ -214,6 +214,16 @@ describe('bookings', () => {
     endAt: '2027-05-05T17:00:00+02:00',
   } as const;
 
+  it('does not take a ticket in one city for its namesake in another', async () => {
+    const ticket = {
+      type: 'ticket',
+      title: 'Panthéon',
+      startAt: '2027-05-04T10:00:00+02:00',
+    } as const;
+    const { schedule } = await planTrip(addBooking(createTrip('paris:2 rome:3'), ticket));
+    expect(listPlaceIds(schedule)).toContain('rome.pantheon');
+  });
+
   it('keeps the hours of a tour free', async () => {
     const { schedule } = await planTrip(addBooking(createTrip('paris:4'), louvreTour), {
       days: [3],

@@ -57,6 +57,9 @@ const ONE_NIGHT_RATE = /(?<!\d)1(?= ?박 ?당|박에? ?(?:예산|기준)? ?\d+ ?
 /** `1200 예산으로` and `400 이내` mean `예산 1200` and `예산 400`. */
 const CUE_AFTER_AMOUNT =
   /(?<![\d.€$£~-])(?!20[23]\d)(\d{3,4}) ?(?:예산|경비|이[내하]|정도|안[쪽으에]|선|내외|미만)/;
+/** The 천이백 of `예산 천이백`, which is in 만원. */
+const NUMERAL_WITHOUT_UNIT = regex`(?<=${BUDGET_CUE} ?${BUDGET_FILLER}?)(?:[일이삼사오육칠팔구]?[십백천])+
+  (?=$|[^가-힣]|정도|쯤|까지|으로|이[내하]|안)(?! 만)`;
 const EACH_AFTER = /^ ?(?:each\b|씩)/;
 const PER_DAY = /하루에?|1일 ?(?:예산|경비)|\b(?:(?:per|a) day|daily)\b|\/ ?day\b/;
 const ROOM_RATE_BEFORE = /(?:_ 박[에당]?|숙소[는비]?|숙박비?|호텔은?) ?$/;
@@ -99,6 +102,7 @@ function isRoomRate(match: RegExpExecArray): boolean {
 export function extractBudget(scanner: Scanner, rates: Rates): Budget | null {
   scanner.text = scanner.text.replace(toGlobal(ONE_PERSON_RATE), ' 인당');
   scanner.text = scanner.text.replace(CUE_AFTER_AMOUNT, '예산 $1 ');
+  scanner.text = scanner.text.replace(NUMERAL_WITHOUT_UNIT, '$&만');
   const hasPerPersonCue = PER_PERSON.test(scanner.text);
   scanner.takeAll(ONE_NIGHT_RATE);
   const match = scanner.takeAll(MONEY).find(candidate => !isRoomRate(candidate));

@@ -49,8 +49,13 @@ describe('places', () => {
     '그리스 코스 추천',
     '빈 시간 없이 로맨틱하게',
     '비즈니스석, 주방 딸린 숙소',
+    'nothing gaudy, we are easily fussed',
   ])('finds no city in %s', text => {
     expect(parseText(text).cities).toEqual([]);
+  });
+
+  it('does not read 부부 before a country as a misspelt 북부', () => {
+    expect(parseText('부부 이탈리아 9박')).toMatchObject({ areas: [], travellers: 2 });
   });
 
   it('finds every catalogue city by its English name, or its country where they share it', () => {
@@ -102,18 +107,23 @@ describe('places', () => {
     ['Italy, no Milan, Rome is a must', ['milan']],
     ['서유럽 파리 런던 빼고', ['paris', 'london']],
     ['로마 피렌체 밀라노는 빼고', ['milan']],
+    ['나폴리는 치안 때문에 제외하고 이탈리아', ['naples']],
     ['never been to Paris', []],
     ['파리 빼지 말고', []],
   ])('reads the exclusions in %s', (text, expected) => {
     expect(parseText(text).excludeCities).toEqual(expected);
   });
 
-  it.each(['파리인로마아웃', 'out of Rome, fly into Paris', 'Paris to Rome', '파리에서 로마까지'])(
-    'reads the first and last city in %s',
-    text => {
-      expect(parseText(text)).toMatchObject({ firstCity: 'paris', lastCity: 'rome' });
-    },
-  );
+  it.each([
+    '파리인로마아웃',
+    'out of Rome, fly into Paris',
+    'Paris to Rome',
+    '파리에서 로마까지',
+    '파리 니스 로마 순서로',
+    '로마는 마지막에, 파리 먼저',
+  ])('reads the first and last city in %s', text => {
+    expect(parseText(text)).toMatchObject({ firstCity: 'paris', lastCity: 'rome' });
+  });
 });
 
 describe('time', () => {
@@ -173,6 +183,7 @@ describe('party and budget', () => {
     ['60대 부모님과', 'family', null],
     ['아이 없이 부부만', null, 2],
     ['여자친구랑', null, 2],
+    ['친구 커플이랑', 'friends', 4],
     ['1인당 300만원', null, null],
   ])('reads the party in %s', (text, tripType, travellers) => {
     expect(parseText(text)).toMatchObject({ tripType, travellers });
@@ -181,6 +192,8 @@ describe('party and budget', () => {
   it.each([
     ['1천5백만원', 15_000_000],
     ['예산 700', 7_000_000],
+    ['예산 천이백', 12_000_000],
+    ['예산 천천히 정할게요', null],
     ['1인당 400만원 3명', 12_000_000],
     ['€1,800 each, 2 people', 5_760_000],
     ['5k dollars', 7_000_000],

@@ -11,7 +11,7 @@ const OTHER_TOPIC = anyOf({
   facts: words`weather|forecast|capital of|population|president|who (?:is|won|was)|what time|score
     |news|meaning|people live|what language|currency|time zone|history of`,
   account: words`password|log ?in|account|refund|cancel`,
-  money: words`stocks?|bitcoin|exchange rate|resume|jobs?|salary|mortgage|citizenship`,
+  money: words`stocks?|bitcoin|exchange rate|credit cards?|resume|jobs?|salary|mortgage|citizenship`,
   writing: words`translate|joke|poem|essay|homework|python|javascript|write`,
   home: words`recipes?|cook|roast|oven|dinner ideas|diet|workout|lose weight`,
   factsKo: /날씨|수도[가는]|인구|대통령|몇 ?시|시차|뉴스|경기 ?결과|무슨 ?뜻/,

@@ -8,7 +8,7 @@ import type { TripContent } from '@duru/core/trip/trip';
 import { listSegmentItems, type DatedSegment } from '../../scheduling/days/segments';
 import { findItemPoint } from '../../scheduling/items/item-roles';
 import type { Action, DayStyle } from '../parser/action';
-import { describeScope, explainUnchanged, listItems } from './day-scope';
+import { describeScope, explainUnchanged, listItems, MIN_PLANNED_ITEMS } from './day-scope';
 import { describeDroppedItems } from './describe-items';
 import { retimeSegment } from './retime-segment';
 import { listOptionalSights, releaseItems } from './trip-changes';
@@ -24,7 +24,7 @@ const DROPPED_SHARE = 1 / 3;
 
 export function listLowPrioritySights(turn: Turn, segment: DatedSegment) {
   const items = listSegmentItems(turn.trip, segment);
-  const sights = items.length > 1 ? listOptionalSights(turn, items) : [];
+  const sights = items.length >= MIN_PLANNED_ITEMS ? listOptionalSights(turn, items) : [];
   return sights.slice(0, Math.ceil(sights.length * DROPPED_SHARE));
 }
 
@@ -69,7 +69,7 @@ export async function adjustDays(
     !style ||
     otherStyles.length + action.subjectIds.length > 0 ||
     action.isReplan ||
-    items.length < 2
+    items.length < MIN_PLANNED_ITEMS
   ) {
     return null;
   }

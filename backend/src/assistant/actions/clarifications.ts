@@ -88,8 +88,10 @@ export function findClarification(turn: Turn, action: Action, options: Subject[]
       tripDays.filter(({ day }) => action.dayOptions.includes(day)),
     );
   }
+  // A day from an earlier message or request can be gone, once the trip has been shortened.
+  const hasUnknownDay = action.hasUnknownDay || action.days.some(day => day > tripDays.length);
   // Opening hours are given for the whole week when the day is not in the trip.
-  if (action.hasUnknownDay && action.kind !== 'hours') {
+  if (hasUnknownDay && action.kind !== 'hours') {
     return askForDay(turn, messages.unknownDay(tripDays.length, trip.startDate !== null));
   }
   return null;

@@ -9,6 +9,8 @@ import type { Action } from '../parser/action';
 import { askForDay, offerCity } from './clarifications';
 import type { Outcome, Turn } from './turn';
 
+/** Days with fewer items have no plan to adjust yet. */
+export const MIN_PLANNED_ITEMS = 2;
 const MAX_REMOVAL_CHOICES = 3;
 
 export function listActionSegments(trip: TripContent, { days, cityIds }: Action): DatedSegment[] {
@@ -36,6 +38,19 @@ export function explainUnchanged(turn: Turn, action: Action, segments: DatedSegm
     choices: ownItems
       .slice(0, MAX_REMOVAL_CHOICES)
       .map(item => turn.messages.removeChoice(getItemTitle(item, turn.language))),
+  };
+}
+
+export function offerChanges(turn: Turn, action: Action): Outcome {
+  const { messages } = turn;
+  const scope = describeScope(turn, action);
+  return {
+    lines: [messages.whatAbout(scope)],
+    choices: [
+      messages.planChoice(scope),
+      ...Object.values(messages.styleChoices),
+      messages.showChoice,
+    ],
   };
 }
 

@@ -1,6 +1,6 @@
 import { sumBy } from '@duru/core/collections';
 import { computeDistanceKm } from '@duru/core/geo/distance';
-import { formatClockTime, parseClockTime } from '@duru/core/time/clock-time';
+import { formatClockTime, MINUTES_PER_DAY, parseClockTime } from '@duru/core/time/clock-time';
 
 import {
   isWholeDay,
@@ -52,7 +52,8 @@ function chooseSegment(turn: Turn, action: Action, { place }: Subject, segments:
 /** The time asked for, or else the one that the user had set. */
 function findTime({ time, shiftMin }: Action, { items: [item] }: Subject): string | null {
   if (shiftMin && item?.startTime) {
-    return formatClockTime(Math.max(0, parseClockTime(item.startTime) + shiftMin));
+    const startMin = parseClockTime(item.startTime) + shiftMin;
+    return formatClockTime(Math.min(MINUTES_PER_DAY - 1, Math.max(0, startMin)));
   }
   return time ?? (item && hasFixedTime(item) ? item.startTime : null);
 }

@@ -5,9 +5,9 @@ import { getItemTitle } from '@duru/core/trip/schedule-item';
 import type { Action } from '../parser/action';
 import type { Subject } from '../subjects/subject';
 import { offerCity } from './clarifications';
+import { describeScope, listActionSegments, offerChanges } from './day-scope';
 import { formatTitles } from './describe-items';
 import { describePlace } from './place-answers';
-import { describeScope, listActionSegments } from './day-scope';
 import type { Outcome, Turn } from './turn';
 
 export function showSchedule(turn: Turn, action: Action, subjects: Subject[]): Outcome {
@@ -51,9 +51,5 @@ export function answerUnknown(turn: Turn, action: Action, subjects: Subject[]): 
   if (listActionSegments(turn.trip, action).length === 0) {
     return offerCity(turn, getElement(action.cityIds, 0));
   }
-  const scope = describeScope(turn, action);
-  return {
-    lines: [messages.whatAbout(scope)],
-    choices: [messages.planChoice(scope), ...messages.scopeChoices],
-  };
+  return offerChanges(turn, action);
 }

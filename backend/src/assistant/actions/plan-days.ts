@@ -12,6 +12,8 @@ import {
   findScopeQuestion,
   listActionSegments,
   listItems,
+  MIN_PLANNED_ITEMS,
+  offerChanges,
 } from './day-scope';
 import { describeDroppedItems } from './describe-items';
 import { releaseItems } from './trip-changes';
@@ -89,6 +91,11 @@ export async function planDays(turn: Turn, action: Action, subjects: Subject[]):
     return question;
   }
   const segments = listActionSegments(turn.trip, action);
+  // A remark about a planned day is more often a complaint than a request to add to it.
+  const isPlanned = listItems(turn.trip, segments).length >= MIN_PLANNED_ITEMS;
+  if (action.isGuess && action.days.length > 0 && isPlanned) {
+    return offerChanges(turn, action);
+  }
   const adjustment = action.placeKinds ? null : await adjustDays(turn, action, segments);
   if (adjustment) {
     return adjustment;

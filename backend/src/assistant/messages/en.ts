@@ -20,7 +20,15 @@ export const en = {
   addNightChoice: (city: string) => `Add 1 night in ${city}`,
   removeChoice: (name: string) => `Remove ${name}`,
   placeChoices: ['When is it open?', 'How do I get there?', 'Food nearby'],
-  scopeChoices: ['Make it lighter', "What's planned?"],
+  styleChoices: {
+    lighter: 'Make it lighter',
+    fuller: 'Make it fuller',
+    lessWalking: 'Less walking',
+    indoors: 'Stay indoors',
+    later: 'Start later',
+    children: 'Good for children',
+  },
+  showChoice: "What's planned?",
   questionChoices: ['How much will the trip cost?', 'When should I book the trip?'],
 
   whichDay: 'Sure. Which day?',

@@ -20,7 +20,15 @@ export const ko: Messages = {
   addNightChoice: city => `${city} 1박 넣어줘`,
   removeChoice: name => `${name} 빼줘`,
   placeChoices: ['몇 시에 열어?', '어떻게 가?', '근처 맛집'],
-  scopeChoices: ['여유롭게 해줘', '일정 보여줘'],
+  styleChoices: {
+    lighter: '여유롭게 해줘',
+    fuller: '더 알차게',
+    lessWalking: '덜 걷게',
+    indoors: '실내 위주로',
+    later: '늦게 시작',
+    children: '아이 위주로',
+  },
+  showChoice: '일정 보여줘',
   questionChoices: ['총 경비는 얼마야?', '여행 예약은 언제 해?'],
 
   whichDay: '좋아요. 어느 날로 할까요?',

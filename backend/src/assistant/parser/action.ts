@@ -49,6 +49,8 @@ export interface Action {
 
   // plan
   styles?: DayStyle[];
+  /** True when no wording asked for a plan, and the message only named its days. */
+  isGuess?: boolean;
   isReplan?: boolean;
   isWholeTrip?: boolean;
   excludesSubjects?: boolean;

@@ -48,7 +48,7 @@ const DAYLESS_KINDS: ActionKind[] = [
 const DESTINATION_FIRST = /[PC].*\bfrom (?:the )?[PC][^PC]*$/;
 /** Korean leaves out an object that is understood, as in 토요일에 넣어줘. */
 const IMPLIED_PLACE = anyOf({
-  question: /nearby|근처|주변|입장료|어떻게 ?가|가는 ?[법길]|예약/,
+  question: /nearby|근처|주변|입장료|어떻게 ?가|가는 ?[법길]|예[약매]|^(?:표|티켓)/,
   bareVerb: /(?:^|[DT](?:에|으?로)?|그냥|그럼|역시|다시|아니[야다]?) ?(?:넣|추가|옮|빼|삭제|바꿔)/,
 });
 const TRIP_TOPIC = /\b(?:flights?|trains?|hotels?)\b|항공|비행기|기차|숙소|호텔/;

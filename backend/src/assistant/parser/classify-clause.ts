@@ -41,6 +41,7 @@ const QUESTION_RULES: Rule[] = [
 ];
 
 const NAMED_PLACE_RULES: Rule[] = [
+  ['directions', ({ matches }) => matches(questions.PROXIMITY)],
   [
     'swap',
     ({ matches, placeCount, refersToPlace, hasTiming }) =>
@@ -121,8 +122,8 @@ const DAY_RULES: Rule[] = [
   ],
   [
     'plan',
-    ({ matches, hasStyle, hasClockTime }) =>
-      hasStyle ||
+    ({ matches, hasStyle, hasClockTime, hasNewCity }) =>
+      (hasStyle && !hasNewCity) ||
       (hasClockTime && matches(/\b(?:start|begin|leave|head out)|시작|출발|부터|나[가갈]/)),
   ],
   ['clear', ({ matches }) => matches(changes.CLEAR)],

@@ -88,6 +88,13 @@ describe('parseMessage', () => {
     expect(parseActions(text)).toMatchObject([{ kind }]);
   });
 
+  it.each(['stopping at the louvre on day 3', 'we nearly forgot the louvre'])(
+    'corrects no real word of "%s" into a keyword',
+    text => {
+      expect(parseActions(text)).toMatchObject([{ kind: 'schedule', subjectIds: [LOUVRE_ID] }]);
+    },
+  );
+
   it('searches by a kind of place', () => {
     expect(parseActions('로마 야경 어디가 좋아?')).toMatchObject([
       { kind: 'nearby', cityIds: ['rome'], placeKinds: ['viewpoint', 'tower'] },
@@ -104,11 +111,22 @@ describe('parseMessage', () => {
     expect(parseActions(`${unit.repeat(60)}x`)).toMatchObject([{ kind: 'unknown' }]);
   });
 
+  it.each([en, ko].flatMap(messages => Object.entries(messages.styleChoices)))(
+    'reads the choice for %s, "%s", as that style of the day in focus',
+    (style, text) => {
+      const memory = { ...EMPTY_MEMORY, focus: { ...EMPTY_MEMORY.focus, day: 3 } };
+      expect(parseActions(text, { memory })).toMatchObject([
+        { kind: 'plan', days: [3], styles: [style] },
+      ]);
+    },
+  );
+
   it.each([en, ko])('reads back the choices that replies offer (%#)', messages => {
     const memory = { ...EMPTY_MEMORY, focus: { ...EMPTY_MEMORY.focus, subjectId: LOUVRE_ID } };
     const choices = [
       ...messages.placeChoices,
-      ...messages.scopeChoices,
+      messages.styleChoices.lighter,
+      messages.showChoice,
       ...messages.questionChoices,
     ];
 

@@ -104,9 +104,9 @@ export function parseMessage(text: string, context: MessageContext): ParsedMessa
     const canFollowUp =
       statedKind === 'unknown' && (memory.isAwaitingAnswer || countContentWords(clause) === 0);
     const followUp = canFollowUp ? applyFollowUp(createAction(statedKind), memory) : null;
-    const action =
-      followUp ??
-      inheritArguments(createAction(guessKind(statedKind, clause, clauseContext)), memory);
+    const kind = guessKind(statedKind, clause, clauseContext);
+    const isGuess = kind === 'plan' && statedKind !== 'plan';
+    const action = followUp ?? inheritArguments({ ...createAction(kind), isGuess }, memory);
     const focus = updateFocus(
       focusBefore,
       action,

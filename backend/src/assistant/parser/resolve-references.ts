@@ -1,6 +1,7 @@
 import { addDays, getWeekdayIndex } from '@duru/core/time/dates';
 import type { TripDay } from '@duru/core/trip/days';
 
+import { isDayInCity } from '../../scheduling/days/segments';
 import { narrowCandidates } from '../narrow-candidates';
 import type { SubjectMatch } from '../subjects/find-subjects';
 import type { Subject } from '../subjects/subject';
@@ -17,10 +18,6 @@ export interface DayContext {
   /** The city of the request's place, which only decides between equal weekdays. */
   placeCityId?: string | null;
   focusDay: number | null;
-}
-
-export function isDayInCity({ segments }: TripDay, cityId: string | null | undefined): boolean {
-  return segments.some(({ stop }) => stop.cityId === cityId);
 }
 
 function listWeekdays(weekdayIndex: number, context: DayContext): TripDay[] {

@@ -10,7 +10,7 @@ const LIST_GAP = regex`(?<=P(?: (?:museum|cathedral|church|park|market|gardens?)
   |(?<=D,?) (?:and )?D|(?<=C,?) (?:and )?C|(?<=[PDC],)[PDC]`;
 const KOREAN_CONJUNCTION = anyOf({
   afterVerb:
-    /(?<=(?:[빼넣주기꾸리이우짜루추가들두]|(?<![PCDT])하)고|줘|주세요|다음에)(?= (?!싶|있|나서))/,
+    /(?<=(?:[빼넣주기꾸리이우짜루추가들두]|(?<![PCDT])하)고|줘|주세요|다음에)(?= (?!싶|있|나서|그 ?자리))/,
   betweenQuestions: /(?<=(?:휴무일|시간|입장료|가격|가는 ?법)(?:이?랑|하고|[과와]))(?= )/,
 });
 const BOUNDARY = regex`(?!${LIST_GAP})

@@ -10,7 +10,8 @@ const RANGE_WORD = /[-~]|to|through|thru/;
 const NUMBER_LIST = regex`\d+(?: ?(?:${RANGE_WORD}|,|&|and) ?\d+(?![\d:]| ?(?:[ap]m|nights?)\b))*`;
 const DAY_NUMBERS = regex`\bdays (${NUMBER_LIST})
   |\b(?:day|dya|dy|d)[ -](\d+(?: ?(?:[-~,&]|and) ?\d+(?![\d:]| ?(?:[ap]m|nights?)\b))*)
-  |(${NUMBER_LIST}) ?(?:일 ?[차째]|days 째)(?: ?날(?![씨짜려]))?|데이 ?(\d+)`;
+  |(${NUMBER_LIST}) ?(?:일 ?[차째]|days 째)(?: ?날(?![씨짜려]))?|데이 ?(\d+)
+  |(?<=^(?:and|what about) )(\d+)(?=\?$)`;
 
 const NAMED_DAYS: PatternTable<DayReference> = [
   [{ by: 'today', offset: 2 }, /\bday after tomorrow\b|(?:내일 ?)?모레/],

@@ -22,7 +22,7 @@ const KEYWORDS = splitList(`remove, delete, cancel, replace, switch, instead, sc
 /** Real words that are one typo away from a keyword. */
 const KEYWORD_LOOKALIKES = new Set(
   splitList(`remote, waking, waling, house, smart, stars, starts, stare, replay, diner, scheduled,
-    reserved, removed, direction, relaxes, moaning`),
+    reserved, removed, direction, relaxes, moaning, stopping, shipping, nearly, related, filler, ticked`),
 );
 
 const SPELLING_VARIANTS: [RegExp, string][] = [

@@ -5,7 +5,7 @@ export const CHILD_EN =
 export const CHILD_KO = regex`아이(?![스디폰템돌])들?|(?<![가-힣])(?:애(?:들|기)?(?![가-힣](?<![랑와과하데]))|딸(?![기린]))
   |아기|아들|자녀|어린이(?!날)|아동|유아|소아|청소년|[초중고]딩|초등학?생|중학생|고등학생`;
 export const ADULT_KO = /성인|어른|대인/;
-export const PARTNER = regex`\b(?:wife|husband|hubby|spouse|partner|[gb]f|(?:girl|boy)friend|fiancee?)\b
+export const PARTNER = regex`\b(?:wife|husband|hubby|missus|other half|spouse|partner|[gb]f|(?:girl|boy)friend|fiancee?)\b
   |남편|아내|와이프|신랑|배우자|[여남]자 ?친구|[여남]친|애인|연인|짝꿍|오빠|여보|집사람`;
 /** `결혼 _` is `결혼 5주년` once its number has been read. */
 export const COUPLE =

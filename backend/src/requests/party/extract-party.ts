@@ -35,6 +35,7 @@ const PARENT_COUNT = /(?:부모님|어르신) ?(\d) ?분/;
 const PARENT_AND_CHILD =
   /(?<!my )\b(?:mother|m[ou]m|father|dad)(?:[ -]| and | & )(?:daughter|son)\b/;
 const COUPLE_COUNT = /(\d) ?(?:couples|커플|쌍)/;
+const OTHER_COUPLE = /\banother couple\b|(?:친구|동생|언니|누나|형)네? ?(?:커플|부부)/;
 const STATED_TOTAL = regex`\b(?:family|group|party|total) of ${BARE_COUNT}|(\d+) of us\b
   |(?:총|모두|포함|전부|합쳐서?) ?(\d+) ?[명인]|(\d+) ?(?:인 ?가족|식구|명이서)|인원[은수는: ]*${BARE_COUNT}
   |\b(?:travell?ers|people|pax): ?${BARE_COUNT}|(?<=\b(?:friends|people|students) )x ${BARE_COUNT}`;
@@ -70,8 +71,8 @@ function extractStatedCount(scanner: Scanner): number | null {
     ...scanner.takeNumbers(OTHER_FRIEND_COUNT),
     ...scanner.takeNumbers(PARENT_COUNT),
   ];
-  const adultCount =
-    sumCounts(scanner.takeNumbers(ADULT_COUNT)) + 2 * sumCounts(scanner.takeNumbers(COUPLE_COUNT));
+  const [coupleCount = OTHER_COUPLE.test(scanner.text) ? 2 : 0] = scanner.takeNumbers(COUPLE_COUNT);
+  const adultCount = sumCounts(scanner.takeNumbers(ADULT_COUNT));
   const childCount = sumCounts(scanner.takeNumbers(CHILD_COUNT));
   const [headCount] = scanner.takeNumbers(HEAD_COUNT);
   if (total) {
@@ -82,6 +83,9 @@ function extractStatedCount(scanner: Scanner): number | null {
   }
   if (headCount) {
     return headCount;
+  }
+  if (coupleCount > 0) {
+    return 2 * coupleCount + childCount;
   }
   const impliedCount = countImpliedAdults(scanner.text);
   if (companionCount) {

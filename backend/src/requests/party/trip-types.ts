@@ -7,7 +7,7 @@ export const TRIP_TYPES: PatternTable<TripType> = [
   [
     'honeymoon',
     regex`(?:honey|mini) ?moon|newly ?wed|(?:just|just got|getting) married|after (?:our|the) wedding
-      |신혼|신행|예비 ?(?:부부|신[랑부])|결혼 ?(?:하는|예정|앞)|허니문|결혼식 ?(?:끝|마치|올리|후|직후)`,
+      |신혼|신행|예랑|예신|예비 ?(?:부부|신[랑부])|결혼 ?(?:하는|예정|앞)|허니문|결혼식 ?(?:끝|마치|올리|후|직후)`,
   ],
   [
     'family',

@@ -47,8 +47,11 @@ export class Gazetteer {
 
   /** The destination whose name is closest to `key`. A typo never changes the first letter. */
   findMisspelt(key: string, wordCount: number): Destination | undefined {
-    // `박 스페인` is one jamo from 북스페인, but it ends in a correct name.
-    if (NAME_LOOKALIKES.has(key) || this.findExact(key.slice(1))) {
+    // `박 스페인` and `부부 이탈리아` are one jamo from 북스페인 and 북부 이탈리아.
+    const endsInName =
+      this.findExact(key.slice(1)) !== undefined ||
+      this.findExact(key.slice(2))?.kind === 'country';
+    if (NAME_LOOKALIKES.has(key) || endsInName) {
       return undefined;
     }
     const phoneticKey = toPhoneticKey(key);

@@ -39,5 +39,6 @@ export const NAME_LOOKALIKES = new Set(
     bases, province, provinces, palms, canoes, canned, munch, swims, franc, francs, frances, roman,
     romans, sprain, slain, stain, spin, turnkey, brighter, hamburger, grandad, siesta, logos, sites,
     walls, wages, wakes, basil, bagel, crepe, crate, assist, collar, mortar, brighten, meteor, polka,
-    sickly, scavenger, italic, 토끼, 사우스, 포스트, 브레드, 그라스, 그리그`),
+    sickly, scavenger, italic, fussed, fusses, gaudy, canes, meteors, swish,
+    토끼, 사우스, 포스트, 브레드, 그라스, 그리그`),
 );

@@ -15,7 +15,7 @@ export interface Mention extends NameMatch {
 
 const LIST_GAP = /^(?:[ ,/&+·→~-]|\b(?:and|or|then|to)\b|이?랑|하고|이?나|[와과])*$/;
 const LOCATIVE_BEFORE =
-  /\b(?:in|into|to|from|via|visit|visiting|around|near|out of|skip|except|arrive|depart|start|end|finish) $/;
+  /\b(?:in|into|to|from|via|visit|visiting|around|near|out of|skip|except|(?:arriv|depart|start|end|finish)(?:e|ing)?) $/;
 const LOCATIVE_AFTER = /^ ?(?:\d+ ?(?:박|nights?\b)|에서|(?:인|아웃)(?![가-힣]))/;
 const ENGLISH_NAME_BEFORE = regex`(?:^|[^a-z ]|${LOCATIVE_BEFORE}
   |\b(?:and|or|then|plus|no|not|without|including|also|only|just|see|nights?|days?|weeks?|solo

@@ -2,7 +2,7 @@ import type { ScheduleRequest } from '@duru/core/api/scheduling';
 import { hasCoordinates, type Coordinates } from '@duru/core/geo/distance';
 import { addDays } from '@duru/core/time/dates';
 import { findLodgingForNight } from '@duru/core/trip/day-timeline';
-import { listTripDays, type DaySegment } from '@duru/core/trip/days';
+import { listTripDays, type DaySegment, type TripDay } from '@duru/core/trip/days';
 import type { ScheduleItem } from '@duru/core/trip/schedule-item';
 import type { TripContent } from '@duru/core/trip/trip';
 
@@ -45,4 +45,8 @@ export function getBase(
   const { lat, lon } =
     lodging && hasCoordinates(lodging) ? lodging : catalogue.getCity(segment.stop.cityId);
   return { lat, lon };
+}
+
+export function isDayInCity({ segments }: TripDay, cityId: string | null | undefined): boolean {
+  return segments.some(({ stop }) => stop.cityId === cityId);
 }

@@ -1,9 +1,13 @@
 import type { Place } from '@duru/core/catalogue/place';
 import { computeDistanceKm, hasCoordinates } from '@duru/core/geo/distance';
 import { foldText } from '@duru/core/text/normalize';
+import { getLocalDate } from '@duru/core/time/zoned-time';
 import type { Booking } from '@duru/core/trip/booking';
+import { listTripDays } from '@duru/core/trip/days';
+import type { TripContent } from '@duru/core/trip/trip';
 
 import type { Catalogue } from '../../catalogue/catalogue';
+import { isDayInCity } from '../days/segments';
 
 const SAME_PLACE_KM = 0.05;
 /** People write "Louvre" or "루브르" for the Louvre Museum. */
@@ -33,4 +37,15 @@ export function listBookedPlaces(
         (hasCoordinates(booking) && computeDistanceKm(booking, place) < SAME_PLACE_KM),
     );
   });
+}
+
+/** Leaves out the bookings of other stops, so that a ticket to Rome's Pantheon is not for Paris's. */
+export function listLocalBookings(trip: TripContent, cityId: string): Booking[] {
+  const tripDays = listTripDays(trip);
+  const daysElsewhere = tripDays.filter(tripDay => !isDayInCity(tripDay, cityId));
+  const isDayTripTown = daysElsewhere.length === tripDays.length;
+  return trip.bookings.filter(
+    ({ startAt }) =>
+      isDayTripTown || !daysElsewhere.some(({ date }) => date === getLocalDate(startAt)),
+  );
 }

@@ -5,7 +5,7 @@ import type { ScheduleItem } from '@duru/core/trip/schedule-item';
 import { listSegmentItems } from '../days/segments';
 import { getItemRole } from '../items/item-roles';
 import type { PlanningContext } from '../planning-context';
-import { listBookedPlaces } from './booked-places';
+import { listBookedPlaces, listLocalBookings } from './booked-places';
 import { scorePlace } from './place-score';
 
 /** Knows which guide places a plan for `segments` may add without visiting any place twice. */
@@ -31,7 +31,7 @@ export class PlacePool {
 
   listAvailablePlaces(cityId: string): Place[] {
     const { catalogue, trip, includePlaceIds, excludePlaceIds } = this.context;
-    const bookedPlaces = listBookedPlaces(catalogue, cityId, trip.bookings);
+    const bookedPlaces = listBookedPlaces(catalogue, cityId, listLocalBookings(trip, cityId));
     return catalogue
       .listPlaces(cityId)
       .filter(place => !this.takenPlaceIds.has(place.id) && !bookedPlaces.includes(place))

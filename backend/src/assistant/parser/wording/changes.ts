@@ -5,6 +5,9 @@ import { anyOf, regex, words, type PatternTable } from '../../../requests/text/p
 export const REFERENCE = anyOf({
   pronoun: /\b(?:it|that|this|there|them)\b(?!'s| (?:trip|city|route))/,
   pronounKo: /그거|그걸|그건|그것|거기|거긴|그 ?(?:곳|집|근처|주변|장소)|이거|여기|저기/,
+  onlyVerdict: /^(?:(?:meh|nah|hm+),? )?not (?:for (?:me|us)|(?:my|our) thing|interested)\W*$/,
+  onlyVerdictKo: regex`^(?:(?:[음흠오와아]|그럼|별로|딱히|그닥|꼭) )*
+    (?:안 ?(?:[끌땡갈]|내[키켜])|관심 ?없|가 ?볼래|갈래|가(?: ?보)?고 ?싶)[가-힣]*[.!]*$`,
   onlyTimeKo: /^[^PCD]*T ?으?로/,
 });
 
@@ -33,8 +36,8 @@ export const AGREES_TO_VISIT =
   /\b(?:sounds|looks) (?:nice|good|great|fun|cool)|\blet'?s go\b|D에? ?(?:갈[래게]|가[자고]|볼[래게])/;
 
 export const MOVE = anyOf({
-  english: words`move|shift|push|bring|reschedule|postpone|change|set|switch|bump|slide|send|transfer`,
-  korean: /옮|이동|바[꿔꾸꿀]|변경|미[뤄루]|당[겨기]|늦[춰추]|보내|넘겨|땡겨/,
+  english: words`move|shift|push|bring(?! (?:something|anything|stuff))|reschedule|postpone|change|set|switch|bump|slide|send|transfer`,
+  korean: /옮|이동|바[꿔꾸꿀]|변경|미[뤄루]|당[겨기]|늦[춰추]|(?<!들여 ?)보내|넘겨|땡겨/,
 });
 
 const NEGATION = /(?:not|don'?t|doesn'?t|won'?t|no longer|rather not)(?: really| that| too| so)?/;
@@ -46,7 +49,7 @@ export const REMOVE = anyOf({
     |give (?:the )?[PC] a miss|[PC] (?:can go(?! (?:on|to|in|at))|is out|has to go)`,
   refusal: words`${NEGATION} (?:interested|want|wanna|need|go|going|visit|see|do|care|feel like
     |keen|like|into|fussed|fancy|doing|a fan|big on)|(?:not|n'?t)(?: be)? bother(?:ed)?`,
-  doubt: words`(?:no|(?:do|wo)n'?t have(?: enough)?) time|(?:don'?t think|doubt) (?:we|i)|do without|can wait
+  doubt: words`(?:no|(?:do|wo)n'?t have(?: enough)?) time|(?:don'?t think|doubt) (?:we|i)|do without|(?:can|ha(?:ve|s) to) wait(?! (?:in|at|long))
     |(?:isn'?t|not) (?:needed|necessary|happening|a priority)|can'?t (?:make|do)`,
   dislike: words`changed (?:my|our) minds?|hates?|overrated|no (?:need|point|interest)|not worth
     |tourist trap|(?:sick|enough) of|(?:not|n'?t)(?: really)? (?:my|our) thing|not for (?:me|us)
@@ -56,7 +59,7 @@ export const REMOVE = anyOf({
   commandKo:
     /빼|뺄|삭제|지[워우울]|제외|취소|없애|생략|스킵|제거|날려|치워|들어내|잘라|드[랍롭]|캔슬/,
   skipKo:
-    /[PC](?:[은는도]|.*그냥)? ?패스(?:$|[하할해요])|건너 ?[뛰뛸]|넘어가|포기|P[은는] ?다음에|거[르를]/,
+    /[PC](?:[은는도]|.*그냥)? ?패스(?:$|[하할해요])|건너 ?[뛰뛸]|넘어가|포기|P[은는] ?다음에|[PC][은는] ?다음 ?(?:번|기회)|거[르를]/,
   refusalKo:
     /안 ?(?:[가갈볼봐땡끌할탈]|올라|들[어를러]|내[키켜]|해도)|못 ?[가갈]|지 ?[말않]|없어도|없이/,
   dislikeKo: regex`[가보]기 ?싫|싫[어대다]|(?:관심|필요)[이가]? ?없|[PC][은는]? ?(?:별로|됐)
@@ -73,7 +76,8 @@ export const TRANSFER =
   /C.*(?:\bgive (?:it|that) to|\bput it in) C|\bfrom C to C|C.*C(?:으?로|에) ?(?:옮|넘|돌|줘|주)/;
 
 /** Refuses a kind of place, as in "no more churches". */
-export const TOO_MANY = /\b(?:no|too many|fewer|less|enough)\b|너무 ?많|그만|말고|별로/;
+export const TOO_MANY =
+  /\b(?:no|too many|fewer|less|enough|fed up|if (?:i|we) see (?:1 more|another))\b|너무 ?많|그만|지긋지긋|말고|별로/;
 
 export const NEGATED_REMOVE = anyOf({
   english:
@@ -86,16 +90,16 @@ export const CLEAR = anyOf({
   dayOff: words`(?:keep|leave) D (?:[a-z]+ly )?(?:free|empty|open|unplanned|blank)|D [a-z]+ly blank
     |(?:free|day off|nothing) on D|D (?:as )?a (?:free day|day off)`,
   korean:
-    /비[워우]|초기화|리셋|백지|밀어 ?버|(?:싹|다) 밀어|클리어|아무 ?(?:것|일정|계획)도 ?(?:안|[하넣잡]지|없이)/,
+    /비[워우]|초기화|리셋|백지|밀어 ?버|(?:싹|다) 밀어|계획 ?없애|발길 ?닿|클리어|아무 ?(?:것|일정|계획)도 ?(?:안|[하넣잡]지|없이)/,
 });
 export const ALL_ITEMS = /\b(?:everything|all|plans?|schedule|itinerary)\b|일정(?!에서)|전부|모두/;
 
 export const SWAP = anyOf({
   command: words`swap|switch|exchange|replace|flip|trade|substitute|change|other way a?round`,
-  preference: words`instead|rather than|in place of|(?:rather|prefer)\b.*\b(?:than|over)`,
-  order: /[PD] before (?:the )?[PD]|^D ?→ ?D$/,
+  preference: words`instead|rather than|in (?:its place|place of)|(?:rather|prefer)\b.*\b(?:than|over)`,
+  order: /[PD] before (?:the )?[PD]|^D ?→ ?D$|D first\b.*D (?:after|second)/,
   korean:
-    /맞바|바[꿔꾸꿀]|교체|교환|대신|말고|변경|스왑|체인지|대체|[PCD]보[다단].*[PCD]|[PC].*[PC]보다 ?(?:먼저|나중)|P ?자리에/,
+    /맞바|바[꿔꾸꿀]|교체|교환|대신|말고|변경|스왑|체인지|대체|[PCD]보[다단].*[PCD]|[PC].*[PC]보다 ?(?:먼저|나중)|(?:P|그) ?자리에/,
 });
 /** A replacement whose second place may be missing from the guides. */
 export const REPLACES_PLACE = /P ?대신|\b(?:replace|instead of) (?:the )?P/;
@@ -110,7 +114,7 @@ export const REPLAN = anyOf({
     |(?:new|another|other) (?:plan|itinerary|schedule|version|options?|route|ideas?)`,
   dislike: words`(?:not feeling|not happy with|hate) D`,
   againKo: /다시|새로|처음부터(?! ?끝)|갈아 ?엎|새롭게|재구성|새 ?(?:일정|코스)/,
-  differentKo: /다르게|다른(?! ?날)|[맘음]에 ?안|별로|딴 ?[걸거데]/,
+  differentKo: /다르게|다른(?! ?날)|[맘음]에 ?안|별로(?! ?안 ?[끌땡])|딴 ?[걸거데]/,
 });
 
 export const PLAN_VERB = anyOf({
@@ -138,7 +142,7 @@ export const PLAN_HINT = anyOf({
 export const DAY_TRIP = anyOf({
   english:
     /\b(?:day ?-?trip|excursion|for the day|side trip|town near|out of (?:town|the city)|out to C|C and back|C.* in (?:a|1) day)/,
-  korean: /당일|근교|다녀[오올와]|갔다 ?[오올와]/,
+  korean: /당일|근교|다녀[오올와]|갔다(?:가| ?[가-힣]+에)? ?[오올와]/,
 });
 
 export const NIGHT_COUNT =

@@ -58,7 +58,7 @@ export const SHOW = anyOf({
 });
 
 export const CLEAR = anyOf({
-  english: words`nothing|no plans?|unplanned|free|off|wing it|by ear`,
+  english: words`nothing|no plans?|unplanned|free|(?<!(?:us|me) )off|wing it|by ear`,
   korean: /빈 ?(?:날|채|칸)|아무 ?것|자유|무계획|없는 ?걸로|없이|놔 ?둬/,
 });
 
@@ -85,5 +85,5 @@ export const NEARBY = anyOf({
 export const THANKS = anyOf({
   english: words`lifesaver|brilliant|amazing|nice|lovely|cool|love it|(?:good|nice) (?:job|work)
     |helpful|legend|star|bye`,
-  korean: /덕분|굿|짱|대박|완벽|훌륭|똑똑|잘했|[맘음]에 ?[들든]|좋[네다]/,
+  korean: /덕분|굿|짱|대박|완벽|훌륭|똑똑|잘[했한]|[맘음]에 ?[들든]|좋[네다]/,
 });

@@ -12,7 +12,10 @@ export const PLACE_KINDS: PatternTable<PlaceKind[]> = [
   [['outlet'], /\boutlets?\b|아[울웃]렛/],
   [['bookshop'], /\bbook ?(?:shop|store)s?\b|서점|책방/],
   [['market'], /\bmarkets?\b|시장|마켓/],
-  [['viewpoint', 'tower'], /\b(?:views?|viewpoints?|sunsets?|panoramas?)\b|야경|전망|노을|일몰/],
+  [
+    ['viewpoint', 'tower'],
+    /\b(?:views?|viewpoints?|sunsets?|panoramas?)\b|야경|전망|노을|일몰|인생 ?샷|포토 ?스[팟폿]/,
+  ],
   [['museum', 'gallery'], /\b(?:museums?|galler(?:y|ies))\b|박물관|미술관/],
   [['church', 'monastery'], /\b(?:church(?:es)?|cathedrals?)\b|성당|교회/],
   [['palace', 'castle'], /\b(?:palaces?|castles?)\b|궁전|고성/],

@@ -19,6 +19,8 @@ export const CITY_TICKETS = anyOf({
   ...Object.fromEntries(TRANSIT_CARDS),
   english: regex`\b(?:metro|subway|tube|transit|transport|transportation|travel|bus|tram|day|city)
     [ ]?(?:pass|card|ticket|fare)`,
+  frequentRides:
+    /\b(?:metro|subway|tube|bus(?:es)?|trams?) (?:a lot|loads|all the time|every day)\b/,
   korean:
     /교통 ?(?:권|카드|패스)|(?:지하철|메트로|버스|트램) ?(?:패스|표|티켓|요금)|(?:일|회|시간|정기)권/,
 });
@@ -33,24 +35,28 @@ export const BOOKING = anyOf({
     \b(?:hotels?|flights?|trains?|accommodation)\b`,
   ahead: regex`${BOOK}.*\b(?:advance|ahead|required|needed|necessary|open|timing)\b`,
   availability: words`in advance|how far ahead|(?:turn|show) up|walk[ -]in(?! C)|sells? out|be sold out
-    |on sale|released?|(?:at|on) the (?:door|gate)`,
+    |on sale|released?|(?:at|on) the (?:door|gate)|without an? (?:slot|booking|reservation)`,
   whenKo:
     /(?:언제|미리|며칠|얼마나|전에).*(?:예[약매]|사[야는면도]|살까|끊|구매|발권)|(?:숙소|호텔).*전에 ?잡/,
   whetherKo: regex`(?:예[약매]|발권|구매).*
     (?:언제|필수|필요|해야|시기|시점|타이밍|오픈|열[려리]|없이|안 ?(?:해도|하고|하면))`,
   whatKo: /(?:숙소|호텔|항공|비행기|기차|표|티켓).*(?:언제|(?:사|끊어|잡아)[야도])/,
-  availabilityKo: /현장 ?(?:구매|발권|에서)|매진/,
+  availabilityKo: /현장 ?(?:구매|발권|에서)|매진|당일에? ?(?:표|티켓|입장)/,
 });
 
 export const HOURS = anyOf({
   state: words`open|opens|opening|closed|closes|closing|shuts?|close(?! (?:to|by))|(?<!\d )hours`,
   limit: words`last (?:entry|admission)|(?:until|till) (?:when|what time)|how late|have a late (?:night|opening)`,
   entry: words`(?:what time|when|how early) can (?:we|i|you) (?:enter|get in(?:to)?|go in|visit)`,
+  admittance: words`let (?:us|me|people|you) in|too late (?:for|to (?:see|visit|get into)) (?:the )?P
+    |wasted (?:trip|journey)|cutting it (?:fine|close)|(?:kick|throw) (?:us|me|you|people) out`,
+  admittanceKo:
+    /들여 ?보내|헛걸음|허탕|쫓겨|(?:T|새벽|밤|저녁)(?:에| ?넘어서?) ?(?:가|도착[하해])[도면].*(?:늦|입장|들어|볼 ?수)/,
   stateKo:
     /영업|운영|[개폐][장관]|휴[관무일]|오픈(?!런)|마감|(?:관람|입장) ?시간|닫|[열여][어나는니려고]/,
   limitKo: /몇 ?시 ?(?:까지|부터)|마지막 ?입장|언제까지 ?(?:해|하|입장)/,
   closingDayKo: regex`쉬[는어나].{0,4}(?:언제|\?|이야|인가)
-    |P.*(?:쉬는 ?날|(?:언제|요일에?|D에?) ?쉬|(?:D|밤|저녁)에?도 ?(?:해요?\?|하나|하는지|함))`,
+    |P.*(?:쉬는 ?날|(?:언제|요일에?|D에?) ?쉬|(?:D|밤|저녁)(?:에|에?도) ?(?:해요?\?|하나|하는지|함))`,
 });
 
 export const FREE_DAY = /D(?:'s| is| looks) (?:wide |still |totally )?open/;
@@ -73,6 +79,10 @@ export const DIRECTIONS = anyOf({
     |[PC]까지.*(?:지하철|버스|도보|거리|길)|C에서 C.*(?:기차|버스|비행기)`,
 });
 
+/** Asks whether two places are close, rather than for places near them. */
+export const PROXIMITY =
+  /^is (?:the )?P (?:[a-z]+ )?(?:near|close to|next to) (?:the )?P|P.*P.*(?:붙어 ?있|가깝)/;
+
 export const SAVING =
   /\b(?:cheaper|save money|cut costs?|over budget)\b|싸게|저렴하게|절약|아[끼낄껴]/;
 export const COST = anyOf({
@@ -81,13 +91,16 @@ export const COST = anyOf({
   total: words`budget|spending|money|estimate|afford|expenses|come to|add up|per (?:person|head)|\d+ (?:million |k )?(?:won|euros?|dollars)
     |(?:the|our|my|in) total`,
   saving: SAVING,
+  idiom: words`break the bank|(?:be|go|going) broke|bankrupt|wallet(?! (?:was|got))|a fortune|arm and a leg|save up|shell out|fork out`,
+  idiomKo:
+    /통장|거덜|텅장|파산|카드 ?(?:값|한도)|몇 ?[백천]|지갑.{0,4}[털얇]|\d{3}(?:이?면|으?로) ?(?:모자|부족|충분|[돼되될]|가능)/,
   questionKo: /얼마(?!나)|얼마나 ?(?:들|드|나[와오올]|해|필요|깨)/,
   priceKo: /가격|요금|할인|입장료|비[싸쌀]|무료|유료|공짜|[표켓차기] ?값|[차통스]비/,
   totalKo: /비용|경비|예산|견적|총액|돈|금액|\d ?[백천만]+ ?원|인당/,
 });
 
 export const PRICE_COMPLAINT =
-  /^(?!is |will |would ).*\btoo (?:pricey|expensive)|비싸(?:네|서|니까)/;
+  /^(?!is |will |would ).*\btoo (?:pricey|expensive)|비싸(?:네|서|니까)|안 ?갈[래란게]/;
 
 export const SHOW = anyOf({
   command: words`show|(?:let me|can i) see (?:the |my |our )?(?:C days|D|plan|schedule|itinerary)

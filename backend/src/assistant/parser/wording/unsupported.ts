@@ -4,11 +4,11 @@ import { anyOf, regex, words } from '../../../requests/text/patterns';
 
 export const TASK = anyOf({
   purchase: regex`^(?:(?:and|please|pls|can|could|you|u|just) )*
-    (?:book|reserve|buy|pay|order|call|rent|hire|email|text)\b`,
+    (?:book|reserve|buy|pay|order|call|phone|ring|contact|rent|hire|email|text)\b`,
   bookingChange: words`(?:cancel|change|rebook|upgrade)\b.*\b(?:flight|hotel|booking|reservation|seat)s?`,
   table: words`(?:me|us) an? (?:table|room|seat)`,
   purchaseKo:
-    /(?:예[약매]|결제|구매|발권|주문) ?(?:좀 ?)?(?:해 ?[줘주줄]|부탁)|(?:끊어|불러) ?[줘주]/,
+    /(?:예[약매]|결제|구매|발권|주문|전화|연락|문의) ?(?:좀 ?)?(?:해 ?[줘주줄]|부탁)|(?:끊어|불러) ?[줘주]/,
   bookingChangeKo: /(?:항공|비행기|호텔|숙소).*(?:취소|변경|잡아)/,
 });
 
@@ -25,8 +25,8 @@ export const TOPIC = anyOf({
   moneyKo: /환[율전불]|현금|카드.{0,4}[돼되]|(?<![가-힣])팁[은을]? ?(?:문화|줘|주|얼마)/,
   safetyKo: /소매치기|치안|위험|안전|파업|약국(?! ?(?:화장품|쇼핑))|병원|잃어버|분실|수돗물/,
   servicesKo:
-    /[유이]심|로밍|와이파이|콘센트|렌[터트]|공항|택시|우버|짐 ?(?:보관|맡)|캐리어|화장실|빨래|전압/,
-  clothesKo: /옷차림|복장|뭐 ?입|챙겨|준비물/,
+    /[유이]심|로밍|와이파이|콘센트|렌[터트]|공항|택시(?! ?말고)|우버|짐 ?(?:보관|맡)|캐리어|화장실|빨래|전압/,
+  clothesKo: /옷차림|복장|입고 ?(?:가|들어)|뭐 ?입|챙겨|준비물/,
 });
 /** Unsupported unless the message also says how to change a day, or asks for a cost or a way. */
 export const OTHER_TOPIC =
