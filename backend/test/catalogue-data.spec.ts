@@ -1,3 +1,4 @@
+import { parseOpeningHours, TEMPORARILY_CLOSED_HOURS } from '@duru/core/catalogue/opening-hours';
 import { placeCategorySchema } from '@duru/core/catalogue/place';
 import { LIMITS } from '@duru/core/limits';
 import { seasonSchema } from '@duru/core/time/dates';
@@ -55,6 +56,22 @@ describe('the bundled catalogue', () => {
 
   test('gives each admission its year', () => {
     expect(places.filter(place => place.admission && !place.priceYear)).toEqual([]);
+  });
+
+  test('has an opening interval long enough for each visit', () => {
+    const unvisitablePlaces = places
+      .filter(({ hours }) => hours !== null && hours !== TEMPORARILY_CLOSED_HOURS)
+      .filter(({ hours, durationMin }) =>
+        parseOpeningHours(hours)
+          .flat()
+          .every(({ open, close }) => close - open < durationMin),
+      );
+    expect(unvisitablePlaces).toEqual([]);
+  });
+
+  test('explains each temporary closure in a note', () => {
+    const closedPlaces = places.filter(place => place.hours === TEMPORARILY_CLOSED_HOURS);
+    expect(closedPlaces.filter(place => !place.note || !place.noteKo)).toEqual([]);
   });
 
   test('has no markup or truncation in names', () => {

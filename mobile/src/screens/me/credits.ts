@@ -43,8 +43,12 @@ export const CREDITS: Record<(typeof CREDIT_GROUPS)[number], Credit[]> = {
       licence: 'Open Government Licence v3.0',
       url: 'https://www.nationalarchives.gov.uk/doc/open-government-licence/version/3/',
     },
-    { name: 'Powered by TfL Open Data', licence: null, url: 'https://tfl.gov.uk' },
-    { name: 'Verkehrsverbund Berlin-Brandenburg', licence: 'CC BY', url: 'https://www.vbb.de' },
+    {
+      name: 'Powered by TfL Open Data. Contains OS data © Crown copyright and database rights 2016, and Geomni UK Map data © and database rights 2019',
+      licence: null,
+      url: 'https://tfl.gov.uk',
+    },
+    { name: 'Verkehrsverbund Berlin-Brandenburg', licence: CC_BY, url: 'https://www.vbb.de' },
     { name: 'Wiener Linien', licence: CC_BY, url: 'https://www.data.gv.at' },
     {
       name: 'Powered by CRTM, Consorcio Regional de Transportes de Madrid',
