@@ -1,66 +1,72 @@
 import type { Suggestions } from '@duru/core/api/suggestions';
 
-import type { CityGraph } from './city-graph';
 import { CityTally } from './city-tally';
 import type { PlanBlock } from './plan-block';
+import type { PlanSet } from './plan-set';
 
 const ALSO_CHOSE_COUNT = 8;
 /** With fewer plans than this, those that share one city less are counted too. */
 const MIN_BASIS_PLAN_COUNT = 5;
 
-function countSharedCities(block: PlanBlock, planIndex: number, isInRoute: Uint8Array): number {
-  let sharedCount = 0;
-  for (let stopIndex = 0; stopIndex < block.countStops(planIndex); stopIndex++) {
-    const cityIndex = block.getCityIndex(planIndex, stopIndex);
-    if (isInRoute[cityIndex] && block.findStopIndex(planIndex, cityIndex) === stopIndex) {
-      sharedCount++;
+/** Writes to `sharedCounts` how many of `cityIndexes` each plan visits, and returns the maximum. */
+function countSharedCities(
+  block: PlanBlock,
+  cityIndexes: readonly number[],
+  sharedCounts: Uint8Array,
+): number {
+  let maxSharedCount = 0;
+  for (const cityIndex of cityIndexes) {
+    const planIndexes = block.postings.listPlanIndexes(cityIndex);
+    for (let position = 0; position < planIndexes.length; position++) {
+      const planIndex = planIndexes[position] ?? 0;
+      const sharedCount = (sharedCounts[planIndex] ?? 0) + 1;
+      sharedCounts[planIndex] = sharedCount;
+      maxSharedCount = Math.max(maxSharedCount, sharedCount);
     }
   }
-  return sharedCount;
+  return maxSharedCount;
 }
 
-function tallyPlan(tally: CityTally, block: PlanBlock, planIndex: number): void {
-  tally.addPlan(block.source);
-  for (let stopIndex = 0; stopIndex < block.countStops(planIndex); stopIndex++) {
-    const cityIndex = block.getCityIndex(planIndex, stopIndex);
-    if (block.findStopIndex(planIndex, cityIndex) === stopIndex) {
-      tally.addCity(cityIndex);
-    }
-  }
-}
-
-/** The other cities of the plans that share the most cities with `route`. */
-export function suggestOtherCities(
-  blocks: readonly PlanBlock[],
-  graph: CityGraph,
-  route: readonly number[],
-): Pick<Suggestions, 'alsoChose' | 'alsoChoseBasis'> {
-  const isInRoute = Uint8Array.from(graph.cities.keys(), index => Number(route.includes(index)));
-  const scans = blocks.map(block => ({
-    block,
-    sharedCounts: new Uint8Array(block.planCount).map((_zero, planIndex) =>
-      countSharedCities(block, planIndex, isInRoute),
-    ),
-  }));
-
-  const tally = new CityTally(graph);
-  let sharedCount = route.length;
-  do {
-    for (const { block, sharedCounts } of scans) {
+function tallyClosestPlans(plans: PlanSet, cityIndexes: readonly number[]): CityTally {
+  const overlaps = plans.listBlocks().map(block => {
+    // A small Buffer comes from a pool, which is cheaper than a typed array for each shard.
+    const sharedCounts = Buffer.allocUnsafe(block.planCount).fill(0);
+    const maxSharedCount = countSharedCities(block, cityIndexes, sharedCounts);
+    return { block, sharedCounts, maxSharedCount };
+  });
+  const tally = new CityTally(plans.graph);
+  let sharedCount = Math.max(...overlaps.map(overlap => overlap.maxSharedCount));
+  while (sharedCount > 0 && tally.planCount < MIN_BASIS_PLAN_COUNT) {
+    for (const { block, sharedCounts } of overlaps.filter(
+      overlap => overlap.maxSharedCount >= sharedCount,
+    )) {
       for (let planIndex = 0; planIndex < block.planCount; planIndex++) {
         if (sharedCounts[planIndex] === sharedCount) {
-          tallyPlan(tally, block, planIndex);
+          tally.addWholePlan(block, planIndex, block.postings.countCopies(planIndex));
         }
       }
     }
     sharedCount--;
-  } while (sharedCount > 0 && tally.planCount < MIN_BASIS_PLAN_COUNT);
+  }
+  return tally;
+}
 
-  const chosenIndexes = [...graph.cities.keys()].filter(
-    cityIndex => !isInRoute[cityIndex] && tally.getCount(cityIndex) > 0,
+/** The other cities of the plans that share the most cities with `route`. */
+export function suggestOtherCities(
+  plans: PlanSet,
+  route: readonly number[],
+): Pick<Suggestions, 'alsoChose' | 'alsoChoseBasis'> {
+  const cityIndexes = [...new Set(route)];
+  const exactTally = plans.getVisits(cityIndexes).tally;
+  const tally =
+    exactTally.planCount >= MIN_BASIS_PLAN_COUNT
+      ? exactTally
+      : tallyClosestPlans(plans, cityIndexes);
+  const chosenIndexes = [...plans.graph.cities.keys()].filter(
+    cityIndex => tally.getCount(cityIndex) > 0 && !route.includes(cityIndex),
   );
   return {
     alsoChose: tally.createSuggestions(chosenIndexes).slice(0, ALSO_CHOSE_COUNT),
-    alsoChoseBasis: tally.basis,
+    alsoChoseBasis: tally.getBasis(),
   };
 }

@@ -1,10 +1,11 @@
 import type { PlanCounts, PlanSource, Suggestion } from '@duru/core/api/suggestions';
 
 import type { CityGraph } from './city-graph';
+import type { PlanBlock } from './plan-block';
 
-/** Counts a set of plans, and how many of them chose each city. */
+/** Counts a set of plans, and how many of them chose each city. A negative count subtracts. */
 export class CityTally {
-  readonly basis: PlanCounts = { curated: 0, planData: 0 };
+  private readonly basis: PlanCounts = { curated: 0, planData: 0 };
   private readonly counts: Uint32Array;
 
   constructor(private readonly graph: CityGraph) {
@@ -15,12 +16,28 @@ export class CityTally {
     return this.basis.curated + this.basis.planData;
   }
 
-  addPlan(source: PlanSource): void {
-    this.basis[source === 'curated' ? 'curated' : 'planData']++;
+  getBasis(): PlanCounts {
+    return { ...this.basis };
   }
 
-  addCity(cityIndex: number): void {
-    this.counts[cityIndex] = this.getCount(cityIndex) + 1;
+  addPlans(source: PlanSource, planCount: number): void {
+    this.basis[source === 'curated' ? 'curated' : 'planData'] += planCount;
+  }
+
+  addCity(cityIndex: number, planCount: number): void {
+    this.counts[cityIndex] = this.getCount(cityIndex) + planCount;
+  }
+
+  /** Adds `planCount` copies of the plan, with each of its cities once. */
+  addWholePlan(block: PlanBlock, planIndex: number, planCount: number): void {
+    this.addPlans(block.source, planCount);
+    const stopCount = block.countStops(planIndex);
+    for (let stopIndex = 0; stopIndex < stopCount; stopIndex++) {
+      const cityIndex = block.getCityIndex(planIndex, stopIndex);
+      if (block.findStopIndex(planIndex, cityIndex) === stopIndex) {
+        this.addCity(cityIndex, planCount);
+      }
+    }
   }
 
   getCount(cityIndex: number): number {

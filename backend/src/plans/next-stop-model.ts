@@ -1,78 +1,75 @@
-import { getElement } from '@duru/core/collections';
-import { computeDistanceKm } from '@duru/core/geo/distance';
+import { sumBy } from '@duru/core/collections';
 
+import type { Catalogue } from '../catalogue/catalogue';
 import type { CityGraph } from './city-graph';
+import { ROUTE_START } from './city-postings';
+import { describeCandidates, FEATURE_NAMES, type Features } from './next-stop-features';
+import { loadOnwardStops, type OnwardStops } from './onward-stops';
+import { PlanSet } from './plan-set';
 
-// A conditional logit, fitted to the curated routes with each route left out of its own evidence.
-// Published itineraries jump further and skip day-trip towns, so distance, nights and country
-// were then adjusted on those.
-const EXPONENTS = {
-  evidence: 0.84,
-  popularity: 1.5,
-  cost: -0.88,
-  nights: 1,
-  distance: -0.75,
-  directness: 2.2,
+/** The output of bench/matching/fit-next-stop-model.ts. */
+const WEIGHTS: Features = {
+  stayFrequency: 1.19,
+  flowShare: 0.58,
+  sharedRoutes: 0.39,
+  distance: -1.19,
+  distanceSquared: -0.5,
+  directness: 2.45,
+  sameCountry: 0.66,
+  distanceByPace: 0.91,
+  stayFrequencyByPace: 1.13,
+  sameCountryByBorderRate: -2.24,
+  returns: -3.28,
+  closesLoop: 0.85,
 };
-const SAME_COUNTRY_FACTOR = 1.5;
-const BASE_EVIDENCE = 0.25;
-/** These two keep the nearest suburbs from dominating. */
-const BASE_TRAVEL_COST = 90;
-const BASE_DISTANCE_KM = 50;
 
-// Estimates: curated routes rarely return, but a traveller with a round-trip ticket must.
-const RETURN_FACTORS = { firstStop: 0.15, otherStop: 0.02 };
-/** Travellers go back only to a city this many times as popular as the one they are in. */
-const MIN_HUB_RATIO = 1.5;
-
-/** 1 for a city straight ahead, falling towards 0.5 for one that means going back. */
-function computeDirectness(graph: CityGraph, route: readonly number[], cityIndex: number): number {
-  if (route.length < 2) {
-    return 1;
-  }
-  const [previousIndex, lastIndex] = [getElement(route, -2), getElement(route, -1)];
-  const costViaLast =
-    graph.getTravelCost(previousIndex, lastIndex, true) +
-    graph.getTravelCost(lastIndex, cityIndex, true);
-  return 0.5 + 0.5 * Math.min(1, graph.getTravelCost(previousIndex, cityIndex, true) / costViaLast);
+interface Prediction {
+  cityIndex: number;
+  probability: number;
+  /** The factor by which an earlier visit has lowered the city's odds; 1 for a new city. */
+  returnFactor: number;
 }
 
-function computeDirectionFactor(graph: CityGraph, route: readonly number[], cityIndex: number) {
-  if (!route.includes(cityIndex)) {
-    return computeDirectness(graph, route, cityIndex) ** EXPONENTS.directness;
-  }
-  const lastCity = graph.getCity(getElement(route, -1));
-  if (graph.getCity(cityIndex).popularity < MIN_HUB_RATIO * lastCity.popularity) {
-    return 0;
-  }
-  return cityIndex === route[0] ? RETURN_FACTORS.firstStop : RETURN_FACTORS.otherStop;
-}
+/** A conditional logit over the catalogue's cities. It knows nothing of saved plans. */
+export class NextStopModel {
+  private readonly curatedPlans: PlanSet;
+  private readonly onwardStops: OnwardStops;
 
-/**
- * Proportional to the probability that `route` goes on to the city. `evidence` is the weighted count
- * of curated routes that stop there within a few stops of the route's last city.
- */
-export function computeNextStopWeight(
-  graph: CityGraph,
-  route: readonly number[],
-  cityIndex: number,
-  evidence: number,
-): number {
-  const city = graph.getCity(cityIndex);
-  const attraction =
-    (BASE_EVIDENCE + evidence) ** EXPONENTS.evidence *
-    city.popularity ** EXPONENTS.popularity *
-    city.usualNights ** EXPONENTS.nights;
-  const lastIndex = route.at(-1);
-  if (lastIndex === undefined) {
-    return attraction;
+  constructor(catalogue: Catalogue, graph: CityGraph) {
+    this.curatedPlans = new PlanSet(graph, catalogue.tables.routes);
+    this.onwardStops = loadOnwardStops(catalogue);
   }
-  const lastCity = graph.getCity(lastIndex);
-  return (
-    attraction *
-    (BASE_TRAVEL_COST + graph.getTravelCost(lastIndex, cityIndex, true)) ** EXPONENTS.cost *
-    (BASE_DISTANCE_KM + computeDistanceKm(lastCity, city)) ** EXPONENTS.distance *
-    (city.country === lastCity.country ? SAME_COUNTRY_FACTOR : 1) *
-    computeDirectionFactor(graph, route, cityIndex)
-  );
+
+  listCandidates(route: readonly number[]) {
+    return describeCandidates(this.curatedPlans, this.onwardStops, route);
+  }
+
+  predictNextStops(route: readonly number[]): Prediction[] {
+    if (route.length === 0) {
+      return this.predictFirstStops();
+    }
+    const candidates = this.listCandidates(route).map(({ cityIndex, features }) => ({
+      cityIndex,
+      odds: Math.exp(sumBy(FEATURE_NAMES, name => WEIGHTS[name] * features[name])),
+      returnFactor: Math.exp(
+        WEIGHTS.returns * features.returns + WEIGHTS.closesLoop * features.closesLoop,
+      ),
+    }));
+    const totalOdds = sumBy(candidates, candidate => candidate.odds);
+    return candidates.map(({ cityIndex, odds, returnFactor }) => ({
+      cityIndex,
+      probability: odds / totalOdds,
+      returnFactor,
+    }));
+  }
+
+  /** Each city's share of the curated routes' first stops. */
+  private predictFirstStops(): Prediction[] {
+    const { tally } = this.curatedPlans.getFollowers(ROUTE_START);
+    return this.curatedPlans.graph.cities.map((_city, cityIndex) => ({
+      cityIndex,
+      probability: tally.getCount(cityIndex) / tally.planCount,
+      returnFactor: 1,
+    }));
+  }
 }

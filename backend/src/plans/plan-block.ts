@@ -4,12 +4,13 @@ import { countNights } from '@duru/core/trip/stop';
 import { tripTypeSchema, type TripType } from '@duru/core/trip/trip';
 
 import type { CityGraph } from './city-graph';
+import { CityPostings } from './city-postings';
 import type { Plan } from './plan';
 
 const SEASONS = [null, ...seasonSchema.options];
 const TRIP_TYPES = [null, ...tripTypeSchema.options];
 
-/** Immutable plans in typed arrays: 8 bytes a plan and 3 a stop, and quick to scan in full. */
+/** Immutable plans in typed arrays: 12 bytes a plan and 7 a stop, postings included. */
 export class PlanBlock {
   readonly planCount: number;
   private readonly stopOffsets: Uint32Array;
@@ -18,6 +19,7 @@ export class PlanBlock {
   readonly totalNights: Uint16Array;
   private readonly seasons: Uint8Array;
   private readonly tripTypes: Uint8Array;
+  readonly postings: CityPostings;
 
   /** A plan with a city that has left the catalogue is skipped. */
   constructor(
@@ -27,8 +29,10 @@ export class PlanBlock {
   ) {
     const plans = allPlans.filter(plan => plan.stops.every(stop => graph.hasCity(stop.cityId)));
     const stops = plans.flatMap(plan => plan.stops);
+    const routes = plans.map(plan => plan.stops.map(stop => graph.getIndex(stop.cityId)));
     this.planCount = plans.length;
-    this.cityIndexes = new Uint16Array(stops.map(stop => graph.getIndex(stop.cityId)));
+    this.postings = new CityPostings(routes, graph.cities.length);
+    this.cityIndexes = new Uint16Array(routes.flat());
     this.nights = new Uint8Array(stops.map(stop => stop.nights));
     this.totalNights = new Uint16Array(plans.map(plan => countNights(plan.stops)));
     this.seasons = new Uint8Array(plans.map(plan => SEASONS.indexOf(plan.season)));
@@ -49,9 +53,10 @@ export class PlanBlock {
 
   /** The index of the plan's first stop in the city, or -1. */
   findStopIndex(planIndex: number, cityIndex: number): number {
-    const stopCount = this.countStops(planIndex);
+    const offset = this.getOffset(planIndex);
+    const stopCount = this.getOffset(planIndex + 1) - offset;
     for (let stopIndex = 0; stopIndex < stopCount; stopIndex++) {
-      if (this.getCityIndex(planIndex, stopIndex) === cityIndex) {
+      if (this.cityIndexes[offset + stopIndex] === cityIndex) {
         return stopIndex;
       }
     }

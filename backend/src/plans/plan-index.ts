@@ -7,6 +7,7 @@ import { Catalogue } from '../catalogue/catalogue';
 import { logger } from '../logging/logger';
 import { CityGraph } from './city-graph';
 import { PlanBlock } from './plan-block';
+import { PlanSet } from './plan-set';
 import { PlansRepository, type ShardVersion } from './plans.repository';
 
 const SHARDS_PER_QUERY = 4;
@@ -16,9 +17,8 @@ const REFRESH_TIMEOUT_MS = 200;
 /** Every stored plan, in memory. Each read first reloads the shards that any server has changed. */
 @Injectable()
 export class PlanIndex implements OnApplicationBootstrap, OnModuleDestroy {
-  private readonly curatedBlock: PlanBlock;
-  /** A sparse array, by shard number. */
-  private readonly shards: { version: string; block: PlanBlock }[] = [];
+  private readonly plans: PlanSet;
+  private readonly versionsByShard = new Map<number, string>();
   private lastRefresh = Promise.resolve();
   private isRefreshQueued = false;
 
@@ -27,7 +27,7 @@ export class PlanIndex implements OnApplicationBootstrap, OnModuleDestroy {
     private readonly graph: CityGraph,
     private readonly repository: PlansRepository,
   ) {
-    this.curatedBlock = new PlanBlock('curated', catalogue.tables.routes, graph);
+    this.plans = new PlanSet(graph, catalogue.tables.routes);
   }
 
   onApplicationBootstrap(): void {
@@ -38,9 +38,13 @@ export class PlanIndex implements OnApplicationBootstrap, OnModuleDestroy {
     return this.lastRefresh;
   }
 
-  async listBlocks(): Promise<PlanBlock[]> {
+  async getPlans(): Promise<PlanSet> {
     await Promise.race([this.queueRefresh(), setTimeout(REFRESH_TIMEOUT_MS, null, { ref: false })]);
-    return [this.curatedBlock, ...this.shards.flatMap(shard => shard.block)];
+    return this.plans;
+  }
+
+  async listBlocks(): Promise<PlanBlock[]> {
+    return (await this.getPlans()).listBlocks();
   }
 
   /** A refresh under way may predate the caller's write, so callers share the one after it. */
@@ -58,7 +62,7 @@ export class PlanIndex implements OnApplicationBootstrap, OnModuleDestroy {
     this.isRefreshQueued = false;
     const versions = await this.repository.listShardVersions();
     const staleShards = versions.filter(
-      ({ shard, version }) => this.shards[shard]?.version !== version,
+      ({ shard, version }) => this.versionsByShard.get(shard) !== version,
     );
     while (staleShards.length > 0) {
       await this.loadShards(staleShards.splice(0, SHARDS_PER_QUERY));
@@ -70,7 +74,8 @@ export class PlanIndex implements OnApplicationBootstrap, OnModuleDestroy {
     const plansByShard = groupBy(plans, plan => plan.shard);
     for (const { shard, version } of versions) {
       const block = new PlanBlock('plan-data', plansByShard.get(shard) ?? [], this.graph);
-      this.shards[shard] = { version, block };
+      this.plans.replaceShard(shard, block);
+      this.versionsByShard.set(shard, version);
     }
   }
 }

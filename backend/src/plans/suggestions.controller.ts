@@ -5,6 +5,7 @@ import { Controller, Query } from '@nestjs/common';
 import { Route } from '../http/route.decorator';
 import { suggestOtherCities } from './also-chose';
 import { CityGraph } from './city-graph';
+import { NextStopModel } from './next-stop-model';
 import { suggestNextStops } from './next-stops';
 import { PlanIndex } from './plan-index';
 
@@ -12,6 +13,7 @@ import { PlanIndex } from './plan-index';
 export class SuggestionsController {
   constructor(
     private readonly graph: CityGraph,
+    private readonly model: NextStopModel,
     private readonly planIndex: PlanIndex,
   ) {}
 
@@ -20,10 +22,10 @@ export class SuggestionsController {
     @Query({ schema: getSuggestions.query }) query: QueryOf<typeof getSuggestions>,
   ): Promise<Suggestions> {
     const route = query.route.map(cityId => this.graph.getIndex(cityId));
-    const blocks = await this.planIndex.listBlocks();
+    const plans = await this.planIndex.getPlans();
     return {
-      ...suggestNextStops(blocks, this.graph, route),
-      ...suggestOtherCities(blocks, this.graph, route),
+      ...suggestNextStops(plans, this.model, route),
+      ...suggestOtherCities(plans, route),
     };
   }
 }
