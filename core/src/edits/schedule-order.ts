@@ -2,17 +2,21 @@ import { getArrivalDays } from '../trip/days';
 import type { ScheduleItem, SchedulePosition } from '../trip/schedule-item';
 import type { Stop } from '../trip/stop';
 
+function clampToStop(position: SchedulePosition, stop: Stop | undefined): SchedulePosition {
+  if (!stop) {
+    return { stopId: null, dayOffset: null };
+  }
+  const hasDay = position.dayOffset !== null && position.dayOffset <= stop.nights;
+  return { stopId: stop.id, dayOffset: hasDay ? position.dayOffset : null };
+}
+
 /** A position whose day no longer exists becomes unscheduled; it keeps its stop if that remains. */
 export function clampPosition(
   position: SchedulePosition,
   stops: readonly Stop[],
 ): SchedulePosition {
   const stop = stops.find(({ id }) => id === position.stopId);
-  if (!stop) {
-    return { stopId: null, dayOffset: null };
-  }
-  const hasDay = position.dayOffset !== null && position.dayOffset <= stop.nights;
-  return { stopId: stop.id, dayOffset: hasDay ? position.dayOffset : null };
+  return clampToStop(position, stop);
 }
 
 const UNSCHEDULED_SORT_KEY = Number.MAX_SAFE_INTEGER;
@@ -26,8 +30,9 @@ export function normalizeSchedule(
   stops: readonly Stop[],
 ): ScheduleItem[] {
   const arrivalDays = getArrivalDays(stops);
+  const stopsById = new Map<string | null, Stop>(stops.map(stop => [stop.id, stop]));
   const entries = schedule.map(item => {
-    const { stopId, dayOffset } = clampPosition(item, stops);
+    const { stopId, dayOffset } = clampToStop(item, stopsById.get(item.stopId));
     const arrivalDay = stopId === null ? undefined : arrivalDays.get(stopId);
     const day = arrivalDay === undefined || dayOffset === null ? null : arrivalDay + dayOffset;
     return { item, stopId, dayOffset, day };
