@@ -5,7 +5,7 @@ import { Database } from '../database/database';
 import type { Memory } from './parser/action';
 
 /** Each member has a private conversation about a trip. */
-export interface ConversationKey {
+interface ConversationKey {
   tripId: string;
   accountId: string;
 }

@@ -21,7 +21,7 @@ import { replaceNumberWords } from './text/number-words';
 import { correctRequestKeywords } from './text/request-keywords';
 import { Scanner } from './text/scanner';
 
-export interface ParserContext {
+interface ParserContext {
   gazetteer: Gazetteer;
   /** The date in Korea, from which relative dates count. */
   today: string;

@@ -17,7 +17,7 @@ import {
   WHOLE_TRIP,
 } from './wording/changes';
 
-export interface ActionContext {
+interface ActionContext {
   tripDays: TripDay[];
   today: string;
   focus: Focus;

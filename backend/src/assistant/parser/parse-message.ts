@@ -31,7 +31,7 @@ export interface MessageContext {
   memory: Memory;
 }
 
-export interface ParsedMessage {
+interface ParsedMessage {
   language: Language;
   /** In the order asked. Never empty. */
   actions: Action[];

@@ -52,7 +52,7 @@ const SHORTHAND: [RegExp, string][] = [
 const CITY_VERB_BEFORE = /\b(?:add|remove|drop|plan|replan|extend|shorten|with|after|before) $/;
 const CITY_END_AFTER = /^(?:$| ?[^a-z ]| (?:for|to|after|before|and|by|from|too|please|instead)\b)/;
 
-export interface Vocabulary {
+interface Vocabulary {
   gazetteer: Gazetteer;
   subjects: Subject[];
   /** The places of the last list shown. */

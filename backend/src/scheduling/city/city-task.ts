@@ -47,7 +47,7 @@ export interface CityTask {
   hasLessWalking: boolean;
 }
 
-export interface PlannedActivity {
+interface PlannedActivity {
   activityIndex: number;
   startMin: number;
   /** The time to spare between this activity and the journey to whatever follows. */

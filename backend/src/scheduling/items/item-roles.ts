@@ -15,7 +15,7 @@ const DEFAULT_ITEM_MIN = 60;
  * - `kept`: give it a new time on the same day.
  * - `released`: choose it again or leave it out, like any other candidate.
  */
-export type ItemRole = 'fixed' | 'kept' | 'released';
+type ItemRole = 'fixed' | 'kept' | 'released';
 
 export function findItemPlace(
   catalogue: Catalogue,

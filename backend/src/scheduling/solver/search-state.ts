@@ -5,7 +5,7 @@ import type { Problem } from './problem';
 import { Route } from './route';
 
 /** The visits of each route. */
-export type Snapshot = (readonly Candidate[])[];
+type Snapshot = (readonly Candidate[])[];
 
 /** The solution that the search is changing. */
 export class SearchState {

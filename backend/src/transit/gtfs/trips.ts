@@ -12,7 +12,7 @@ const NOT_AVAILABLE = '1';
 
 type Route = Pick<Pattern, 'line' | 'mode' | 'colour'>;
 
-export interface StopTime {
+interface StopTime {
   sequence: number;
   station: Station;
   /** Undefined at a stop that the feed leaves untimed. */
