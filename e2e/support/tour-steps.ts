@@ -40,6 +40,42 @@ export const pressForParis = key => app =>
 export const addCondition = section => app =>
   app.press('results:addCondition', { label: app.translate(`results:section.${section}`) });
 
+/** `index` counts back from the last chip of the example honeymoon: -2 is its trip type. */
+export const changeCondition = index => app =>
+  app.page
+    .getByRole('button', {
+      name: new RegExp(app.translate('results:changeCondition', { label: '.+' })),
+    })
+    .all()
+    .then(chips => chips.at(index).click());
+
+/** The request never settles, so the tour must not wait for it. */
+export const stallRequest = path => app =>
+  app.page.addInitScript(stalledPath => {
+    const { open, send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.open = function (method, url) {
+      this.send = url.includes(stalledPath) ? () => {} : send;
+      open.call(this, method, url);
+    };
+  }, path);
+
+export async function corruptKeychain({ page }) {
+  await page.evaluate(() => localStorage.setItem('duru.credentials', 'unreadable'));
+  await page.reload();
+}
+
+export const fillStorage = app =>
+  app.page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('storage is full', 'QuotaExceededError');
+    };
+  });
+
+export async function deleteTripElsewhere({ user }) {
+  const [{ id }] = (await user.get('/v1/trips')).body.trips;
+  await user.delete(`/v1/trips/${id}`);
+}
+
 /** React throws when it is given an object to render, which this route has for a title. */
 export const corruptBrowseRoutes = mockResponse('**/v1/browse/routes*', 200, {
   items: [{ stops: [{ cityId: 'paris', nights: 1 }], title: {}, titleKo: {} }],
