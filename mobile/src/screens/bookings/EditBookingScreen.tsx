@@ -8,14 +8,10 @@ import { Controller, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useRates } from '../../api/use-rates';
-import Button from '../../components/Button';
-import Chip from '../../components/Chip';
-import DiscardGuard from '../../components/DiscardGuard';
+import ChoiceChips from '../../components/ChoiceChips';
+import FormScreen from '../../components/FormScreen';
 import FormTextField from '../../components/FormTextField';
-import IconButton from '../../components/IconButton';
 import MoneyField from '../../components/MoneyField';
-import Row from '../../components/Row';
-import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
 import TripGate from '../../components/TripGate';
 import type { RootParams, ScreenProps } from '../../navigation/routes';
@@ -54,38 +50,31 @@ function BookingForm({ trip, bookingId, ...defaults }: RootParams['EditBooking']
     errors => errors.timing && showToast({ message: t('form.checkTimes'), isError: true }),
   );
 
-  const removeButton = booking && (
-    <IconButton
-      icon="trash-outline"
-      label={t('form.remove')}
-      onPress={() =>
-        setIsSaved(
-          editTrip(
-            [{ type: 'removeBooking', bookingId: booking.id }],
-            t('removed', { title: booking.title }),
-          ),
-        )
-      }
-    />
-  );
+  const removal = booking && {
+    label: t('form.remove'),
+    onPress: () =>
+      setIsSaved(
+        editTrip(
+          [{ type: 'removeBooking', bookingId: booking.id }],
+          t('removed', { title: booking.title }),
+        ),
+      ),
+  };
 
   return (
-    <Screen
+    <FormScreen
       title={t(bookingId ? 'form.editTitle' : 'add')}
-      headerAction={removeButton}
-      footer={
-        <Button label={t('common:save')} disabled={isSaved} onPress={() => void saveBooking()} />
-      }>
-      <Row wraps role="radiogroup" aria-label={t('form.type')}>
-        {bookingTypeSchema.options.map(type => (
-          <Chip
-            key={type}
-            label={t(`type.${type}`)}
-            isSelected={type === timing.type}
-            onPress={() => setTiming(changeType(trip, timing, type))}
-          />
-        ))}
-      </Row>
+      removal={removal}
+      isDirty={formState.isDirty}
+      isSaved={isSaved}
+      onSave={saveBooking}>
+      <ChoiceChips
+        label={t('form.type')}
+        values={bookingTypeSchema.options}
+        selectedValue={timing.type}
+        getLabel={type => t(`type.${type}`)}
+        onSelect={type => setTiming(changeType(trip, timing, type))}
+      />
       <FormTextField
         control={control}
         name="title"
@@ -122,8 +111,7 @@ function BookingForm({ trip, bookingId, ...defaults }: RootParams['EditBooking']
         )}
       />
       <DetailFields trip={trip} control={control} />
-      <DiscardGuard isDirty={formState.isDirty} isSaved={isSaved} />
-    </Screen>
+    </FormScreen>
   );
 }
 

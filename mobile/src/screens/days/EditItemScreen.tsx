@@ -8,12 +8,10 @@ import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../components/Button';
 import DateTimeField from '../../components/DateTimeField';
-import DiscardGuard from '../../components/DiscardGuard';
+import FormScreen from '../../components/FormScreen';
 import FormTextField from '../../components/FormTextField';
 import PinField from '../../components/PinField';
-import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import TripGate from '../../components/TripGate';
 import { useLocale } from '../../i18n/use-locale';
@@ -65,11 +63,11 @@ function ItemForm({ trip, itemId, day }: RootParams['EditItem'] & { trip: Trip }
   });
 
   return (
-    <Screen
+    <FormScreen
       title={t(itemId ? 'form.editTitle' : 'addOwnPlace')}
-      footer={
-        <Button label={t('common:save')} disabled={isSaved} onPress={() => void saveItem()} />
-      }>
+      isDirty={formState.isDirty}
+      isSaved={isSaved}
+      onSave={saveItem}>
       <Text>
         {tripDay
           ? `${t('common:dayNumber', { day: tripDay.day })} · ${describeDay(tripDay, locale)}`
@@ -119,8 +117,7 @@ function ItemForm({ trip, itemId, day }: RootParams['EditItem'] & { trip: Trip }
         maxLength={LIMITS.noteLength}
         invalidMessage={t('fields:invalidText')}
       />
-      <DiscardGuard isDirty={formState.isDirty} isSaved={isSaved} />
-    </Screen>
+    </FormScreen>
   );
 }
 

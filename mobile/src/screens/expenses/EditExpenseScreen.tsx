@@ -11,13 +11,10 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useRates } from '../../api/use-rates';
-import Button from '../../components/Button';
 import DateTimeField from '../../components/DateTimeField';
-import DiscardGuard from '../../components/DiscardGuard';
+import FormScreen from '../../components/FormScreen';
 import FormTextField from '../../components/FormTextField';
-import IconButton from '../../components/IconButton';
 import MoneyField from '../../components/MoneyField';
-import Screen from '../../components/Screen';
 import TripGate from '../../components/TripGate';
 import { getDeviceDate } from '../../lib/device-date';
 import type { ScreenProps } from '../../navigation/routes';
@@ -65,23 +62,19 @@ function ExpenseForm({ trip, expenseId }: { trip: Trip; expenseId?: string }) {
       showToast({ message: t(`form.splitInvalid.${getValues('shares.mode')}`), isError: true }),
   );
 
-  const removeButton = expense && (
-    <IconButton
-      icon="trash-outline"
-      label={t('form.remove')}
-      onPress={() =>
-        setIsSaved(editTrip([{ type: 'removeExpense', expenseId: expense.id }], t('form.removed')))
-      }
-    />
-  );
+  const removal = expense && {
+    label: t('form.remove'),
+    onPress: () =>
+      setIsSaved(editTrip([{ type: 'removeExpense', expenseId: expense.id }], t('form.removed'))),
+  };
 
   return (
-    <Screen
+    <FormScreen
       title={t(expenseId ? 'form.editTitle' : 'add')}
-      headerAction={removeButton}
-      footer={
-        <Button label={t('common:save')} disabled={isSaved} onPress={() => void saveExpense()} />
-      }>
+      removal={removal}
+      isDirty={formState.isDirty}
+      isSaved={isSaved}
+      onSave={saveExpense}>
       <Controller
         control={control}
         name="price"
@@ -113,7 +106,7 @@ function ExpenseForm({ trip, expenseId }: { trip: Trip; expenseId?: string }) {
               values={SPENDING_CATEGORIES}
               selectedValue={field.value}
               getLabel={category => t(`category.${category}`)}
-              onChange={field.onChange}
+              onSelect={field.onChange}
             />
           )}
         />
@@ -129,7 +122,7 @@ function ExpenseForm({ trip, expenseId }: { trip: Trip; expenseId?: string }) {
                 values={initialValues.shares.rows.map(row => row.participantId)}
                 selectedValue={field.value}
                 getLabel={getParticipantName}
-                onChange={field.onChange}
+                onSelect={field.onChange}
               />
             )}
           />
@@ -161,8 +154,7 @@ function ExpenseForm({ trip, expenseId }: { trip: Trip; expenseId?: string }) {
           />
         )}
       />
-      <DiscardGuard isDirty={formState.isDirty} isSaved={isSaved} />
-    </Screen>
+    </FormScreen>
   );
 }
 

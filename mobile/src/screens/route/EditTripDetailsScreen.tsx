@@ -8,13 +8,11 @@ import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../components/Button';
-import Chip from '../../components/Chip';
+import ChoiceChips from '../../components/ChoiceChips';
 import DateTimeField from '../../components/DateTimeField';
-import DiscardGuard from '../../components/DiscardGuard';
+import FormScreen from '../../components/FormScreen';
 import FormTextField from '../../components/FormTextField';
 import Row from '../../components/Row';
-import Screen from '../../components/Screen';
 import Stepper from '../../components/Stepper';
 import Text from '../../components/Text';
 import TripGate from '../../components/TripGate';
@@ -51,9 +49,11 @@ function TripDetailsForm({ trip }: { trip: Trip }) {
   });
 
   return (
-    <Screen
+    <FormScreen
       title={t('details')}
-      footer={<Button label={t('common:save')} onPress={() => void saveDetails()} />}>
+      isDirty={formState.isDirty}
+      isSaved={isSaved}
+      onSave={saveDetails}>
       <FormTextField
         control={control}
         name="title"
@@ -99,21 +99,17 @@ function TripDetailsForm({ trip }: { trip: Trip }) {
         control={control}
         name="tripType"
         render={({ field }) => (
-          <Row wraps role="radiogroup" aria-label={t('tripType')}>
-            {tripTypeSchema.options.map(tripType => (
-              <Chip
-                key={tripType}
-                label={t(`common:tripType.${tripType}`)}
-                isSelected={tripType === field.value}
-                onPress={() => field.onChange(tripType)}
-              />
-            ))}
-          </Row>
+          <ChoiceChips
+            label={t('tripType')}
+            values={tripTypeSchema.options}
+            selectedValue={field.value}
+            getLabel={tripType => t(`common:tripType.${tripType}`)}
+            onSelect={field.onChange}
+          />
         )}
       />
       {confirmationSheet}
-      <DiscardGuard isDirty={formState.isDirty} isSaved={isSaved} />
-    </Screen>
+    </FormScreen>
   );
 }
 

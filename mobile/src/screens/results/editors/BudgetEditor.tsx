@@ -5,7 +5,7 @@ import Stepper from '../../../components/Stepper';
 import Text from '../../../components/Text';
 import { useLocale } from '../../../i18n/use-locale';
 import type { EditorProps } from '../sections';
-import ChoiceChips from './ChoiceChips';
+import ChoiceChips from '../../../components/ChoiceChips';
 
 const STEP_KRW = 500_000;
 const COMMON_BUDGETS_KRW = [null, 3_000_000, 5_000_000, 7_000_000, 10_000_000, 15_000_000];

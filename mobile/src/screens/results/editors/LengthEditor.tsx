@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Stepper from '../../../components/Stepper';
 import type { EditorProps } from '../sections';
-import ChoiceChips from './ChoiceChips';
+import ChoiceChips from '../../../components/ChoiceChips';
 
 const COMMON_NIGHTS = [null, 5, 7, 10, 14, 21, 30, 45, LIMITS.nightsPerTrip];
 

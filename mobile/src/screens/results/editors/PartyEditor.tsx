@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import Stepper from '../../../components/Stepper';
 import type { EditorProps } from '../sections';
-import ChoiceChips from './ChoiceChips';
+import ChoiceChips from '../../../components/ChoiceChips';
 
 export default function PartyEditor({ conditions, onChange }: EditorProps) {
   const { t } = useTranslation(['results', 'common']);

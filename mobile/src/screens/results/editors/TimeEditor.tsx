@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLocale } from '../../../i18n/use-locale';
 import type { EditorProps } from '../sections';
-import ChoiceChips from './ChoiceChips';
+import ChoiceChips from '../../../components/ChoiceChips';
 
 const MONTHS = Array.from({ length: 12 }, (_month, index) => index + 1);
 

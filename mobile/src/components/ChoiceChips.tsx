@@ -1,7 +1,9 @@
-import Chip from '../../../components/Chip';
-import Row from '../../../components/Row';
+import Chip from './Chip';
+import Row from './Row';
 
-interface ChoiceChipsProps<Value> {
+export interface ChoiceChipsProps<Value> {
+  /** For screen readers. */
+  label?: string;
   values: readonly Value[];
   selectedValue: Value | undefined;
   getLabel: (value: Value) => string;
@@ -9,13 +11,14 @@ interface ChoiceChipsProps<Value> {
 }
 
 export default function ChoiceChips<Value extends string | number | null>({
+  label,
   values,
   selectedValue,
   getLabel,
   onSelect,
 }: ChoiceChipsProps<Value>) {
   return (
-    <Row wraps role="radiogroup">
+    <Row wraps role="radiogroup" aria-label={label}>
       {values.map(value => (
         <Chip
           key={String(value)}
