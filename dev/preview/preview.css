@@ -1,15 +1,30 @@
 @font-face {
   font-family: Pretendard-Regular;
-  src: url('pretendard/dist/public/static/Pretendard-Regular.otf');
+  src: url('pretendard/dist/web/static/woff2/Pretendard-Regular.woff2');
 }
 @font-face {
   font-family: Pretendard-Bold;
-  src: url('pretendard/dist/public/static/Pretendard-Bold.otf');
+  src: url('pretendard/dist/web/static/woff2/Pretendard-Bold.woff2');
 }
 @font-face {
   font-family: Pretendard-Black;
-  src: url('pretendard/dist/public/static/Pretendard-Black.otf');
+  src: url('pretendard/dist/web/static/woff2/Pretendard-Black.woff2');
 }
+
+/* A browser decodes a whole font before it draws any text, so the common characters come apart. */
+@font-face {
+  font-family: Pretendard-Regular;
+  src: url('pretendard/dist/web/static/woff-subset/Pretendard-Regular.subset.woff');
+}
+@font-face {
+  font-family: Pretendard-Bold;
+  src: url('pretendard/dist/web/static/woff-subset/Pretendard-Bold.subset.woff');
+}
+@font-face {
+  font-family: Pretendard-Black;
+  src: url('pretendard/dist/web/static/woff-subset/Pretendard-Black.subset.woff');
+}
+
 @font-face {
   font-family: Ionicons;
   src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');

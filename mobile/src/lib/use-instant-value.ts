@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import useLatestCallback from 'use-latest-callback';
 
 import { runAfterPaint } from './run-after-paint';
 
@@ -9,13 +8,12 @@ import { runAfterPaint } from './run-after-paint';
  */
 export function useInstantValue<Value>(value: Value, onChange: (value: Value) => void) {
   const [pending, setPending] = useState<{ value: Value } | null>(null);
-  const commitChange = useLatestCallback(onChange);
 
   function changeValue(newValue: Value) {
     const change = { value: newValue };
     setPending(change);
     runAfterPaint(() => {
-      commitChange(newValue);
+      onChange(newValue);
       runAfterPaint(() => setPending(latest => (latest === change ? null : latest)));
     });
   }

@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../lib/services';
 import LoadErrorScreen from '../screens/start/LoadErrorScreen';
-import StartScreen from '../screens/start/StartScreen';
 import { useStatusBarStyle } from '../store/status-bar-store';
 import { colors } from '../theme/tokens';
 import { createLazyComponent, usePreloadedModules } from '../lib/lazy-component';
@@ -47,6 +46,7 @@ const PacksScreen = createLazyComponent(() => import('../screens/packs/PacksScre
 const PassesScreen = createLazyComponent(() => import('../screens/passes/PassesScreen'));
 const RecoveryScreen = createLazyComponent(() => import('../screens/me/RecoveryScreen'));
 const ShareScreen = createLazyComponent(() => import('../screens/share/ShareScreen'));
+const StartScreen = createLazyComponent(() => import('../screens/start/StartScreen'));
 const TripCheckScreen = createLazyComponent(() => import('../screens/check/TripCheckScreen'));
 
 const Stack = createNativeStackNavigator<RootParams>();

@@ -24,6 +24,7 @@ export type DrawerPosition = (typeof POSITIONS)[number];
 const ACTIVE_OFFSET_Y: [number, number] = [-8, 8];
 /** The grip's touch target extends this far above the surface, so that the grip looks slim. */
 const GRIP_OVERHANG = 16;
+const NO_ANIMATION = { duration: 0 };
 
 export interface DrawerHandle {
   snapTo(position: DrawerPosition): void;
@@ -55,14 +56,17 @@ function Drawer({ heights, initialPosition, onPositionChange, children, ref }: D
   }, []);
   useImperativeHandle(ref, () => ({ snapTo }), [snapTo]);
 
-  // Given its container's size and no handle of its own to measure, the sheet is placed at once.
+  // With its container's size and no handle of its own, the sheet has nothing to measure first.
   const containerLayout = useSharedValue({
     height: useSafeAreaFrame().height,
     offset: { top: 0, right: 0, bottom: 0, left: 0 },
   });
+  // It then slides in even with `animateOnMount` off, so its first animation takes no time instead.
+  const [isPlaced, setIsPlaced] = useState(false);
 
   const handleChange = (index: number) => {
     const position = POSITIONS[index] ?? 'high';
+    setIsPlaced(true);
     setIsExpanded(position === 'high');
     onPositionChange(position);
   };
@@ -73,12 +77,11 @@ function Drawer({ heights, initialPosition, onPositionChange, children, ref }: D
       index={POSITIONS.indexOf(initialPosition)}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
-      animateOnMount={false}
       // Over-drag pads the content by the sheet's position, which costs a layout on every frame.
       enableOverDrag={false}
       overDragResistanceFactor={0}
       activeOffsetY={ACTIVE_OFFSET_Y}
-      animationConfigs={spring}
+      animationConfigs={isPlaced ? spring : NO_ANIMATION}
       // By default the sheet is one accessibility element, which hides its content on iOS.
       accessible={false}
       accessibilityRole={null}

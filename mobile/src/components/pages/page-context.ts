@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, type EffectCallback } from 'react';
-import { createStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 
 export function createPageState(isActive: boolean) {
   return createStore(() => ({ isActive }));
@@ -7,6 +7,10 @@ export function createPageState(isActive: boolean) {
 
 /** It holds a store, so that switching pages renders none of their content. */
 export const PageContext = createContext(createPageState(true));
+
+export function useIsPageActive(): boolean {
+  return useStore(use(PageContext), state => state.isActive);
+}
 
 /** Runs `effect`, which must be memoised, for as long as the enclosing `Page` is active. */
 export function useActivePageEffect(effect: EffectCallback): void {

@@ -8,7 +8,7 @@ import { getDateInZone, KOREA_TIME_ZONE } from '@duru/core/time/zoned-time';
 import { countNights } from '@duru/core/trip/stop';
 import type { Trip } from '@duru/core/trip/trip';
 import { useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMe } from '../../api/account-queries';
@@ -41,18 +41,20 @@ export default function EstimateForm({ trip, previousEstimate, onClose }: Estima
   const { requestEdits, confirmationSheet } = useConfirmedEdits(trip);
   const today = getDateInZone(new Date(), KOREA_TIME_ZONE);
 
+  // The form stays mounted while the trip is edited, so an untouched field follows the trip.
+  const [chosenStartDate, setChosenStartDate] = useState<string>();
+  const [chosenTravellers, setChosenTravellers] = useState<number>();
+  const startDate =
+    chosenStartDate ??
+    trip.startDate ??
+    previousEstimate?.startDate ??
+    suggestStartDate({ month, season: trip.season }, today);
+  const travellers = chosenTravellers ?? trip.travellers;
   // The id changes only with the inputs, so resending after a lost answer uses nothing up.
-  const [request, setRequest] = useState(() => ({
-    id: createId(),
-    startDate:
-      trip.startDate ??
-      previousEstimate?.startDate ??
-      suggestStartDate({ month, season: trip.season }, today),
-    travellers: trip.travellers,
-  }));
-  const { startDate, travellers } = request;
-  const changeRequest = (changes: Partial<typeof request>) =>
-    setRequest({ ...request, ...changes, id: createId() });
+  const request = useMemo(
+    () => ({ id: createId(), startDate, travellers }),
+    [startDate, travellers],
+  );
   const isDateInPast = startDate < today;
 
   const openPacks = () => navigation.navigate('Packs', { requiredKind: 'self' });
@@ -92,7 +94,7 @@ export default function EstimateForm({ trip, previousEstimate, onClose }: Estima
         value={startDate}
         initialValue={startDate}
         minimumDate={today}
-        onChange={date => changeRequest({ startDate: date })}
+        onChange={setChosenStartDate}
       />
       <Row>
         <Text variant="strong" grows>
@@ -103,7 +105,7 @@ export default function EstimateForm({ trip, previousEstimate, onClose }: Estima
           value={travellers}
           min={1}
           max={LIMITS.travellers}
-          onChange={count => changeRequest({ travellers: count })}
+          onChange={setChosenTravellers}
         />
       </Row>
       {error && !hasErrorCode(error, 'pack_required') && (
@@ -131,7 +133,7 @@ export default function EstimateForm({ trip, previousEstimate, onClose }: Estima
         startDate={startDate}
         nights={countNights(trip.stops)}
         today={today}
-        onSelect={date => changeRequest({ startDate: date })}
+        onSelect={setChosenStartDate}
       />
       {confirmationSheet}
     </>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import DrawerScrollView from '../../components/drawer/DrawerScrollView';
 import QueryView from '../../components/QueryView';
-import { useEstimate } from './estimate-queries';
+import { useEstimate, useEstimateRefresh } from './estimate-queries';
 import EstimateForm from './EstimateForm';
 import EstimateView from './EstimateView';
 
@@ -14,6 +14,7 @@ interface EstimatePanelProps {
 
 export default function EstimatePanel({ trip, onShowMap }: EstimatePanelProps) {
   const query = useEstimate(trip);
+  useEstimateRefresh(trip.id);
   const [isFormOpen, setIsFormOpen] = useState(false);
 
   if (query.data && !isFormOpen) {
@@ -31,6 +32,7 @@ export default function EstimatePanel({ trip, onShowMap }: EstimatePanelProps) {
       <QueryView query={query}>
         {estimate => (
           <EstimateForm
+            key={trip.stops.map(({ cityId, nights }) => `${cityId}:${nights}`).join()}
             trip={trip}
             previousEstimate={estimate}
             onClose={() => setIsFormOpen(false)}

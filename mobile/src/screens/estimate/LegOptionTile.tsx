@@ -7,6 +7,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { useLocale } from '../../i18n/use-locale';
+import { useInstantValue } from '../../lib/use-instant-value';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { BOOKING_ICONS } from '../bookings/booking-icons';
 
@@ -20,12 +21,13 @@ export default function LegOptionTile({ option, isSelected, onSelect }: LegOptio
   const { t } = useTranslation();
   const { formatDuration, formatKrw } = useLocale();
   const { kind, durationMin, fareKrw } = option;
+  const [isChecked, setIsChecked] = useInstantValue(isSelected, onSelect);
   return (
     <Touchable
       role="radio"
-      aria-checked={isSelected}
-      style={[styles.tile, isSelected && styles.selected]}
-      onPress={onSelect}>
+      aria-checked={isChecked}
+      style={[styles.tile, isChecked && styles.selected]}
+      onPress={() => setIsChecked(true)}>
       <Row gap="xs">
         <Icon name={kind === 'night_train' ? 'moon' : BOOKING_ICONS[kind]} size={14} color="body" />
         <Text variant="caption" color="body">

@@ -22,6 +22,7 @@ import {
   setCachedQueryData,
   useApiMutation,
 } from '../../api/queries';
+import { useActivePageEffect, useIsPageActive } from '../../components/pages/page-context';
 import { showErrorToast } from '../../lib/error-message';
 import { useServices } from '../../lib/services';
 
@@ -65,6 +66,17 @@ export function useEstimate({ id, roomCount, usesDormBeds }: Trip) {
   return { data: estimate, error, isFetching, refetch };
 }
 
+/** Looks for a companion's newer estimate whenever the enclosing page is shown. */
+export function useEstimateRefresh(tripId: string): void {
+  const { queryClient } = useServices();
+  useActivePageEffect(
+    useCallback(() => {
+      const queryKey = getQueryKey(getLatestEstimate, { params: { id: tripId } });
+      void queryClient.refetchQueries({ queryKey, stale: true }, { cancelRefetch: false });
+    }, [queryClient, tripId]),
+  );
+}
+
 /** The savings depend on the trip's room settings, which the server must have received. */
 export function useCheaperWays(estimate: Estimate) {
   const { api, tripSync } = useServices();
@@ -75,6 +87,8 @@ export function useCheaperWays(estimate: Estimate) {
       await tripSync.pushTrip(estimate.tripId);
       return api.call(listCheaperWays, request);
     },
+    // It is the server's slowest read, so a page that is only preloaded does not ask for it.
+    enabled: useIsPageActive(),
   });
 }
 

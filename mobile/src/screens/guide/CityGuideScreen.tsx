@@ -28,7 +28,7 @@ interface OpenDetail {
   cardFrame?: LayoutRectangle;
 }
 
-export default function CityGuideScreen({ route, navigation }: ScreenProps<'CityGuide'>) {
+function CityGuide({ route, navigation }: ScreenProps<'CityGuide'>) {
   const { cityId, tripId, day, placeId } = route.params;
   const { t } = useTranslation('guide');
   const { getName } = useLocale();
@@ -105,4 +105,9 @@ export default function CityGuideScreen({ route, navigation }: ScreenProps<'City
       )}
     </>
   );
+}
+
+// A preloaded guide is given new params when it is opened.
+export default function CityGuideScreen(props: ScreenProps<'CityGuide'>) {
+  return <CityGuide key={props.route.params.placeId} {...props} />;
 }
