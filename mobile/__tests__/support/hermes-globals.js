@@ -15,3 +15,6 @@ for (const [owner, names] of MISSING_PROPERTIES) {
 
 require('react-native/Libraries/Core/setUpXHR');
 require('react-native/Libraries/Core/setUpNavigator');
+
+// React Native implements this one natively.
+globalThis.requestIdleCallback = callback => setTimeout(callback, 0);
