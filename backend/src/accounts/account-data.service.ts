@@ -9,6 +9,8 @@ import type { Caller } from './caller';
 
 @Injectable()
 export class AccountDataService {
+  private exportQueue = Promise.resolve();
+
   constructor(
     private readonly repository: AccountDataRepository,
     private readonly accounts: AccountsService,
@@ -16,12 +18,15 @@ export class AccountDataService {
     private readonly clock: Clock,
   ) {}
 
-  async exportAccount(caller: Caller): Promise<AccountExport> {
-    return {
+  /** One at a time: exporting an account at the trip limit can take hundreds of megabytes. */
+  exportAccount(caller: Caller): Promise<AccountExport> {
+    const result = this.exportQueue.then(async () => ({
       exportedAt: this.clock.getNow().toISOString(),
       account: await this.accounts.getAccount(caller.accountId),
       records: await this.repository.readRecords(caller),
-    };
+    }));
+    this.exportQueue = Promise.allSettled([result]).then(() => undefined);
+    return result;
   }
 
   async deleteAccount(accountId: string): Promise<void> {
