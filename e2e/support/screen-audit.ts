@@ -1,8 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
+import { readFileSync } from 'node:fs';
 
 import { MESSAGE_KEYS } from './messages';
 
 const MIN_TARGET_SIZE = 44;
+const AXE_SOURCE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 
 /** Runs in the page. Checks the front sheet, or else the front screen. */
 function findLayoutDefects({ minTargetSize, messageKeys }) {
@@ -53,14 +54,22 @@ function findLayoutDefects({ minTargetSize, messageKeys }) {
   return defects;
 }
 
+/** Loading axe is slow, so each frame loads it only once. */
+async function findAxeViolations(page) {
+  for (const frame of page.frames()) {
+    if (await frame.evaluate(() => !window.axe)) {
+      await frame.evaluate(AXE_SOURCE);
+    }
+  }
+  return page.evaluate(async () => {
+    const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+    return violations;
+  });
+}
+
 /** Returns a line for each accessibility or layout defect of the screen that `page` shows. */
 export async function auditScreen(page) {
-  const { violations } = await new AxeBuilder({ page })
-    // Saves opening a second page for each analysis. It only skips cross-origin frames.
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  const axeDefects = violations
+  const axeDefects = (await findAxeViolations(page))
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`));
   const layoutDefects = await page.evaluate(findLayoutDefects, {

@@ -1,5 +1,3 @@
-/* global document, window, IntersectionObserver, pdfjsLib, ReactNativeWebView */
-
 // Runs in a WebView. The host calls `showPdf`, and is posted a message only on failure.
 
 /** Canvas pixels for each screen pixel, so that a page stays sharp under a pinch zoom. */
