@@ -1,1 +1,3 @@
-export { buildPreview as default } from '../../dev/preview-stack';
+import { buildPreview } from '../../dev/preview-stack';
+
+export default () => buildPreview();
