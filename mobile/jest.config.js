@@ -30,10 +30,20 @@ module.exports = {
     '<rootDir>/__tests__/support/native-mocks.js',
     '<rootDir>/__tests__/support/hermes-globals.js',
   ],
-  // Metro bundles the source. In the CommonJS build, worklets capture whole modules.
-  moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
-  transform: { '\\.mjs$': 'babel-jest' },
-  transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  // Metro bundles the source of these packages.
+  moduleNameMapper: {
+    // In the CommonJS build, worklets capture whole modules.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    // Gesture Handler imports from `src`, so the build would be a second copy.
+    '^react-native-reanimated$': 'react-native-reanimated/src',
+  },
+  // Merging each package's own source maps is slow.
+  transform: { '\\.(m?js|tsx?)$': ['babel-jest', { inputSourceMap: false }] },
+  transformIgnorePatterns: [
+    `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    // React's renderer is 700 kB of plain CommonJS.
+    'react-native/Libraries/Renderer/implementations/',
+  ],
   clearMocks: true,
   // TanStack Query leaves five-minute cache timers running after the app unmounts.
   forceExit: true,
