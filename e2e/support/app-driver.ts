@@ -21,6 +21,10 @@ function waitForStableFrames(frameCount) {
   });
 }
 
+export function waitUntilRendered(page) {
+  return page.evaluate(waitForStableFrames, STABLE_FRAME_COUNT);
+}
+
 /** Runs in the page. Scrolls the list that is in front by `distance` points. */
 function scrollFrontList(distance) {
   const list = document
@@ -72,7 +76,7 @@ export function createAppDriver(page, user, language) {
     scrollBy: distance => page.evaluate(scrollFrontList, distance),
     async waitUntilSettled() {
       do {
-        await page.evaluate(waitForStableFrames, STABLE_FRAME_COUNT);
+        await waitUntilRendered(page);
       } while (pendingRequests.size > 0);
     },
   };

@@ -32,22 +32,27 @@ function createTestWithProviders(flightProvider: string, lodgingProvider: string
 const fixedPriceTest = createTestWithProviders('fixed', 'fixed');
 const failingFlightsTest = createTestWithProviders('failing', 'fixed');
 
-fixedPriceTest('two travellers and three nights total 2,300,000 won', async ({ page, user }) => {
-  await openTrip(page, user, await user.createTrip({ ...LISBON, travellers: 2 }), 'Estimate');
-  await fillDateTimeField(page, 'Start date', REQUEST.startDate);
+test.describe('with fixed prices', () => {
+  // In one worker, these tests share one stack.
+  test.describe.configure({ mode: 'default' });
 
-  await page.getByRole('button', { name: 'Get estimate' }).click();
+  fixedPriceTest('two travellers and three nights total 2,300,000 won', async ({ page, user }) => {
+    await openTrip(page, user, await user.createTrip({ ...LISBON, travellers: 2 }), 'Estimate');
+    await fillDateTimeField(page, 'Start date', REQUEST.startDate);
 
-  await expect(page.getByTestId('estimate-total')).toHaveText('2,300,000 won');
-});
+    await page.getByRole('button', { name: 'Get estimate' }).click();
 
-fixedPriceTest('a choice changes the total before the server answers', async ({ page, user }) => {
-  await openEstimate(page, user, LISBON);
-  await page.route('**/choices', () => {});
+    await expect(page.getByTestId('estimate-total')).toHaveText('2,300,000 won');
+  });
 
-  await page.getByRole('radio', { name: /Test Air B/ }).click();
+  fixedPriceTest('a choice changes the total before the server answers', async ({ page, user }) => {
+    await openEstimate(page, user, LISBON);
+    await page.route('**/choices', () => {});
 
-  await expect(page.getByTestId('estimate-total')).toHaveText('2,700,000 won');
+    await page.getByRole('radio', { name: /Test Air B/ }).click();
+
+    await expect(page.getByTestId('estimate-total')).toHaveText('2,700,000 won');
+  });
 });
 
 failingFlightsTest(

@@ -1,4 +1,5 @@
 import { captureScreen, expandDrawer, openApp, openTrip } from '../support/actions';
+import { waitUntilRendered } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
 import { createPlannedTrip } from '../support/planned-trip';
 
@@ -18,6 +19,8 @@ test('a card found by initial consonants opens into its hours and admission', as
   user,
 }) => {
   await openParisGuide(page, user);
+  // FlashList throws if its data shrinks while a row's layout event is pending.
+  await waitUntilRendered(page);
 
   await page.getByLabel('Search Paris').fill('ㄹㅂㄹ');
   await getPlaceCard(page, 'Louvre Museum').click();
