@@ -5,8 +5,9 @@ import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 
 import ToastHost from './ToastHost';
 
+// It starts partly visible, so that the tap's own frame already shows it.
 const FADE_IN: CSSAnimationProperties = {
-  animationName: { from: { opacity: 0 } },
+  animationName: { from: { opacity: 0.4 } },
   animationDuration: 180,
 };
 
