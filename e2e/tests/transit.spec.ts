@@ -78,8 +78,8 @@ test('a day edited offline keeps its other directions after a restart', async ({
   await page.route('**/v1/**', route => route.abort());
   await expandDrawer(page);
   await page
+    .getByTestId('day-entry')
     .getByRole('button', { name: /Palais-Royal/ })
-    .last()
     .click();
   await page
     .getByRole('dialog')
