@@ -39,8 +39,9 @@ body,
   background: #000;
 }
 
-/* Korean breaks between words, as it does in the app on iOS. */
+/* As in the app on iOS, Korean breaks between words, and only text that asks for it is selectable. */
 body {
+  user-select: none;
   word-break: keep-all;
 }
 

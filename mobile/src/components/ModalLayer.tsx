@@ -1,15 +1,13 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Modal, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import ToastHost from './ToastHost';
 
-// It starts partly visible, so that the tap's own frame already shows it.
-const FADE_IN: CSSAnimationProperties = {
-  animationName: { from: { opacity: 0.4 } },
-  animationDuration: 180,
-};
+/** The layer starts partly visible, so that the tap's own frame already shows it. */
+const INITIAL_OPACITY = 0.4;
+const FADE_MS = 150;
 
 interface ModalLayerProps {
   label: string;
@@ -23,6 +21,8 @@ interface ModalLayerProps {
  * while one modal animates, iOS ignores a request to present or dismiss another.
  */
 export default function ModalLayer({ label, onClose, style, children }: ModalLayerProps) {
+  const opacity = useSharedValue(INITIAL_OPACITY);
+  useEffect(() => opacity.set(withTiming(1, { duration: FADE_MS })), [opacity]);
   return (
     <Modal
       transparent
@@ -32,7 +32,7 @@ export default function ModalLayer({ label, onClose, style, children }: ModalLay
       onRequestClose={onClose}>
       {/* A modal is a separate window, outside the app's gesture root and above its toasts. */}
       <GestureHandlerRootView>
-        <Animated.View style={[styles.layer, FADE_IN, style]} onAccessibilityEscape={onClose}>
+        <Animated.View style={[styles.layer, { opacity }, style]} onAccessibilityEscape={onClose}>
           {children}
         </Animated.View>
         <ToastHost isInModal />

@@ -1,7 +1,7 @@
 import { listPlaces } from '@duru/core/api/catalogue';
 import { placeCategorySchema, type Place } from '@duru/core/catalogue/place';
 import { createNameSearch } from '@duru/core/text/name-search';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCachedQuery } from '../../api/queries';
@@ -31,7 +31,6 @@ export function useGuidePlaces(cityId: string, searchText: string) {
     () => createNameSearch(places, place => [place.name, place.nameKo, t(`kind.${place.kind}`)]),
     [places, t],
   );
-  const deferredText = useDeferredValue(searchText);
-  const matchingPlaces = useMemo(() => searchPlaces(deferredText), [deferredText, searchPlaces]);
+  const matchingPlaces = useMemo(() => searchPlaces(searchText), [searchPlaces, searchText]);
   return { query, places, placesByTab, matchingPlaces };
 }
