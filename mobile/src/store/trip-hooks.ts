@@ -26,11 +26,11 @@ export function useTrip(tripId: string | undefined): Trip | undefined {
   });
 }
 
-export function useTrips(): Trip[] {
+export function useTrips(excludedTripId?: string): Trip[] {
   return useTripsState(
     useShallow(state =>
       Object.values(state.entries)
-        .filter(entry => entry.stored.status === 'active')
+        .filter(entry => entry.stored.status === 'active' && entry.trip.id !== excludedTripId)
         .map(entry => entry.trip),
     ),
   );

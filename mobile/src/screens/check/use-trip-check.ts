@@ -12,10 +12,9 @@ import { useLocalDate } from '../home/use-local-date';
 /** `findings` is empty while `isEnabled` is false. */
 export function useTripCheck(trip: Trip, isEnabled = true) {
   const today = useLocalDate();
-  const trips = useTrips();
+  const otherTrips = useTrips(trip.id);
   const { findPlace, ...guideStatus } = useScheduledPlaces(trip);
   const result = useMemo(() => {
-    const otherTrips = trips.filter(({ id }) => id !== trip.id);
     const context = {
       today,
       otherTrips,
@@ -28,6 +27,6 @@ export function useTripCheck(trip: Trip, isEnabled = true) {
       findings: isEnabled ? checkTrip(trip, context) : [],
       schengenDayCount: countSchengenDays(trip, context),
     };
-  }, [findPlace, isEnabled, today, trip, trips]);
+  }, [findPlace, isEnabled, otherTrips, today, trip]);
   return { ...result, ...guideStatus };
 }

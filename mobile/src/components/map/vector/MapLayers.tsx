@@ -14,6 +14,7 @@ import { Fragment, memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
+import { useDebounce } from 'use-debounce';
 
 import type { MapRendererProps } from '../map-types';
 import { getAccessibleName } from '../symbol-appearance';
@@ -29,6 +30,8 @@ import { OVERSCAN } from './use-live-camera';
 const TILTED_MAGNIFICATION = 2;
 /** Native transforms are 32-bit, and lose precision far from their origin. */
 const MAX_ORIGIN_DISTANCE = 4096;
+/** Screen readers are told which markers are in view once the camera has rested this long. */
+const SETTLING_TIME_MS = 800;
 
 interface MapLayersProps extends Pick<
   MapRendererProps,
@@ -79,6 +82,7 @@ export default memo(function MapLayers({
   const magnification = isTilted ? TILTED_MAGNIFICATION : 1;
   const canvas = useMemo(() => createGroundCanvas(camera, viewport), [camera, viewport]);
   const origin = usePlaneOrigin(camera);
+  const [settledCamera] = useDebounce(camera, SETTLING_TIME_MS, { leading: true });
   const visibleBox = createBox({ x: 0, y: 0 }, viewport.width, viewport.visibleHeight);
 
   const projectToPlane = ({ x, y }: Point) => ({
@@ -97,7 +101,7 @@ export default memo(function MapLayers({
     );
 
   function renderSymbol(symbol: MapSymbol) {
-    const offset = projectToOffset(camera, symbol.point);
+    const offset = projectToOffset(settledCamera, symbol.point);
     const isAccessible = symbol.markers.length > 0 && offset && containsPoint(visibleBox, offset);
     return renderOverlay(symbol.id, symbol.point, position => (
       <SymbolView

@@ -27,16 +27,25 @@ export function useMapGestures(
 ) {
   const isMotionReduced = useReducedMotion();
   const isTilting = useSharedValue(false);
+  const isPinching = useSharedValue(false);
 
   // A new config object reconfigures its native handler, so each one is memoised.
   const panConfig = useMemo(
     (): PanGestureConfig => ({
       minDistance: TOUCH_SLOP,
       averageTouches: true,
-      onActivate: stopAnimation,
+      onActivate: ({ numberOfPointers, velocityX, velocityY }) => {
+        'worklet';
+        stopAnimation();
+        const isVertical = Math.abs(velocityY) >= Math.abs(velocityX);
+        isTilting.set(numberOfPointers > 1 && isVertical && !isPinching.get());
+      },
       onUpdate: ({ changeX, changeY }) => {
         'worklet';
-        if (!isTilting.get()) {
+        if (isTilting.get()) {
+          const pitch = camera.get().pitch - changeY * PITCH_DEGREES_PER_POINT;
+          setCamera(constrainCamera({ ...camera.get(), pitch }));
+        } else {
           setCamera(panCamera(camera.get(), { x: changeX, y: changeY }));
         }
       },
@@ -53,12 +62,26 @@ export function useMapGestures(
         isTilting.set(false);
       },
     }),
-    [camera, isMotionReduced, isTilting, redrawMap, setCamera, startMomentum, stopAnimation],
+    [
+      camera,
+      isMotionReduced,
+      isPinching,
+      isTilting,
+      redrawMap,
+      setCamera,
+      startMomentum,
+      stopAnimation,
+    ],
   );
 
   const pinchConfig = useMemo(
     (): PinchGestureConfig => ({
-      onActivate: stopAnimation,
+      onActivate: () => {
+        'worklet';
+        stopAnimation();
+        isPinching.set(true);
+        isTilting.set(false);
+      },
       onUpdate: ({ scaleChange, focalX, focalY }) => {
         'worklet';
         const focalOffset = { x: focalX - center.x, y: focalY - center.y };
@@ -67,26 +90,13 @@ export function useMapGestures(
           setCamera(zoomCamera(camera.get(), Math.log2(scaleChange), focalOffset));
         }
       },
-      onDeactivate: redrawMap,
-    }),
-    [camera, center, redrawMap, setCamera, stopAnimation],
-  );
-
-  const tiltConfig = useMemo(
-    (): PanGestureConfig => ({
-      minPointers: 2,
-      averageTouches: true,
-      activeOffsetY: [-TOUCH_SLOP, TOUCH_SLOP],
-      failOffsetX: [-2 * TOUCH_SLOP, 2 * TOUCH_SLOP],
-      onUpdate: ({ changeY }) => {
+      onDeactivate: () => {
         'worklet';
-        isTilting.set(true);
-        const pitch = camera.get().pitch - changeY * PITCH_DEGREES_PER_POINT;
-        setCamera(constrainCamera({ ...camera.get(), pitch }));
+        isPinching.set(false);
+        redrawMap();
       },
-      onDeactivate: redrawMap,
     }),
-    [camera, isTilting, redrawMap, setCamera],
+    [camera, center, isPinching, isTilting, redrawMap, setCamera, stopAnimation],
   );
 
   const tapConfig = useMemo(
@@ -100,7 +110,6 @@ export function useMapGestures(
     [center, onTap],
   );
 
-  const tiltOrPinch = useCompetingGestures(usePanGesture(tiltConfig), usePinchGesture(pinchConfig));
-  const movement = useSimultaneousGestures(usePanGesture(panConfig), tiltOrPinch);
+  const movement = useSimultaneousGestures(usePanGesture(panConfig), usePinchGesture(pinchConfig));
   return useCompetingGestures(movement, useTapGesture(tapConfig));
 }
