@@ -118,3 +118,24 @@ test('moving the map lists the places in view first', async ({ page, user }) => 
   await expect(getPlaceCard(page, 'Eiffel Tower')).not.toBeInViewport();
   await captureScreen(page, 'guide-moved');
 });
+
+for (const [city, place, hoursText] of [
+  ['Paris', 'Montmartre', 'Open 24 hours'],
+  ['Cologne', 'Wallraf', 'Temporarily closed'],
+]) {
+  test(`the hours of ${place} read "${hoursText}"`, async ({ page, user }) => {
+    const trip = await user.createTrip({ stops: [{ cityId: city.toLowerCase(), nights: 2 }] });
+    await openTrip(page, user, trip);
+    await page.getByTestId('timeline-stop').click();
+    await page.getByTestId('place-card').first().waitFor();
+    await waitUntilRendered(page);
+
+    await page.getByLabel(`Search ${city}`).fill(place);
+    await getPlaceCard(page, place).first().click();
+
+    await expect(page.getByRole('heading', { name: 'Opening hours' }).locator('..')).toContainText(
+      hoursText,
+    );
+    await captureScreen(page, `hours-${city}`);
+  });
+}

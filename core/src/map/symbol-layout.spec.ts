@@ -32,6 +32,14 @@ describe('layOutSymbols', () => {
     expect(layOutSymbols(createPlaces(5), 17).symbols).toHaveLength(5);
   });
 
+  test('keeps the easternmost name clear of the edge of the view that fits the focus', () => {
+    const places = createPlaces(5).map(place => ({ ...place, label: 'Place de la Bastille' }));
+
+    const { symbols } = layOutSymbols(places, 17, { focus: places });
+
+    expect(symbols.find(({ id }) => id === 'place-4').label.anchor).toBe('end');
+  });
+
   test('always shows the selected marker', () => {
     const [first, ...others] = createPlaces(5);
 

@@ -26,7 +26,7 @@ export default function InteractiveMap({ viewport, ...content }: InteractiveMapP
   const { rendererRef, camera, setCamera, isAtTarget, zoomBy, zoomToCluster, showPosition } =
     useMapCamera(content, viewport);
   const { userPosition, locateUser } = useUserPosition(showPosition);
-  useVisibleMarkers(content, isAtTarget ? null : camera, viewport);
+  useVisibleMarkers(content, camera, isAtTarget, viewport);
   const handleZoom = useLatestCallback(zoomBy);
   const handleLocate = useLatestCallback(() => void locateUser());
 

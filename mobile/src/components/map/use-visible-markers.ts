@@ -5,7 +5,8 @@ import { useEffect, useEffectEvent } from 'react';
 import type { MapContent, MapMarker } from './map-types';
 import type { Viewport } from './viewport';
 
-const DEBOUNCE_MS = 250;
+/** Longer than the camera takes to reach a new focus, so that nothing on the way is reported. */
+const DEBOUNCE_MS = 450;
 
 function listVisibleIds(markers: readonly MapMarker[], camera: Camera, viewport: Viewport) {
   const visibleBox = createBox({ x: 0, y: 0 }, viewport.width, viewport.visibleHeight);
@@ -15,17 +16,18 @@ function listVisibleIds(markers: readonly MapMarker[], camera: Camera, viewport:
   });
 }
 
-/** Calls `onVisibleMarkersChange` once `userCamera`, which is null at the focus, has settled. */
+/** Calls `onVisibleMarkersChange` once `camera` has moved and settled. */
 export function useVisibleMarkers(
   { markers, onVisibleMarkersChange }: MapContent,
-  userCamera: Camera | null,
+  camera: Camera,
+  isAtFocus: boolean,
   viewport: Viewport,
 ): void {
-  const reportMarkers = useEffectEvent((camera: Camera | null) =>
-    onVisibleMarkersChange?.(camera && listVisibleIds(markers, camera, viewport)),
+  const reportMarkers = useEffectEvent(() =>
+    onVisibleMarkersChange?.(isAtFocus ? null : listVisibleIds(markers, camera, viewport)),
   );
   useEffect(() => {
-    const timer = setTimeout(() => reportMarkers(userCamera), DEBOUNCE_MS);
+    const timer = setTimeout(() => reportMarkers(), DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [userCamera]);
+  }, [camera]);
 }
