@@ -120,7 +120,7 @@ test('moving the map lists the places in view first', async ({ page, user }) => 
 });
 
 for (const [city, place, hoursText] of [
-  ['Paris', 'Montmartre', 'Open 24 hours'],
+  ['Paris', 'Place du Tertre', 'Open 24 hours'],
   ['Cologne', 'Wallraf', 'Temporarily closed'],
 ]) {
   test(`the hours of ${place} read "${hoursText}"`, async ({ page, user }) => {
