@@ -1,4 +1,4 @@
-import { captureScreen, expandDrawer, openApp, openTrip } from '../support/actions';
+import { captureScreen, expandDrawer, openApp, openTab, openTrip } from '../support/actions';
 import { waitUntilRendered } from '../support/app-driver';
 import { expect, test } from '../support/fixtures';
 import { createPlannedTrip } from '../support/planned-trip';
@@ -139,3 +139,25 @@ for (const [city, place, hoursText] of [
     await captureScreen(page, `hours-${city}`);
   });
 }
+
+test.describe('with animations', () => {
+  test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
+  test('the list keeps its order while the map moves to a category', async ({ page, user }) => {
+    await openParisGuide(page, user);
+    await openTab(page, 'Shop');
+    await waitUntilRendered(page);
+    await openTab(page, 'See');
+
+    const positions = await getPlaceCard(page, 'Eiffel Tower').evaluate(async card => {
+      const states = new Set();
+      for (let frame = 0; frame < 90; frame++) {
+        await new Promise(requestAnimationFrame);
+        states.add(`${card.textContent} at ${card.getBoundingClientRect().top}`);
+      }
+      return [...states];
+    });
+
+    expect(positions).toHaveLength(1);
+  });
+});

@@ -1,4 +1,5 @@
 import type { MapSymbol } from '@duru/core/map/symbols';
+import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { useIsOnline } from '../../lib/connectivity';
@@ -26,8 +27,12 @@ export default function InteractiveMap({ viewport, ...content }: InteractiveMapP
   const { rendererRef, camera, setCamera, isAtTarget, zoomBy, zoomToCluster, showPosition } =
     useMapCamera(content, viewport);
   const { userPosition, locateUser } = useUserPosition(showPosition);
-  useVisibleMarkers(content, camera, isAtTarget, viewport);
-  const handleZoom = useLatestCallback(zoomBy);
+  const recordInteraction = useVisibleMarkers(content, camera, isAtTarget, viewport);
+  const handleZoom = useLatestCallback((zoomChange: number) => {
+    // A screen reader presses the buttons without a touch.
+    recordInteraction();
+    zoomBy(zoomChange);
+  });
   const handleLocate = useLatestCallback(() => void locateUser());
 
   function handleSymbolPress(symbol: MapSymbol) {
@@ -38,8 +43,13 @@ export default function InteractiveMap({ viewport, ...content }: InteractiveMapP
     }
   }
 
+  function observeTouch() {
+    recordInteraction();
+    return false;
+  }
+
   return (
-    <>
+    <View style={StyleSheet.absoluteFill} onStartShouldSetResponderCapture={observeTouch}>
       <Renderer
         ref={rendererRef}
         viewport={viewport}
@@ -61,6 +71,6 @@ export default function InteractiveMap({ viewport, ...content }: InteractiveMapP
         onZoom={handleZoom}
         onLocate={content.canLocateUser ? handleLocate : undefined}
       />
-    </>
+    </View>
   );
 }

@@ -1,12 +1,11 @@
 import { projectToOffset, type Camera } from '@duru/core/map/camera';
 import { containsPoint, createBox, projectCoordinates } from '@duru/core/map/projection';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import type { MapContent, MapMarker } from './map-types';
 import type { Viewport } from './viewport';
 
-/** Longer than the camera takes to reach a new focus, so that nothing on the way is reported. */
-const DEBOUNCE_MS = 450;
+const DEBOUNCE_MS = 250;
 
 function listVisibleIds(markers: readonly MapMarker[], camera: Camera, viewport: Viewport) {
   const visibleBox = createBox({ x: 0, y: 0 }, viewport.width, viewport.visibleHeight);
@@ -16,18 +15,27 @@ function listVisibleIds(markers: readonly MapMarker[], camera: Camera, viewport:
   });
 }
 
-/** Calls `onVisibleMarkersChange` once `camera` has moved and settled. */
+/**
+ * Calls `onVisibleMarkersChange` once `camera` has settled. Call the returned function when the user
+ * works the map: until then, a camera away from `focus` is only on its way there.
+ */
 export function useVisibleMarkers(
-  { markers, onVisibleMarkersChange }: MapContent,
+  { markers, focus, onVisibleMarkersChange }: MapContent,
   camera: Camera,
   isAtFocus: boolean,
   viewport: Viewport,
-): void {
-  const reportMarkers = useEffectEvent(() =>
-    onVisibleMarkersChange?.(isAtFocus ? null : listVisibleIds(markers, camera, viewport)),
-  );
+): () => void {
+  const touchedFocus = useRef<MapContent['focus'] | null>(null);
+  const reportMarkers = useEffectEvent(() => {
+    const hasUserMoved = touchedFocus.current === focus && !isAtFocus;
+    onVisibleMarkersChange?.(hasUserMoved ? listVisibleIds(markers, camera, viewport) : null);
+  });
   useEffect(() => {
     const timer = setTimeout(() => reportMarkers(), DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [camera]);
+
+  return () => {
+    touchedFocus.current = focus;
+  };
 }
