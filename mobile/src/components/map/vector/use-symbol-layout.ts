@@ -17,15 +17,16 @@ export function useSymbolLayout(
   const { language } = useLocale();
   const deferredMarkers = useValueAfterPaint(markers);
   const deferredLines = useValueAfterPaint(lines);
+  const deferredFocus = useValueAfterPaint(focus);
   const layoutZoom = getLayoutZoom(camera);
   const deferredLayout = useMemo(
     () =>
       layOutSymbols(deferredMarkers, layoutZoom, {
         lines: deferredLines,
-        focus,
+        focus: deferredFocus,
         annotations: listAnnotations(camera.zoom, language, backdrop),
       }),
-    [backdrop, camera.zoom, deferredLines, deferredMarkers, focus, language, layoutZoom],
+    [backdrop, camera.zoom, deferredFocus, deferredLines, deferredMarkers, language, layoutZoom],
   );
   return useMemo(
     () =>
